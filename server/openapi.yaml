@@ -1,0 +1,1914 @@
+openapi: 3.0.3
+info:
+  title: Sokuri API
+  version: 1.0.0
+paths:
+  /auth/code:
+    post:
+      operationId: send_code
+      description: Mails a 6-digit code in the language of the Accept-Language header.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendCodeRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/session:
+    post:
+      operationId: renew_session
+      description: Issues a token with a new expiry for the same session.
+      tags:
+      - auth
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: revoke_session
+      description: Revokes every token of this device.
+      tags:
+      - auth
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/verify:
+    post:
+      operationId: verify_code
+      description: Exchanges a code for a bearer token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyCodeRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /foods/lexicon:
+    get:
+      operationId: get_lexicon
+      description: Returns the food names and units, which the app caches for offline
+        use.
+      tags:
+      - foods
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lexicon'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /health:
+    get:
+      operationId: check_health
+      description: Answers 204 if PostgreSQL and Redis respond, and 503 otherwise.
+      tags:
+      - health
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /me:
+    get:
+      operationId: get_profile
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    patch:
+      operationId: update_profile
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /sync/brand-prefs:
+    get:
+      operationId: pull_brand-prefs
+      description: Returns one page of the changes after `since`.
+      parameters:
+      - in: query
+        name: since
+        schema:
+          type: string
+          minLength: 1
+          default: '0'
+          pattern: ^[0-9]{1,18}$
+        description: The `cursor` of the previous pull.
+      tags:
+      - sync
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BrandPrefPullResult'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    put:
+      operationId: push_brand-prefs
+      description: Applies the changes, and answers for each id with its stored state
+        or a rejection.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BrandPrefPushRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BrandPrefPushResult'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /sync/cart-handoffs:
+    get:
+      operationId: pull_cart-handoffs
+      description: Returns one page of the changes after `since`.
+      parameters:
+      - in: query
+        name: since
+        schema:
+          type: string
+          minLength: 1
+          default: '0'
+          pattern: ^[0-9]{1,18}$
+        description: The `cursor` of the previous pull.
+      tags:
+      - sync
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CartHandoffPullResult'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    put:
+      operationId: push_cart-handoffs
+      description: Applies the changes, and answers for each id with its stored state
+        or a rejection.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CartHandoffPushRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CartHandoffPushResult'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /sync/diary-entries:
+    get:
+      operationId: pull_diary-entries
+      description: Returns one page of the changes after `since`.
+      parameters:
+      - in: query
+        name: since
+        schema:
+          type: string
+          minLength: 1
+          default: '0'
+          pattern: ^[0-9]{1,18}$
+        description: The `cursor` of the previous pull.
+      tags:
+      - sync
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DiaryEntryPullResult'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    put:
+      operationId: push_diary-entries
+      description: Applies the changes, and answers for each id with its stored state
+        or a rejection.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DiaryEntryPushRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DiaryEntryPushResult'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /sync/fridge-items:
+    get:
+      operationId: pull_fridge-items
+      description: Returns one page of the changes after `since`.
+      parameters:
+      - in: query
+        name: since
+        schema:
+          type: string
+          minLength: 1
+          default: '0'
+          pattern: ^[0-9]{1,18}$
+        description: The `cursor` of the previous pull.
+      tags:
+      - sync
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FridgeItemPullResult'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    put:
+      operationId: push_fridge-items
+      description: Applies the changes, and answers for each id with its stored state
+        or a rejection.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FridgeItemPushRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FridgeItemPushResult'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /sync/plan-slots:
+    get:
+      operationId: pull_plan-slots
+      description: Returns one page of the changes after `since`.
+      parameters:
+      - in: query
+        name: since
+        schema:
+          type: string
+          minLength: 1
+          default: '0'
+          pattern: ^[0-9]{1,18}$
+        description: The `cursor` of the previous pull.
+      tags:
+      - sync
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlanSlotPullResult'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    put:
+      operationId: push_plan-slots
+      description: Applies the changes, and answers for each id with its stored state
+        or a rejection.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlanSlotPushRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlanSlotPushResult'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /sync/recipes:
+    get:
+      operationId: pull_recipes
+      description: Returns one page of the changes after `since`.
+      parameters:
+      - in: query
+        name: since
+        schema:
+          type: string
+          minLength: 1
+          default: '0'
+          pattern: ^[0-9]{1,18}$
+        description: The `cursor` of the previous pull.
+      tags:
+      - sync
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecipePullResult'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    put:
+      operationId: push_recipes
+      description: Applies the changes, and answers for each id with its stored state
+        or a rejection.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecipePushRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecipePushResult'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+components:
+  schemas:
+    ApiError:
+      type: object
+      properties:
+        code:
+          $ref: '#/components/schemas/ErrorCodeEnum'
+        detail:
+          type: string
+      required:
+      - code
+      - detail
+    BrandPref:
+      type: object
+      description: The wire form of one entity. The context holds the owner as "user".
+      properties:
+        id:
+          type: string
+          format: uuid
+        ingredientKey:
+          type: string
+          maxLength: 100
+        ingredientName:
+          type: string
+          maxLength: 100
+        brand:
+          type: string
+          maxLength: 60
+        productName:
+          type: string
+          maxLength: 200
+        packageSize:
+          type: string
+          maxLength: 40
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - brand
+      - id
+      - ingredientKey
+      - ingredientName
+      - packageSize
+      - productName
+      - updatedAt
+    BrandPrefPullResult:
+      type: object
+      properties:
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deletion'
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+        serverTime:
+          type: string
+          format: date-time
+          description: Lets a device correct its clock.
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/BrandPref'
+      required:
+      - cursor
+      - deletions
+      - hasMore
+      - records
+      - serverTime
+    BrandPrefPushRequest:
+      type: object
+      description: Validates what orders the changes. The entity's serializer validates
+        each record's content separately.
+      properties:
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/BrandPrefRequest'
+          maxItems: 100
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeletionRequest'
+          maxItems: 100
+      required:
+      - deletions
+      - records
+    BrandPrefPushResult:
+      type: object
+      properties:
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deletion'
+        rejections:
+          type: array
+          items:
+            $ref: '#/components/schemas/Rejection'
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/BrandPref'
+      required:
+      - deletions
+      - records
+      - rejections
+    BrandPrefRequest:
+      type: object
+      description: The wire form of one entity. The context holds the owner as "user".
+      properties:
+        id:
+          type: string
+          format: uuid
+        ingredientKey:
+          type: string
+          minLength: 1
+          maxLength: 100
+        ingredientName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        brand:
+          type: string
+          minLength: 1
+          maxLength: 60
+        productName:
+          type: string
+          maxLength: 200
+        packageSize:
+          type: string
+          maxLength: 40
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - brand
+      - id
+      - ingredientKey
+      - ingredientName
+      - updatedAt
+    CartHandoff:
+      type: object
+      description: The wire form of one entity. The context holds the owner as "user".
+      properties:
+        id:
+          type: string
+          format: uuid
+        retailer:
+          $ref: '#/components/schemas/RetailerEnum'
+        items:
+          type: array
+          items:
+            type: string
+            maxLength: 310
+          maxItems: 500
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - items
+      - retailer
+      - updatedAt
+    CartHandoffPullResult:
+      type: object
+      properties:
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deletion'
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+        serverTime:
+          type: string
+          format: date-time
+          description: Lets a device correct its clock.
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/CartHandoff'
+      required:
+      - cursor
+      - deletions
+      - hasMore
+      - records
+      - serverTime
+    CartHandoffPushRequest:
+      type: object
+      description: Validates what orders the changes. The entity's serializer validates
+        each record's content separately.
+      properties:
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/CartHandoffRequest'
+          maxItems: 100
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeletionRequest'
+          maxItems: 100
+      required:
+      - deletions
+      - records
+    CartHandoffPushResult:
+      type: object
+      properties:
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deletion'
+        rejections:
+          type: array
+          items:
+            $ref: '#/components/schemas/Rejection'
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/CartHandoff'
+      required:
+      - deletions
+      - records
+      - rejections
+    CartHandoffRequest:
+      type: object
+      description: The wire form of one entity. The context holds the owner as "user".
+      properties:
+        id:
+          type: string
+          format: uuid
+        retailer:
+          $ref: '#/components/schemas/RetailerEnum'
+        items:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 310
+          maxItems: 500
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - items
+      - retailer
+      - updatedAt
+    Deletion:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        deletedAt:
+          type: string
+          format: date-time
+      required:
+      - deletedAt
+      - id
+    DeletionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        deletedAt:
+          type: string
+          format: date-time
+      required:
+      - deletedAt
+      - id
+    DiaryEntry:
+      type: object
+      description: The wire form of one entity. The context holds the owner as "user".
+      properties:
+        id:
+          type: string
+          format: uuid
+        recipeId:
+          type: string
+          format: uuid
+          nullable: true
+        dishName:
+          type: string
+          maxLength: 120
+        photoKey:
+          type: string
+          nullable: true
+          maxLength: 32
+        rating:
+          type: integer
+          maximum: 5
+          minimum: 1
+        note:
+          type: string
+          maxLength: 1000
+        isPublic:
+          type: boolean
+        hidden:
+          type: boolean
+          readOnly: true
+        cookedOn:
+          type: string
+          format: date
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - cookedOn
+      - createdAt
+      - dishName
+      - hidden
+      - id
+      - isPublic
+      - note
+      - photoKey
+      - rating
+      - recipeId
+      - updatedAt
+    DiaryEntryPullResult:
+      type: object
+      properties:
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deletion'
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+        serverTime:
+          type: string
+          format: date-time
+          description: Lets a device correct its clock.
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/DiaryEntry'
+      required:
+      - cursor
+      - deletions
+      - hasMore
+      - records
+      - serverTime
+    DiaryEntryPushRequest:
+      type: object
+      description: Validates what orders the changes. The entity's serializer validates
+        each record's content separately.
+      properties:
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/DiaryEntryRequest'
+          maxItems: 100
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeletionRequest'
+          maxItems: 100
+      required:
+      - deletions
+      - records
+    DiaryEntryPushResult:
+      type: object
+      properties:
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deletion'
+        rejections:
+          type: array
+          items:
+            $ref: '#/components/schemas/Rejection'
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/DiaryEntry'
+      required:
+      - deletions
+      - records
+      - rejections
+    DiaryEntryRequest:
+      type: object
+      description: The wire form of one entity. The context holds the owner as "user".
+      properties:
+        id:
+          type: string
+          format: uuid
+        recipeId:
+          type: string
+          format: uuid
+          nullable: true
+        dishName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        photoKey:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 32
+        rating:
+          type: integer
+          maximum: 5
+          minimum: 1
+        note:
+          type: string
+          maxLength: 1000
+        isPublic:
+          type: boolean
+        cookedOn:
+          type: string
+          format: date
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - cookedOn
+      - dishName
+      - id
+      - rating
+      - updatedAt
+    DimensionEnum:
+      enum:
+      - mass
+      - volume
+      - count
+      - vague
+      type: string
+    ErrorCodeEnum:
+      enum:
+      - invalid_input
+      - unauthenticated
+      - forbidden
+      - not_found
+      - request_too_large
+      - rate_limited
+      - service_unavailable
+      - server_error
+      - code_incorrect
+      - code_expired
+      - mail_unavailable
+      - social_sign_in_failed
+      - link_missing
+      - link_not_https
+      - source_unsupported
+      - import_limit_reached
+      - retry_not_allowed
+      - image_unsupported
+      - image_corrupt
+      - image_too_large
+      - own_entry
+      type: string
+    Food:
+      type: object
+      properties:
+        id:
+          type: string
+        nameKo:
+          type: string
+          description: The name that a Korean shop sells it under.
+        nameEn:
+          type: string
+        aliases:
+          type: array
+          items:
+            type: string
+        category:
+          $ref: '#/components/schemas/FridgeCategoryEnum'
+        illustration:
+          type: string
+        defaultUnit:
+          type: string
+          description: A unit id.
+        gramsPerMl:
+          type: number
+          format: double
+        unitWeights:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnitWeight'
+        isPurchasable:
+          type: boolean
+      required:
+      - aliases
+      - category
+      - defaultUnit
+      - gramsPerMl
+      - id
+      - illustration
+      - isPurchasable
+      - nameEn
+      - nameKo
+      - unitWeights
+    FridgeCategoryEnum:
+      enum:
+      - produce
+      - meat
+      - dairy
+      - sauce
+      - other
+      type: string
+    FridgeItem:
+      type: object
+      description: The wire form of one entity. The context holds the owner as "user".
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 100
+        category:
+          $ref: '#/components/schemas/FridgeCategoryEnum'
+        quantity:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0
+        unit:
+          type: string
+          maxLength: 30
+        expiresOn:
+          type: string
+          format: date
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - category
+      - expiresOn
+      - id
+      - name
+      - quantity
+      - unit
+      - updatedAt
+    FridgeItemPullResult:
+      type: object
+      properties:
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deletion'
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+        serverTime:
+          type: string
+          format: date-time
+          description: Lets a device correct its clock.
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/FridgeItem'
+      required:
+      - cursor
+      - deletions
+      - hasMore
+      - records
+      - serverTime
+    FridgeItemPushRequest:
+      type: object
+      description: Validates what orders the changes. The entity's serializer validates
+        each record's content separately.
+      properties:
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/FridgeItemRequest'
+          maxItems: 100
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeletionRequest'
+          maxItems: 100
+      required:
+      - deletions
+      - records
+    FridgeItemPushResult:
+      type: object
+      properties:
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deletion'
+        rejections:
+          type: array
+          items:
+            $ref: '#/components/schemas/Rejection'
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/FridgeItem'
+      required:
+      - deletions
+      - records
+      - rejections
+    FridgeItemRequest:
+      type: object
+      description: The wire form of one entity. The context holds the owner as "user".
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        category:
+          $ref: '#/components/schemas/FridgeCategoryEnum'
+        quantity:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0
+        unit:
+          type: string
+          maxLength: 30
+        expiresOn:
+          type: string
+          format: date
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - category
+      - id
+      - name
+      - quantity
+      - updatedAt
+    Ingredient:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 100
+        amount:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0
+          nullable: true
+        amountMax:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0
+          nullable: true
+        unit:
+          type: string
+          default: ''
+          maxLength: 30
+        group:
+          type: string
+          default: ''
+          maxLength: 60
+        note:
+          type: string
+          default: ''
+          maxLength: 200
+        originalText:
+          type: string
+          default: ''
+          maxLength: 300
+        needsReview:
+          type: boolean
+          default: false
+        foodId:
+          type: string
+          readOnly: true
+          nullable: true
+        fdcId:
+          type: integer
+          readOnly: true
+          nullable: true
+        grams:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        kcal:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+      required:
+      - amount
+      - amountMax
+      - fdcId
+      - foodId
+      - grams
+      - group
+      - kcal
+      - name
+      - needsReview
+      - note
+      - originalText
+      - unit
+    IngredientRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        amount:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0
+          nullable: true
+        amountMax:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0
+          nullable: true
+        unit:
+          type: string
+          default: ''
+          maxLength: 30
+        group:
+          type: string
+          default: ''
+          maxLength: 60
+        note:
+          type: string
+          default: ''
+          maxLength: 200
+        originalText:
+          type: string
+          default: ''
+          maxLength: 300
+        needsReview:
+          type: boolean
+          default: false
+      required:
+      - name
+    Lexicon:
+      type: object
+      properties:
+        foods:
+          type: array
+          items:
+            $ref: '#/components/schemas/Food'
+          description: The most frequently used first.
+        units:
+          type: array
+          items:
+            $ref: '#/components/schemas/Unit'
+        preparationWords:
+          type: array
+          items:
+            type: string
+      required:
+      - foods
+      - preparationWords
+      - units
+    MealEnum:
+      enum:
+      - breakfast
+      - lunch
+      - dinner
+      type: string
+    PatchedProfileRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 30
+        preferredRetailer:
+          $ref: '#/components/schemas/RetailerEnum'
+        notifyRecs:
+          type: boolean
+        notifyMeals:
+          type: boolean
+        breakfastTime:
+          type: string
+          format: time
+        lunchTime:
+          type: string
+          format: time
+        dinnerTime:
+          type: string
+          format: time
+    PlanSlot:
+      type: object
+      description: The wire form of one entity. The context holds the owner as "user".
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        meal:
+          $ref: '#/components/schemas/MealEnum'
+        recipeId:
+          type: string
+          format: uuid
+        remind:
+          type: boolean
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - date
+      - id
+      - meal
+      - recipeId
+      - remind
+      - updatedAt
+    PlanSlotPullResult:
+      type: object
+      properties:
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deletion'
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+        serverTime:
+          type: string
+          format: date-time
+          description: Lets a device correct its clock.
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanSlot'
+      required:
+      - cursor
+      - deletions
+      - hasMore
+      - records
+      - serverTime
+    PlanSlotPushRequest:
+      type: object
+      description: Validates what orders the changes. The entity's serializer validates
+        each record's content separately.
+      properties:
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanSlotRequest'
+          maxItems: 100
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeletionRequest'
+          maxItems: 100
+      required:
+      - deletions
+      - records
+    PlanSlotPushResult:
+      type: object
+      properties:
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deletion'
+        rejections:
+          type: array
+          items:
+            $ref: '#/components/schemas/Rejection'
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanSlot'
+      required:
+      - deletions
+      - records
+      - rejections
+    PlanSlotRequest:
+      type: object
+      description: The wire form of one entity. The context holds the owner as "user".
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        meal:
+          $ref: '#/components/schemas/MealEnum'
+        recipeId:
+          type: string
+          format: uuid
+        remind:
+          type: boolean
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - date
+      - id
+      - meal
+      - recipeId
+      - updatedAt
+    PlatformEnum:
+      enum:
+      - shortVideoA
+      - shortVideoB
+      - shortVideoC
+      - blog
+      - photo
+      - text
+      type: string
+    Profile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+          nullable: true
+        displayName:
+          type: string
+          maxLength: 30
+        preferredRetailer:
+          $ref: '#/components/schemas/RetailerEnum'
+        notifyRecs:
+          type: boolean
+        notifyMeals:
+          type: boolean
+        breakfastTime:
+          type: string
+          format: time
+        lunchTime:
+          type: string
+          format: time
+        dinnerTime:
+          type: string
+          format: time
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - breakfastTime
+      - createdAt
+      - dinnerTime
+      - displayName
+      - email
+      - id
+      - lunchTime
+      - notifyMeals
+      - notifyRecs
+      - preferredRetailer
+    Recipe:
+      type: object
+      description: The wire form of one entity. The context holds the owner as "user".
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 120
+        sourceUrl:
+          type: string
+          format: uri
+          nullable: true
+          maxLength: 600
+        platform:
+          allOf:
+          - $ref: '#/components/schemas/PlatformEnum'
+          nullable: true
+        thumbnailKey:
+          type: string
+          nullable: true
+          maxLength: 32
+        servings:
+          type: integer
+          maximum: 20
+          minimum: 1
+        isServingsEstimated:
+          type: boolean
+        ingredients:
+          type: array
+          items:
+            $ref: '#/components/schemas/Ingredient'
+          maxItems: 100
+        steps:
+          type: array
+          items:
+            type: string
+            maxLength: 2000
+          maxItems: 60
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        kcalTotal:
+          type: number
+          format: double
+          readOnly: true
+        proteinG:
+          type: number
+          format: double
+          readOnly: true
+        fatG:
+          type: number
+          format: double
+          readOnly: true
+        carbG:
+          type: number
+          format: double
+          readOnly: true
+        nutritionComplete:
+          type: boolean
+          readOnly: true
+        savedFromRecipeId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+      required:
+      - carbG
+      - createdAt
+      - fatG
+      - id
+      - ingredients
+      - isServingsEstimated
+      - kcalTotal
+      - nutritionComplete
+      - platform
+      - proteinG
+      - savedFromRecipeId
+      - servings
+      - sourceUrl
+      - steps
+      - thumbnailKey
+      - title
+      - updatedAt
+    RecipePullResult:
+      type: object
+      properties:
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deletion'
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+        serverTime:
+          type: string
+          format: date-time
+          description: Lets a device correct its clock.
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/Recipe'
+      required:
+      - cursor
+      - deletions
+      - hasMore
+      - records
+      - serverTime
+    RecipePushRequest:
+      type: object
+      description: Validates what orders the changes. The entity's serializer validates
+        each record's content separately.
+      properties:
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecipeRequest'
+          maxItems: 100
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeletionRequest'
+          maxItems: 100
+      required:
+      - deletions
+      - records
+    RecipePushResult:
+      type: object
+      properties:
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deletion'
+        rejections:
+          type: array
+          items:
+            $ref: '#/components/schemas/Rejection'
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/Recipe'
+      required:
+      - deletions
+      - records
+      - rejections
+    RecipeRequest:
+      type: object
+      description: The wire form of one entity. The context holds the owner as "user".
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        sourceUrl:
+          type: string
+          format: uri
+          nullable: true
+          minLength: 1
+          maxLength: 600
+        platform:
+          allOf:
+          - $ref: '#/components/schemas/PlatformEnum'
+          nullable: true
+        thumbnailKey:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 32
+        servings:
+          type: integer
+          maximum: 20
+          minimum: 1
+        isServingsEstimated:
+          type: boolean
+        ingredients:
+          type: array
+          items:
+            $ref: '#/components/schemas/IngredientRequest'
+          maxItems: 100
+        steps:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 2000
+          maxItems: 60
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - ingredients
+      - servings
+      - steps
+      - title
+      - updatedAt
+    Rejection:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          $ref: '#/components/schemas/ErrorCodeEnum'
+        detail:
+          type: string
+      required:
+      - code
+      - detail
+      - id
+    RetailerEnum:
+      enum:
+      - coupang
+      - kurly
+      - ssg
+      - lotteMart
+      - homeplus
+      - naverShopping
+      type: string
+    SendCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    Session:
+      type: object
+      properties:
+        token:
+          type: string
+        profile:
+          $ref: '#/components/schemas/Profile'
+      required:
+      - profile
+      - token
+    Unit:
+      type: object
+      properties:
+        id:
+          type: string
+        dimension:
+          $ref: '#/components/schemas/DimensionEnum'
+        size:
+          type: number
+          format: double
+          nullable: true
+          description: Grams of a mass unit, or milliliters of a volume unit.
+        nameKo:
+          type: string
+        nameEn:
+          type: string
+        spellings:
+          type: array
+          items:
+            type: string
+      required:
+      - dimension
+      - id
+      - nameEn
+      - nameKo
+      - size
+      - spellings
+    UnitWeight:
+      type: object
+      properties:
+        unitId:
+          type: string
+        grams:
+          type: number
+          format: double
+      required:
+      - grams
+      - unitId
+    VerifyCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 6
+          maxLength: 6
+          pattern: ^[0-9]+$
+      required:
+      - code
+      - email
+  securitySchemes:
+    jwtAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT

@@ -1,0 +1,35 @@
+from typing import Any, cast
+
+from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
+from rest_framework.exceptions import AuthenticationFailed
+from rest_framework.request import Request
+from rest_framework_simplejwt.authentication import JWTAuthentication
+
+from sokuri.accounts.models import DeviceSession, User
+from sokuri.accounts.sessions import find_session
+
+
+class SessionTokenAuthentication(JWTAuthentication):
+    """Accepts a bearer token while its DeviceSession exists, and sets `request.auth` to that session."""
+
+    def authenticate(self, request: Request) -> Any:
+        raw_token = self.get_raw_token(self.get_header(request) or b"")
+        if raw_token is None:
+            return None
+        session = find_session(self.get_validated_token(raw_token))
+        if session is None:
+            raise AuthenticationFailed("The session was revoked.")
+        return session.user, session
+
+
+class SessionTokenScheme(SimpleJWTScheme):
+    target_class = "sokuri.accounts.authentication.SessionTokenAuthentication"
+
+
+def get_user(request: Request) -> User:
+    """Return the user of a request that passed IsAuthenticated."""
+    return cast(User, request.user)
+
+
+def get_session(request: Request) -> DeviceSession:
+    return cast(DeviceSession, request.auth)

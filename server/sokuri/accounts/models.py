@@ -1,0 +1,54 @@
+from datetime import time
+from uuid import uuid4
+
+from django.contrib.auth.models import AbstractBaseUser, BaseUserManager, PermissionsMixin
+from django.db import models
+from django.utils import timezone
+
+
+class Retailer(models.TextChoices):
+    COUPANG = "coupang"
+    KURLY = "kurly"
+    SSG = "ssg"
+    LOTTE_MART = "lotteMart"
+    HOMEPLUS = "homeplus"
+    NAVER_SHOPPING = "naverShopping"
+
+
+class User(AbstractBaseUser, PermissionsMixin):
+    """A cook, or a staff member. Only staff have a password."""
+
+    id = models.UUIDField(primary_key=True, default=uuid4)
+    # Null once deletion is requested, which releases the address, or after a social sign-in without a verified one.
+    email = models.EmailField(unique=True, null=True)  # noqa: DJ001
+    display_name = models.CharField(max_length=30)
+    preferred_retailer = models.CharField(max_length=20, choices=Retailer, default=Retailer.COUPANG)
+    notify_recs = models.BooleanField(default=False)
+    notify_meals = models.BooleanField(default=True)
+    breakfast_time = models.TimeField(default=time(8))
+    lunch_time = models.TimeField(default=time(12))
+    dinner_time = models.TimeField(default=time(18))
+    is_staff = models.BooleanField(default=False)
+    created_at = models.DateTimeField(default=timezone.now)
+    deletion_requested_at = models.DateTimeField(null=True)
+
+    objects = BaseUserManager["User"]()
+
+    USERNAME_FIELD = "email"
+
+
+class DeviceSession(models.Model):
+    """One signed-in device. Deleting the row revokes its tokens at once."""
+
+    id = models.UUIDField(primary_key=True, default=uuid4)
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="device_sessions")
+    renewed_at = models.DateTimeField(default=timezone.now)
+
+
+class SignInCode(models.Model):
+    """The one outstanding e-mail code of an address."""
+
+    email = models.EmailField(primary_key=True)
+    code_hash = models.CharField(max_length=64)
+    guess_count = models.PositiveSmallIntegerField(default=0)
+    expires_at = models.DateTimeField()

@@ -1,0 +1,43 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from sokuri.accounts.models import User
+from sokuri.accounts.sign_in_codes import CODE_LENGTH
+from sokuri.core.validation import TextField
+
+
+class ProfileSerializer(serializers.ModelSerializer[User]):
+    display_name = TextField(max_length=30)
+
+    class Meta:
+        model = User
+        fields = [
+            "id",
+            "email",
+            "display_name",
+            "preferred_retailer",
+            "notify_recs",
+            "notify_meals",
+            "breakfast_time",
+            "lunch_time",
+            "dinner_time",
+            "created_at",
+        ]
+        read_only_fields = ["id", "email", "created_at"]
+
+
+class SendCodeSerializer(serializers.Serializer[Any]):
+    email = serializers.EmailField(max_length=254)
+
+    def validate_email(self, email: str) -> str:
+        return email.lower()
+
+
+class VerifyCodeSerializer(SendCodeSerializer):
+    code = serializers.RegexField(r"^[0-9]+$", min_length=CODE_LENGTH, max_length=CODE_LENGTH)
+
+
+class SessionSerializer(serializers.Serializer[Any]):
+    token = serializers.CharField()
+    profile = ProfileSerializer()

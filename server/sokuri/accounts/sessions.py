@@ -1,0 +1,28 @@
+"""Bearer tokens, each bound to a DeviceSession row."""
+
+from django.utils import timezone
+from rest_framework_simplejwt.tokens import AccessToken, Token
+
+from sokuri.accounts.models import DeviceSession, User
+
+SESSION_CLAIM = "sid"
+
+
+def start_session(user: User) -> str:
+    return issue_token(DeviceSession.objects.create(user=user))
+
+
+def renew_session(session: DeviceSession) -> str:
+    DeviceSession.objects.filter(pk=session.pk).update(renewed_at=timezone.now())
+    return issue_token(session)
+
+
+def issue_token(session: DeviceSession) -> str:
+    token = AccessToken()
+    token[SESSION_CLAIM] = str(session.id)
+    return str(token)
+
+
+def find_session(token: Token) -> DeviceSession | None:
+    """Return the session of a verified `token`, or None if it was revoked."""
+    return DeviceSession.objects.select_related("user").filter(pk=token.get(SESSION_CLAIM)).first()

@@ -1,0 +1,3 @@
+from sokuri.products.models.shopping import BrandPref, CartHandoff
+
+__all__ = ["BrandPref", "CartHandoff"]
