@@ -1,0 +1,3 @@
+import type { AccountServices } from '../../src/device/types/account';
+
+export const browserAccountServices: AccountServices = {};

@@ -1,0 +1,3 @@
+import type { NotificationServices } from '../../src/device/types/notifications';
+
+export const browserNotificationServices: NotificationServices = {};

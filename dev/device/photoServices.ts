@@ -1,0 +1,3 @@
+import type { PhotoServices } from '../../src/device/types/photos';
+
+export const browserPhotoServices: PhotoServices = {};

@@ -1,0 +1,29 @@
+import React from 'react';
+import { AppRegistry } from 'react-native';
+
+import { App } from '../src/App';
+import type { DeviceServices } from '../src/device/DeviceServices';
+import { createHttpClient } from '../src/services/httpClient';
+import { browserAccountServices } from './device/accountServices';
+import { browserCoreServices } from './device/coreServices';
+import { browserNotificationServices } from './device/notificationServices';
+import { browserPhotoServices } from './device/photoServices';
+
+const device: DeviceServices = {
+  ...browserCoreServices,
+  ...browserPhotoServices,
+  ...browserNotificationServices,
+  ...browserAccountServices,
+};
+const httpClient = createHttpClient(`${location.origin}/api`);
+
+function PreviewApp() {
+  return <App device={device} httpClient={httpClient} />;
+}
+
+AppRegistry.registerComponent('Sokuri', () => PreviewApp);
+// react-native-web takes a DOM element where React Native's types expect a number.
+AppRegistry.runApplication('Sokuri', {
+  initialProps: {},
+  rootTag: document.getElementById('root') as never,
+});

@@ -1,0 +1,3 @@
+import type { AccountServices } from '../types/account';
+
+export const nativeAccountServices: AccountServices = {};

@@ -1,0 +1,30 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
+import NetInfo from '@react-native-community/netinfo';
+import { getLocales, getTimeZone } from 'react-native-localize';
+import Share from 'react-native-share';
+
+import type { CoreServices } from '../types/core';
+import { links } from './links';
+import { secureStorage } from './secureStorage';
+
+export const nativeCoreServices: CoreServices = {
+  secureStorage,
+  links,
+  storage: createAsyncStorage('sokuri'),
+  network: {
+    subscribe: listener =>
+      NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+    openSocket: url => new WebSocket(url),
+  },
+  clipboard: { readText: () => Clipboard.getString() },
+  sharing: {
+    async shareText(message) {
+      await Share.open({ message, failOnCancel: false });
+    },
+  },
+  locale: {
+    getLanguageTags: () => getLocales().map(locale => locale.languageTag),
+    getTimeZone,
+  },
+};

@@ -1,0 +1,3 @@
+import type { NotificationServices } from '../types/notifications';
+
+export const nativeNotificationServices: NotificationServices = {};

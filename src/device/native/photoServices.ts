@@ -1,0 +1,3 @@
+import type { PhotoServices } from '../types/photos';
+
+export const nativePhotoServices: PhotoServices = {};

@@ -1,0 +1,57 @@
+import { useQuery } from '@tanstack/react-query';
+import { isAxiosError } from 'axios';
+import { useEffect, useEffectEvent } from 'react';
+
+import { renewSession } from '../services/authService';
+import {
+  useAuth,
+  useHttpClient,
+  useUserScope,
+  type SignOutListener,
+} from '../session/contexts';
+
+const RENEWAL_AGE_MS = 24 * 60 * 60 * 1000;
+
+/** Renews a day-old token when the app is in use, and signs out when the server refuses the token. */
+export function useSessionUpkeep(): void {
+  const http = useHttpClient();
+  const { saveSession } = useAuth();
+  const { session, signOut } = useUserScope();
+
+  useQuery({
+    queryKey: ['token-renewal'],
+    async queryFn({ signal }) {
+      if (Date.now() - session.issuedAt > RENEWAL_AGE_MS) {
+        const renewedSession = await renewSession(http);
+        // Signing out aborts the query, and a late response must not sign the user back in.
+        if (!signal.aborted) {
+          await saveSession(renewedSession);
+        }
+      }
+      return null;
+    },
+  });
+
+  const expireSession = useEffectEvent(() => signOut('expired'));
+  useEffect(() => {
+    const interceptorId = http.interceptors.response.use(
+      undefined,
+      (error: unknown) => {
+        if (isAxiosError(error) && error.response?.status === 401) {
+          void expireSession();
+        }
+        throw error;
+      },
+    );
+    return () => http.interceptors.response.eject(interceptorId);
+  }, [http]);
+}
+
+/** Runs `listener` before the user's data is closed, to clear what lives outside it, such as files and notifications. */
+export function useSignOutListener(listener: SignOutListener): void {
+  const { signOutListeners } = useUserScope();
+  useEffect(() => {
+    signOutListeners.add(listener);
+    return () => void signOutListeners.delete(listener);
+  }, [listener, signOutListeners]);
+}

@@ -1,0 +1,4 @@
+import type { cart as source } from '../en/cart';
+import type { Korean } from '../types';
+
+export const cart: Korean<typeof source> = {};

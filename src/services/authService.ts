@@ -1,0 +1,32 @@
+import type { HttpClient } from './httpClient';
+import type { Schemas } from './types';
+
+export async function sendSignInCode(
+  http: HttpClient,
+  request: Schemas['SendCodeRequest'],
+): Promise<void> {
+  await http.post('/auth/code', request);
+}
+
+export async function verifySignInCode(
+  http: HttpClient,
+  request: Schemas['VerifyCodeRequest'],
+): Promise<Schemas['Session']> {
+  return (await http.post('/auth/verify', request)).data;
+}
+
+export async function renewSession(
+  http: HttpClient,
+): Promise<Schemas['Session']> {
+  return (await http.post('/auth/session')).data;
+}
+
+/** Takes `token` because the device has already forgotten it when the request is sent. */
+export async function revokeSession(
+  http: HttpClient,
+  token: string,
+): Promise<void> {
+  await http.delete('/auth/session', {
+    headers: { Authorization: `Bearer ${token}` },
+  });
+}

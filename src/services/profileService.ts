@@ -1,0 +1,13 @@
+import type { HttpClient } from './httpClient';
+import type { Profile, Schemas } from './types';
+
+export async function fetchProfile(http: HttpClient): Promise<Profile> {
+  return (await http.get('/me')).data;
+}
+
+export async function updateProfile(
+  http: HttpClient,
+  changes: Schemas['PatchedProfileRequest'],
+): Promise<Profile> {
+  return (await http.patch('/me', changes)).data;
+}

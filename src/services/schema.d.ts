@@ -1,0 +1,1506 @@
+// Generated from server/openapi.yaml by `npm run generate`. Do not edit.
+
+export interface paths {
+  '/auth/code': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** @description Mails a 6-digit code in the language of the Accept-Language header. */
+    post: operations['send_code'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/session': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** @description Issues a token with a new expiry for the same session. */
+    post: operations['renew_session'];
+    /** @description Revokes every token of this device. */
+    delete: operations['revoke_session'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/verify': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** @description Exchanges a code for a bearer token. */
+    post: operations['verify_code'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/foods/lexicon': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** @description Returns the food names and units, which the app caches for offline use. */
+    get: operations['get_lexicon'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/health': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** @description Answers 204 if PostgreSQL and Redis respond, and 503 otherwise. */
+    get: operations['check_health'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/me': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get: operations['get_profile'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch: operations['update_profile'];
+    trace?: never;
+  };
+  '/sync/brand-prefs': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** @description Returns one page of the changes after `since`. */
+    get: operations['pull_brand-prefs'];
+    /** @description Applies the changes, and answers for each id with its stored state or a rejection. */
+    put: operations['push_brand-prefs'];
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/sync/cart-handoffs': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** @description Returns one page of the changes after `since`. */
+    get: operations['pull_cart-handoffs'];
+    /** @description Applies the changes, and answers for each id with its stored state or a rejection. */
+    put: operations['push_cart-handoffs'];
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/sync/diary-entries': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** @description Returns one page of the changes after `since`. */
+    get: operations['pull_diary-entries'];
+    /** @description Applies the changes, and answers for each id with its stored state or a rejection. */
+    put: operations['push_diary-entries'];
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/sync/fridge-items': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** @description Returns one page of the changes after `since`. */
+    get: operations['pull_fridge-items'];
+    /** @description Applies the changes, and answers for each id with its stored state or a rejection. */
+    put: operations['push_fridge-items'];
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/sync/plan-slots': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** @description Returns one page of the changes after `since`. */
+    get: operations['pull_plan-slots'];
+    /** @description Applies the changes, and answers for each id with its stored state or a rejection. */
+    put: operations['push_plan-slots'];
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/sync/recipes': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** @description Returns one page of the changes after `since`. */
+    get: operations['pull_recipes'];
+    /** @description Applies the changes, and answers for each id with its stored state or a rejection. */
+    put: operations['push_recipes'];
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+  schemas: {
+    ApiError: {
+      code: components['schemas']['ErrorCodeEnum'];
+      detail: string;
+    };
+    /** @description The wire form of one entity. The context holds the owner as "user". */
+    BrandPref: {
+      /** Format: uuid */
+      id: string;
+      ingredientKey: string;
+      ingredientName: string;
+      brand: string;
+      productName: string;
+      packageSize: string;
+      /** Format: date-time */
+      updatedAt: string;
+    };
+    BrandPrefPullResult: {
+      deletions: components['schemas']['Deletion'][];
+      cursor: string;
+      hasMore: boolean;
+      /**
+       * Format: date-time
+       * @description Lets a device correct its clock.
+       */
+      serverTime: string;
+      records: components['schemas']['BrandPref'][];
+    };
+    /** @description Validates what orders the changes. The entity's serializer validates each record's content separately. */
+    BrandPrefPushRequest: {
+      records: components['schemas']['BrandPrefRequest'][];
+      deletions: components['schemas']['DeletionRequest'][];
+    };
+    BrandPrefPushResult: {
+      deletions: components['schemas']['Deletion'][];
+      rejections: components['schemas']['Rejection'][];
+      records: components['schemas']['BrandPref'][];
+    };
+    /** @description The wire form of one entity. The context holds the owner as "user". */
+    BrandPrefRequest: {
+      /** Format: uuid */
+      id: string;
+      ingredientKey: string;
+      ingredientName: string;
+      brand: string;
+      productName?: string;
+      packageSize?: string;
+      /** Format: date-time */
+      updatedAt: string;
+    };
+    /** @description The wire form of one entity. The context holds the owner as "user". */
+    CartHandoff: {
+      /** Format: uuid */
+      id: string;
+      retailer: components['schemas']['RetailerEnum'];
+      items: string[];
+      /** Format: date-time */
+      createdAt: string;
+      /** Format: date-time */
+      updatedAt: string;
+    };
+    CartHandoffPullResult: {
+      deletions: components['schemas']['Deletion'][];
+      cursor: string;
+      hasMore: boolean;
+      /**
+       * Format: date-time
+       * @description Lets a device correct its clock.
+       */
+      serverTime: string;
+      records: components['schemas']['CartHandoff'][];
+    };
+    /** @description Validates what orders the changes. The entity's serializer validates each record's content separately. */
+    CartHandoffPushRequest: {
+      records: components['schemas']['CartHandoffRequest'][];
+      deletions: components['schemas']['DeletionRequest'][];
+    };
+    CartHandoffPushResult: {
+      deletions: components['schemas']['Deletion'][];
+      rejections: components['schemas']['Rejection'][];
+      records: components['schemas']['CartHandoff'][];
+    };
+    /** @description The wire form of one entity. The context holds the owner as "user". */
+    CartHandoffRequest: {
+      /** Format: uuid */
+      id: string;
+      retailer: components['schemas']['RetailerEnum'];
+      items: string[];
+      /** Format: date-time */
+      createdAt?: string;
+      /** Format: date-time */
+      updatedAt: string;
+    };
+    Deletion: {
+      /** Format: uuid */
+      id: string;
+      /** Format: date-time */
+      deletedAt: string;
+    };
+    DeletionRequest: {
+      /** Format: uuid */
+      id: string;
+      /** Format: date-time */
+      deletedAt: string;
+    };
+    /** @description The wire form of one entity. The context holds the owner as "user". */
+    DiaryEntry: {
+      /** Format: uuid */
+      id: string;
+      /** Format: uuid */
+      recipeId: string | null;
+      dishName: string;
+      photoKey: string | null;
+      rating: number;
+      note: string;
+      isPublic: boolean;
+      readonly hidden: boolean;
+      /** Format: date */
+      cookedOn: string;
+      /** Format: date-time */
+      createdAt: string;
+      /** Format: date-time */
+      updatedAt: string;
+    };
+    DiaryEntryPullResult: {
+      deletions: components['schemas']['Deletion'][];
+      cursor: string;
+      hasMore: boolean;
+      /**
+       * Format: date-time
+       * @description Lets a device correct its clock.
+       */
+      serverTime: string;
+      records: components['schemas']['DiaryEntry'][];
+    };
+    /** @description Validates what orders the changes. The entity's serializer validates each record's content separately. */
+    DiaryEntryPushRequest: {
+      records: components['schemas']['DiaryEntryRequest'][];
+      deletions: components['schemas']['DeletionRequest'][];
+    };
+    DiaryEntryPushResult: {
+      deletions: components['schemas']['Deletion'][];
+      rejections: components['schemas']['Rejection'][];
+      records: components['schemas']['DiaryEntry'][];
+    };
+    /** @description The wire form of one entity. The context holds the owner as "user". */
+    DiaryEntryRequest: {
+      /** Format: uuid */
+      id: string;
+      /** Format: uuid */
+      recipeId?: string | null;
+      dishName: string;
+      photoKey?: string | null;
+      rating: number;
+      note?: string;
+      isPublic?: boolean;
+      /** Format: date */
+      cookedOn: string;
+      /** Format: date-time */
+      createdAt?: string;
+      /** Format: date-time */
+      updatedAt: string;
+    };
+    /** @enum {string} */
+    DimensionEnum: 'mass' | 'volume' | 'count' | 'vague';
+    /** @enum {string} */
+    ErrorCodeEnum:
+      | 'invalid_input'
+      | 'unauthenticated'
+      | 'forbidden'
+      | 'not_found'
+      | 'request_too_large'
+      | 'rate_limited'
+      | 'service_unavailable'
+      | 'server_error'
+      | 'code_incorrect'
+      | 'code_expired'
+      | 'mail_unavailable'
+      | 'social_sign_in_failed'
+      | 'link_missing'
+      | 'link_not_https'
+      | 'source_unsupported'
+      | 'import_limit_reached'
+      | 'retry_not_allowed'
+      | 'image_unsupported'
+      | 'image_corrupt'
+      | 'image_too_large'
+      | 'own_entry';
+    Food: {
+      id: string;
+      /** @description The name that a Korean shop sells it under. */
+      nameKo: string;
+      nameEn: string;
+      aliases: string[];
+      category: components['schemas']['FridgeCategoryEnum'];
+      illustration: string;
+      /** @description A unit id. */
+      defaultUnit: string;
+      /** Format: double */
+      gramsPerMl: number;
+      unitWeights: components['schemas']['UnitWeight'][];
+      isPurchasable: boolean;
+    };
+    /** @enum {string} */
+    FridgeCategoryEnum: 'produce' | 'meat' | 'dairy' | 'sauce' | 'other';
+    /** @description The wire form of one entity. The context holds the owner as "user". */
+    FridgeItem: {
+      /** Format: uuid */
+      id: string;
+      name: string;
+      category: components['schemas']['FridgeCategoryEnum'];
+      /** Format: double */
+      quantity: number;
+      unit: string;
+      /** Format: date */
+      expiresOn: string | null;
+      /** Format: date-time */
+      updatedAt: string;
+    };
+    FridgeItemPullResult: {
+      deletions: components['schemas']['Deletion'][];
+      cursor: string;
+      hasMore: boolean;
+      /**
+       * Format: date-time
+       * @description Lets a device correct its clock.
+       */
+      serverTime: string;
+      records: components['schemas']['FridgeItem'][];
+    };
+    /** @description Validates what orders the changes. The entity's serializer validates each record's content separately. */
+    FridgeItemPushRequest: {
+      records: components['schemas']['FridgeItemRequest'][];
+      deletions: components['schemas']['DeletionRequest'][];
+    };
+    FridgeItemPushResult: {
+      deletions: components['schemas']['Deletion'][];
+      rejections: components['schemas']['Rejection'][];
+      records: components['schemas']['FridgeItem'][];
+    };
+    /** @description The wire form of one entity. The context holds the owner as "user". */
+    FridgeItemRequest: {
+      /** Format: uuid */
+      id: string;
+      name: string;
+      category: components['schemas']['FridgeCategoryEnum'];
+      /** Format: double */
+      quantity: number;
+      unit?: string;
+      /** Format: date */
+      expiresOn?: string | null;
+      /** Format: date-time */
+      updatedAt: string;
+    };
+    Ingredient: {
+      name: string;
+      /** Format: double */
+      amount: number | null;
+      /** Format: double */
+      amountMax: number | null;
+      /** @default  */
+      unit: string;
+      /** @default  */
+      group: string;
+      /** @default  */
+      note: string;
+      /** @default  */
+      originalText: string;
+      /** @default false */
+      needsReview: boolean;
+      readonly foodId: string | null;
+      readonly fdcId: number | null;
+      /** Format: double */
+      readonly grams: number | null;
+      /** Format: double */
+      readonly kcal: number | null;
+    };
+    IngredientRequest: {
+      name: string;
+      /** Format: double */
+      amount?: number | null;
+      /** Format: double */
+      amountMax?: number | null;
+      /** @default  */
+      unit?: string;
+      /** @default  */
+      group?: string;
+      /** @default  */
+      note?: string;
+      /** @default  */
+      originalText?: string;
+      /** @default false */
+      needsReview?: boolean;
+    };
+    Lexicon: {
+      /** @description The most frequently used first. */
+      foods: components['schemas']['Food'][];
+      units: components['schemas']['Unit'][];
+      preparationWords: string[];
+    };
+    /** @enum {string} */
+    MealEnum: 'breakfast' | 'lunch' | 'dinner';
+    PatchedProfileRequest: {
+      displayName?: string;
+      preferredRetailer?: components['schemas']['RetailerEnum'];
+      notifyRecs?: boolean;
+      notifyMeals?: boolean;
+      /** Format: time */
+      breakfastTime?: string;
+      /** Format: time */
+      lunchTime?: string;
+      /** Format: time */
+      dinnerTime?: string;
+    };
+    /** @description The wire form of one entity. The context holds the owner as "user". */
+    PlanSlot: {
+      /** Format: uuid */
+      id: string;
+      /** Format: date */
+      date: string;
+      meal: components['schemas']['MealEnum'];
+      /** Format: uuid */
+      recipeId: string;
+      remind: boolean;
+      /** Format: date-time */
+      updatedAt: string;
+    };
+    PlanSlotPullResult: {
+      deletions: components['schemas']['Deletion'][];
+      cursor: string;
+      hasMore: boolean;
+      /**
+       * Format: date-time
+       * @description Lets a device correct its clock.
+       */
+      serverTime: string;
+      records: components['schemas']['PlanSlot'][];
+    };
+    /** @description Validates what orders the changes. The entity's serializer validates each record's content separately. */
+    PlanSlotPushRequest: {
+      records: components['schemas']['PlanSlotRequest'][];
+      deletions: components['schemas']['DeletionRequest'][];
+    };
+    PlanSlotPushResult: {
+      deletions: components['schemas']['Deletion'][];
+      rejections: components['schemas']['Rejection'][];
+      records: components['schemas']['PlanSlot'][];
+    };
+    /** @description The wire form of one entity. The context holds the owner as "user". */
+    PlanSlotRequest: {
+      /** Format: uuid */
+      id: string;
+      /** Format: date */
+      date: string;
+      meal: components['schemas']['MealEnum'];
+      /** Format: uuid */
+      recipeId: string;
+      remind?: boolean;
+      /** Format: date-time */
+      updatedAt: string;
+    };
+    /** @enum {string} */
+    PlatformEnum:
+      'shortVideoA' | 'shortVideoB' | 'shortVideoC' | 'blog' | 'photo' | 'text';
+    Profile: {
+      /** Format: uuid */
+      readonly id: string;
+      /** Format: email */
+      readonly email: string | null;
+      displayName: string;
+      preferredRetailer: components['schemas']['RetailerEnum'];
+      notifyRecs: boolean;
+      notifyMeals: boolean;
+      /** Format: time */
+      breakfastTime: string;
+      /** Format: time */
+      lunchTime: string;
+      /** Format: time */
+      dinnerTime: string;
+      /** Format: date-time */
+      readonly createdAt: string;
+    };
+    /** @description The wire form of one entity. The context holds the owner as "user". */
+    Recipe: {
+      /** Format: uuid */
+      id: string;
+      title: string;
+      /** Format: uri */
+      sourceUrl: string | null;
+      platform: components['schemas']['PlatformEnum'] | null;
+      thumbnailKey: string | null;
+      servings: number;
+      isServingsEstimated: boolean;
+      ingredients: components['schemas']['Ingredient'][];
+      steps: string[];
+      /** Format: date-time */
+      createdAt: string;
+      /** Format: date-time */
+      updatedAt: string;
+      /** Format: double */
+      readonly kcalTotal: number;
+      /** Format: double */
+      readonly proteinG: number;
+      /** Format: double */
+      readonly fatG: number;
+      /** Format: double */
+      readonly carbG: number;
+      readonly nutritionComplete: boolean;
+      /** Format: uuid */
+      readonly savedFromRecipeId: string | null;
+    };
+    RecipePullResult: {
+      deletions: components['schemas']['Deletion'][];
+      cursor: string;
+      hasMore: boolean;
+      /**
+       * Format: date-time
+       * @description Lets a device correct its clock.
+       */
+      serverTime: string;
+      records: components['schemas']['Recipe'][];
+    };
+    /** @description Validates what orders the changes. The entity's serializer validates each record's content separately. */
+    RecipePushRequest: {
+      records: components['schemas']['RecipeRequest'][];
+      deletions: components['schemas']['DeletionRequest'][];
+    };
+    RecipePushResult: {
+      deletions: components['schemas']['Deletion'][];
+      rejections: components['schemas']['Rejection'][];
+      records: components['schemas']['Recipe'][];
+    };
+    /** @description The wire form of one entity. The context holds the owner as "user". */
+    RecipeRequest: {
+      /** Format: uuid */
+      id: string;
+      title: string;
+      /** Format: uri */
+      sourceUrl?: string | null;
+      platform?: components['schemas']['PlatformEnum'] | null;
+      thumbnailKey?: string | null;
+      servings: number;
+      isServingsEstimated?: boolean;
+      ingredients: components['schemas']['IngredientRequest'][];
+      steps: string[];
+      /** Format: date-time */
+      createdAt?: string;
+      /** Format: date-time */
+      updatedAt: string;
+    };
+    Rejection: {
+      /** Format: uuid */
+      id: string;
+      code: components['schemas']['ErrorCodeEnum'];
+      detail: string;
+    };
+    /** @enum {string} */
+    RetailerEnum:
+      'coupang' | 'kurly' | 'ssg' | 'lotteMart' | 'homeplus' | 'naverShopping';
+    SendCodeRequest: {
+      /** Format: email */
+      email: string;
+    };
+    Session: {
+      token: string;
+      profile: components['schemas']['Profile'];
+    };
+    Unit: {
+      id: string;
+      dimension: components['schemas']['DimensionEnum'];
+      /**
+       * Format: double
+       * @description Grams of a mass unit, or milliliters of a volume unit.
+       */
+      size: number | null;
+      nameKo: string;
+      nameEn: string;
+      spellings: string[];
+    };
+    UnitWeight: {
+      unitId: string;
+      /** Format: double */
+      grams: number;
+    };
+    VerifyCodeRequest: {
+      /** Format: email */
+      email: string;
+      code: string;
+    };
+  };
+  responses: never;
+  parameters: never;
+  requestBodies: never;
+  headers: never;
+  pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+  send_code: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['SendCodeRequest'];
+      };
+    };
+    responses: {
+      /** @description No response body */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description An error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+      /** @description An error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+    };
+  };
+  renew_session: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Session'];
+        };
+      };
+      /** @description An error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+      /** @description An error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+    };
+  };
+  revoke_session: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description No response body */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description An error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+      /** @description An error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+    };
+  };
+  verify_code: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['VerifyCodeRequest'];
+      };
+    };
+    responses: {
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Session'];
+        };
+      };
+      /** @description An error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+      /** @description An error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+    };
+  };
+  get_lexicon: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Lexicon'];
+        };
+      };
+      /** @description An error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+      /** @description An error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+    };
+  };
+  check_health: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description No response body */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description An error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+      /** @description An error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+    };
+  };
+  get_profile: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Profile'];
+        };
+      };
+      /** @description An error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+      /** @description An error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+    };
+  };
+  update_profile: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: {
+      content: {
+        'application/json': components['schemas']['PatchedProfileRequest'];
+      };
+    };
+    responses: {
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Profile'];
+        };
+      };
+      /** @description An error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+      /** @description An error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+    };
+  };
+  'pull_brand-prefs': {
+    parameters: {
+      query?: {
+        /** @description The `cursor` of the previous pull. */
+        since?: string;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['BrandPrefPullResult'];
+        };
+      };
+      /** @description An error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+      /** @description An error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+    };
+  };
+  'push_brand-prefs': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['BrandPrefPushRequest'];
+      };
+    };
+    responses: {
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['BrandPrefPushResult'];
+        };
+      };
+      /** @description An error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+      /** @description An error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+    };
+  };
+  'pull_cart-handoffs': {
+    parameters: {
+      query?: {
+        /** @description The `cursor` of the previous pull. */
+        since?: string;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['CartHandoffPullResult'];
+        };
+      };
+      /** @description An error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+      /** @description An error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+    };
+  };
+  'push_cart-handoffs': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['CartHandoffPushRequest'];
+      };
+    };
+    responses: {
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['CartHandoffPushResult'];
+        };
+      };
+      /** @description An error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+      /** @description An error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+    };
+  };
+  'pull_diary-entries': {
+    parameters: {
+      query?: {
+        /** @description The `cursor` of the previous pull. */
+        since?: string;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['DiaryEntryPullResult'];
+        };
+      };
+      /** @description An error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+      /** @description An error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+    };
+  };
+  'push_diary-entries': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['DiaryEntryPushRequest'];
+      };
+    };
+    responses: {
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['DiaryEntryPushResult'];
+        };
+      };
+      /** @description An error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+      /** @description An error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+    };
+  };
+  'pull_fridge-items': {
+    parameters: {
+      query?: {
+        /** @description The `cursor` of the previous pull. */
+        since?: string;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['FridgeItemPullResult'];
+        };
+      };
+      /** @description An error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+      /** @description An error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+    };
+  };
+  'push_fridge-items': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['FridgeItemPushRequest'];
+      };
+    };
+    responses: {
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['FridgeItemPushResult'];
+        };
+      };
+      /** @description An error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+      /** @description An error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+    };
+  };
+  'pull_plan-slots': {
+    parameters: {
+      query?: {
+        /** @description The `cursor` of the previous pull. */
+        since?: string;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['PlanSlotPullResult'];
+        };
+      };
+      /** @description An error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+      /** @description An error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+    };
+  };
+  'push_plan-slots': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['PlanSlotPushRequest'];
+      };
+    };
+    responses: {
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['PlanSlotPushResult'];
+        };
+      };
+      /** @description An error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+      /** @description An error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+    };
+  };
+  pull_recipes: {
+    parameters: {
+      query?: {
+        /** @description The `cursor` of the previous pull. */
+        since?: string;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['RecipePullResult'];
+        };
+      };
+      /** @description An error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+      /** @description An error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+    };
+  };
+  push_recipes: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['RecipePushRequest'];
+      };
+    };
+    responses: {
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['RecipePushResult'];
+        };
+      };
+      /** @description An error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+      /** @description An error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApiError'];
+        };
+      };
+    };
+  };
+}

@@ -1,0 +1,13 @@
+/** Sorts by ascending key, computing each key once. */
+export function sortByKey<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => number | string,
+): Item[] {
+  return items
+    .map(item => ({ item, key: getKey(item) }))
+    .sort(
+      (first, second) =>
+        Number(first.key > second.key) - Number(first.key < second.key),
+    )
+    .map(({ item }) => item);
+}
