@@ -1,0 +1,78 @@
+import React from 'react';
+import { View } from 'react-native';
+
+import { createStyles, radius, shadows, sizes, spacing } from '../../theme';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface SegmentedControlProps<Value> {
+  options: { value: Value; label: string }[];
+  value: Value;
+  onChange(value: NoInfer<Value>): void;
+  variant?: 'filled' | 'underline';
+}
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+  variant = 'filled',
+}: SegmentedControlProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.row, styles[`${variant}Row`]]}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}>
+            <View
+              style={[
+                styles.segment,
+                styles[`${variant}Segment`],
+                isSelected && styles[`${variant}Selected`],
+              ]}>
+              <Text
+                variant="label"
+                color={isSelected ? 'text' : 'textSecondary'}
+                align="center"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, isDark }) => ({
+  row: { flexDirection: 'row' },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 2 },
+  filledRow: {
+    borderRadius: radius.control,
+    backgroundColor: colors.surfaceVariant,
+  },
+  filledSegment: {
+    margin: spacing.xs,
+    borderRadius: radius.control - spacing.xs,
+  },
+  filledSelected: {
+    backgroundColor: isDark ? colors.outline : colors.surface,
+    boxShadow: shadows.segment,
+  },
+  underlineRow: { borderBottomWidth: 1, borderColor: colors.outline },
+  underlineSegment: {
+    marginBottom: -1,
+    borderBottomWidth: 2,
+    borderColor: 'transparent',
+  },
+  underlineSelected: { borderColor: colors.primary },
+}));

@@ -1,0 +1,73 @@
+import React, { type ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { sizes, spacing } from '../../theme';
+import { Icon, type IconName } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+export interface ListRowProps {
+  label: string;
+  onPress(): void;
+  icon?: IconName;
+  value?: string;
+  isDestructive?: boolean;
+  /** Replaces the chevron; null shows nothing. */
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A row of a menu or a settings card. */
+export function ListRow({
+  label,
+  onPress,
+  icon,
+  value,
+  isDestructive = false,
+  trailing,
+  style,
+}: ListRowProps) {
+  return (
+    <Touchable
+      aria-label={value ? `${label}, ${value}` : label}
+      onPress={() => onPress()}
+      style={[styles.row, style]}>
+      {icon && (
+        <Icon
+          name={icon}
+          color={isDestructive ? 'primaryText' : 'textSecondary'}
+        />
+      )}
+      <Text color={isDestructive ? 'primaryText' : 'text'} style={styles.label}>
+        {label}
+      </Text>
+      {value && (
+        <Text
+          variant="secondary"
+          color="textSecondary"
+          numberOfLines={1}
+          style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing === undefined ? (
+        <Icon name="chevron-right" size={20} color="textSecondary" />
+      ) : (
+        trailing
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  label: { flexGrow: 1, flexShrink: 1 },
+  value: { maxWidth: '50%' },
+});

@@ -1,0 +1,87 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { SyncBanner } from '../../components/feedback/SyncBanner';
+import { IconButton } from '../../components/forms/IconButton';
+import { TabHeader } from '../../components/layout/Header';
+import { Screen, ScrollBody } from '../../components/layout/Screen';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import {
+  RecipeCard,
+  RecipeCardSkeleton,
+} from '../../components/recipe/RecipeCard';
+import { Avatar } from '../../components/ui/Avatar';
+import { Touchable } from '../../components/ui/Touchable';
+import { useProfile } from '../../hooks/useProfile';
+import { useRecipes } from '../../hooks/useRecipes';
+import { usePullState } from '../../hooks/useRecords';
+import { useMainNavigation } from '../../navigation/types';
+import { spacing } from '../../theme';
+
+const RECIPE_PREVIEW_COUNT = 6;
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const navigation = useMainNavigation();
+  const { displayName } = useProfile();
+  const recipes = useRecipes();
+  const { isFirstPull } = usePullState('recipes');
+  return (
+    <Screen>
+      <TabHeader title={t('common.appName')} color="primaryText">
+        <IconButton
+          icon="magnify"
+          label={t('recipes.search')}
+          onPress={() =>
+            navigation.navigate('MyRecipes', { shouldFocusSearch: true })
+          }
+        />
+        <Touchable
+          aria-label={t('common.profile')}
+          onPress={() => navigation.navigate('Profile')}
+          style={styles.avatar}>
+          <Avatar name={displayName} />
+        </Touchable>
+      </TabHeader>
+      <SyncBanner entity="recipes" />
+      <ScrollBody contentContainerStyle={styles.body}>
+        {isFirstPull && <RecipeCardSkeleton />}
+        {!isFirstPull && recipes.length === 0 && (
+          <EmptyState
+            isCompact
+            illustration="stew"
+            gradient="butter"
+            title={t('recipes.emptyTitle')}
+            message={t('recipes.emptyMessage')}
+          />
+        )}
+        {recipes.length > 0 && (
+          <View>
+            <SectionHeader
+              title={t('recipes.myRecipes')}
+              count={recipes.length}
+              action={{
+                label: t('recipes.seeAll'),
+                opensScreen: true,
+                onPress: () => navigation.navigate('MyRecipes'),
+              }}
+            />
+            <View style={styles.cards}>
+              {recipes.slice(0, RECIPE_PREVIEW_COUNT).map(recipe => (
+                <RecipeCard key={recipe.id} recipe={recipe} />
+              ))}
+            </View>
+          </View>
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { marginRight: 6, padding: spacing.xs },
+  body: { gap: spacing.md },
+  cards: { gap: spacing.md },
+});

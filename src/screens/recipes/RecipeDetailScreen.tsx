@@ -1,0 +1,145 @@
+import React, { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Button } from '../../components/forms/Button';
+import { SegmentedControl } from '../../components/forms/SegmentedControl';
+import { Footer, Screen } from '../../components/layout/Screen';
+import { HeroLayout } from '../../components/recipe/HeroLayout';
+import { IngredientList } from '../../components/recipe/IngredientList';
+import { MissingRecipe } from '../../components/recipe/MissingRecipe';
+import { NutritionPanel } from '../../components/recipe/NutritionPanel';
+import { RecipeMenu } from '../../components/recipe/RecipeMenu';
+import { RecipeNotices } from '../../components/recipe/RecipeNotices';
+import { RecipeSummary } from '../../components/recipe/RecipeSummary';
+import { ServingsStepper } from '../../components/recipe/ServingsStepper';
+import { StepList } from '../../components/recipe/StepList';
+import { useRecord, useRecords, useSyncStatus } from '../../hooks/useRecords';
+import {
+  useMainNavigation,
+  type MainScreenProps,
+} from '../../navigation/types';
+import type { Recipe } from '../../services/types';
+import { radius, spacing } from '../../theme';
+
+type Tab = 'ingredients' | 'steps' | 'nutrition';
+
+export function RecipeDetailScreen({ route }: MainScreenProps<'RecipeDetail'>) {
+  const recipe = useRecord('recipes', route.params.recipeId);
+  // The key resets the chosen servings when the recipe's own servings change.
+  return recipe ? (
+    <RecipeDetail key={`${recipe.id}/${recipe.servings}`} recipe={recipe} />
+  ) : (
+    <MissingRecipe />
+  );
+}
+
+function RecipeDetail({ recipe }: { recipe: Recipe }) {
+  const { t } = useTranslation();
+  const navigation = useMainNavigation();
+  const [tab, setTab] = useState<Tab>('ingredients');
+  const [servings, setServings] = useState(recipe.servings);
+  const isNutritionPending = useSyncStatus('recipes', recipe.id) !== 'synced';
+  const cookedCount = useRecords('diary-entries').filter(
+    entry => entry.recipeId === recipe.id,
+  ).length;
+  const selection = { recipeId: recipe.id, servings };
+
+  const tabOptions: { value: Tab; label: string }[] = [
+    {
+      value: 'ingredients',
+      label: t('recipes.tabs.ingredients', {
+        total: recipe.ingredients.length,
+      }),
+    },
+    {
+      value: 'steps',
+      label: t('recipes.tabs.steps', { total: recipe.steps.length }),
+    },
+    { value: 'nutrition', label: t('recipes.tabs.nutrition') },
+  ];
+
+  return (
+    <Screen isFullBleed>
+      <HeroLayout
+        recipe={recipe}
+        actions={<RecipeMenu recipeId={recipe.id} />}
+        summary={<RecipeSummary recipe={recipe} cookedCount={cookedCount} />}
+        tabs={
+          <SegmentedControl
+            variant="underline"
+            options={tabOptions}
+            value={tab}
+            onChange={setTab}
+          />
+        }>
+        {(tab === 'ingredients' || tab === 'steps') && (
+          <View style={styles.controls}>
+            <ServingsStepper servings={servings} onChange={setServings} />
+            <Button
+              variant="tonal"
+              size="small"
+              icon="play"
+              label={t('recipes.startCooking')}
+              onPress={() => navigation.navigate('CookMode', selection)}
+              style={styles.cookButton}
+            />
+          </View>
+        )}
+        {tab === 'ingredients' && (
+          <>
+            <RecipeNotices recipe={recipe} />
+            <IngredientList
+              ingredients={recipe.ingredients}
+              scaleFactor={servings / recipe.servings}
+            />
+          </>
+        )}
+        {tab === 'steps' && <StepList steps={recipe.steps} />}
+        {tab === 'nutrition' &&
+          (isNutritionPending ? (
+            <EmptyState
+              isCompact
+              illustration="timer"
+              gradient="sky"
+              title={t('recipes.nutrition.pendingTitle')}
+              message={t('recipes.nutrition.pendingMessage')}
+            />
+          ) : (
+            <NutritionPanel recipe={recipe} servings={servings} />
+          ))}
+      </HeroLayout>
+      <Footer>
+        <Button
+          variant="secondary"
+          label={t('recipes.cookedThis')}
+          onPress={() =>
+            navigation.navigate('DiaryEntry', { recipeId: recipe.id })
+          }
+          style={styles.footerButton}
+        />
+        <Button
+          icon="cart-outline"
+          label={t('recipes.shop')}
+          onPress={() =>
+            navigation.navigate('CartBuilder', { recipes: [selection] })
+          }
+          style={styles.footerButton}
+        />
+      </Footer>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  cookButton: { paddingRight: spacing.lg, borderRadius: radius.pill },
+  footerButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+});

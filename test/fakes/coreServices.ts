@@ -1,0 +1,82 @@
+export function createMemoryStorage() {
+  const valueByKey = new Map();
+  return {
+    valueByKey,
+    getItem: async key => valueByKey.get(key) ?? null,
+    setItem: async (key, value) => void valueByKey.set(key, value),
+    removeItem: async key => void valueByKey.delete(key),
+    getAllKeys: async () => [...valueByKey.keys()],
+    getMany: async keys =>
+      Object.fromEntries(keys.map(key => [key, valueByKey.get(key) ?? null])),
+    setMany: async entries =>
+      Object.entries(entries).forEach(([key, value]) =>
+        valueByKey.set(key, value),
+      ),
+    removeMany: async keys => keys.forEach(key => valueByKey.delete(key)),
+  };
+}
+
+/** A request changes an undetermined `status` to `answer`. */
+export function createFakePermission() {
+  const permission = {
+    status: 'undetermined',
+    answer: 'granted',
+    getStatus: async () => permission.status,
+    request: jest.fn(async () => {
+      if (permission.status === 'undetermined') {
+        permission.status = permission.answer;
+      }
+      return permission.status;
+    }),
+  };
+  return permission;
+}
+
+function createFakeNetwork() {
+  const listeners = new Set();
+  const network = {
+    isOnline: true,
+    setOnline(isOnline) {
+      network.isOnline = isOnline;
+      listeners.forEach(listener => listener(isOnline));
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(network.isOnline);
+      return () => listeners.delete(listener);
+    },
+    socket: undefined,
+    openSocket: () => (network.socket = { send: jest.fn(), close: jest.fn() }),
+    /** Delivers a server event. */
+    announceTopic: topic => network.socket.onmessage({ data: topic }),
+  };
+  return network;
+}
+
+function createFakeLinks() {
+  const listeners = new Set();
+  return {
+    openUrl: jest.fn(async () => {}),
+    openSettings: jest.fn(async () => {}),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    receiveUrl: url => listeners.forEach(listener => listener(url)),
+  };
+}
+
+export function createFakeCoreServices(language) {
+  return {
+    secureStorage: createMemoryStorage(),
+    storage: createMemoryStorage(),
+    network: createFakeNetwork(),
+    links: createFakeLinks(),
+    clipboard: { readText: jest.fn(async () => '') },
+    sharing: { shareText: jest.fn(async () => {}) },
+    locale: {
+      getLanguageTags: () => [language],
+      getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    },
+  };
+}

@@ -1,0 +1,103 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildIngredient, buildPlanSlot, buildRecipe } from '../factories';
+import { pressButton, pressTab, renderApp, user } from '../renderApp';
+
+async function openRecipe(recipe, otherRecords = {}) {
+  const app = await renderApp({
+    records: { recipes: [recipe], ...otherRecords },
+  });
+  await pressButton(new RegExp(recipe.title));
+  return app;
+}
+
+test('scales the ingredients to the chosen servings', async () => {
+  await openRecipe(buildRecipe({ servings: 2 }));
+
+  await pressButton('More servings');
+  await pressButton('More servings');
+
+  expect(screen.getByText('400 g')).toBeOnTheScreen();
+});
+
+test('scales the total calories and keeps those of a serving', async () => {
+  await openRecipe(buildRecipe({ servings: 3, kcalTotal: 900 }));
+  await pressButton('More servings');
+  await pressButton('More servings');
+
+  await pressTab('Nutrition');
+  expect(screen.getByLabelText('300 kcal')).toBeOnTheScreen();
+  await pressTab('Total (5 servings)');
+  expect(screen.getByLabelText('1,500 kcal')).toBeOnTheScreen();
+});
+
+test('names the ingredients that approximate nutrition leaves out', async () => {
+  await openRecipe(
+    buildRecipe({
+      nutritionComplete: false,
+      ingredients: [buildIngredient('비법 육수', 1, '컵')],
+    }),
+  );
+
+  await pressTab('Nutrition');
+
+  expect(
+    screen.getByText('Approximate. Not counted: 비법 육수.'),
+  ).toBeOnTheScreen();
+});
+
+test('corrects estimated servings in one tap', async () => {
+  const { server } = await openRecipe(
+    buildRecipe({ servings: 2, isServingsEstimated: true }),
+  );
+
+  await pressButton('4 servings');
+
+  expect(server.getRecords('recipes')).toMatchObject([
+    { servings: 4, isServingsEstimated: false },
+  ]);
+});
+
+test('shows the original text of an amount that needs review', async () => {
+  await openRecipe(
+    buildRecipe({
+      ingredients: [
+        buildIngredient('돼지고기', 2009, '', {
+          needsReview: true,
+          originalText: '돼지고기 2009',
+        }),
+      ],
+    }),
+  );
+
+  expect(screen.getByText('Read as “돼지고기 2009”')).toBeOnTheScreen();
+});
+
+test('opens the source link', async () => {
+  const sourceUrl = 'https://www.youtube.com/shorts/abcdefghijk';
+  const { device } = await openRecipe(
+    buildRecipe({ platform: 'shortVideoA', sourceUrl }),
+  );
+
+  await user.press(screen.getByRole('link', { name: /Watch the video/ }));
+
+  expect(device.links.openUrl).toHaveBeenCalledWith(sourceUrl);
+});
+
+test('deletes the recipe and its plan slots after stating their count', async () => {
+  const recipe = buildRecipe();
+  const slots = ['lunch', 'dinner'].map(meal =>
+    buildPlanSlot({ meal, recipeId: recipe.id }),
+  );
+  const { server } = await openRecipe(recipe, { 'plan-slots': slots });
+
+  await pressButton('More');
+  await pressButton('Delete');
+  expect(screen.getByText(/clears 2 meals/)).toBeOnTheScreen();
+  await pressButton('Delete');
+
+  expect([
+    ...server.getRecords('recipes'),
+    ...server.getRecords('plan-slots'),
+  ]).toEqual([]);
+});
