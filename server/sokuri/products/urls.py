@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from sokuri.products.views import AlternativesView
+
+urlpatterns = [path("products/alternatives", AlternativesView.as_view())]
