@@ -215,6 +215,59 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /products/alternatives:
+    get:
+      operationId: find_alternatives
+      description: 'Returns the catalog''s products for an ingredient: the named brand''s,
+        its company''s, then the others.'
+      parameters:
+      - in: query
+        name: brand
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+        description: A brand or a company, as typed.
+      - in: query
+        name: grams
+        schema:
+          type: number
+          format: double
+          maximum: 1000000000.0
+          minimum: 0
+          default: 0.0
+        description: The quantity needed. Milliliters count as grams.
+      - in: query
+        name: name
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description: The ingredient, in Korean or English.
+        required: true
+      tags:
+      - products
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Alternatives'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /sync/brand-prefs:
     get:
       operationId: pull_brand-prefs
@@ -631,6 +684,28 @@ paths:
                 $ref: '#/components/schemas/ApiError'
 components:
   schemas:
+    Alternatives:
+      type: object
+      properties:
+        brand:
+          type: string
+          nullable: true
+          description: The display name of the recognized brand.
+        suggestedBrands:
+          type: array
+          items:
+            type: string
+          description: The brands that make the ingredient, best known first.
+        products:
+          type: array
+          items:
+            $ref: '#/components/schemas/Product'
+          description: In rank order. Empty if neither the named brand nor its company
+            makes the ingredient.
+      required:
+      - brand
+      - products
+      - suggestedBrands
     ApiError:
       type: object
       properties:
@@ -1558,6 +1633,31 @@ components:
       - photo
       - text
       type: string
+    Product:
+      type: object
+      properties:
+        id:
+          type: string
+        brand:
+          type: string
+        name:
+          type: string
+          description: The shelf name, without the brand.
+        packageSize:
+          type: string
+          description: Display text such as "500 g"; empty if unknown.
+        relation:
+          $ref: '#/components/schemas/RelationEnum'
+        coversNeed:
+          type: boolean
+          description: False only if one package is known to hold less than `grams`.
+      required:
+      - brand
+      - coversNeed
+      - id
+      - name
+      - packageSize
+      - relation
     Profile:
       type: object
       properties:
@@ -1824,6 +1924,12 @@ components:
       - code
       - detail
       - id
+    RelationEnum:
+      enum:
+      - brand
+      - company
+      - other
+      type: string
     RetailerEnum:
       enum:
       - coupang
