@@ -1,0 +1,86 @@
+import type { FridgeItem, Recipe } from '../services/types';
+import type { CalendarDate } from './dates';
+import { getExpiryStatus } from './expiry';
+import {
+  identifyFood,
+  type FoodIdentity,
+  type NamedFood,
+} from './foodIdentity';
+import type { Lexicon } from './Lexicon';
+
+/** What the fridge holds. An item that is expired or has a quantity of 0 is not usable. */
+export interface FridgeStock {
+  /** The usable items that expire within 2 days. */
+  expiringItems: readonly FridgeItem[];
+  /** The usable items that match one of `ingredients`, each once. */
+  findItems(ingredients: readonly NamedFood[]): FridgeItem[];
+  hasIngredient(ingredient: NamedFood): boolean;
+  /** Counts each purchasable food once, as the cart lists it. */
+  countAtHand(recipe: { ingredients: readonly NamedFood[] }): {
+    atHandCount: number;
+    totalCount: number;
+  };
+  /** The recipes that use one of `fridgeItems`, usable or not, in their given order. */
+  findRecipesUsing(
+    recipes: readonly Recipe[],
+    fridgeItems: readonly FridgeItem[],
+  ): Recipe[];
+}
+
+/** Returns a lookup of the `items` that are the same food as an identity, or have the same normalized name. */
+function indexItems(items: readonly FridgeItem[], lexicon: Lexicon) {
+  const itemsByKey = new Map<string, FridgeItem[]>();
+  for (const item of items) {
+    const { key, nameKey } = identifyFood(item, lexicon);
+    for (const indexKey of new Set([key, nameKey])) {
+      itemsByKey.set(indexKey, [...(itemsByKey.get(indexKey) ?? []), item]);
+    }
+  }
+  return {
+    hasMatch: ({ key, nameKey }: FoodIdentity) =>
+      itemsByKey.has(key) || itemsByKey.has(nameKey),
+    findMatches: ({ key, nameKey }: FoodIdentity) =>
+      [key, nameKey].flatMap(indexKey => itemsByKey.get(indexKey) ?? []),
+  };
+}
+
+export function createFridgeStock(
+  items: readonly FridgeItem[],
+  lexicon: Lexicon,
+  today: CalendarDate,
+): FridgeStock {
+  const identify = (namedFood: NamedFood) => identifyFood(namedFood, lexicon);
+  const usableItems = items.filter(
+    ({ quantity, expiresOn }) =>
+      quantity > 0 && getExpiryStatus(expiresOn, today) !== 'expired',
+  );
+  const usableIndex = indexItems(usableItems, lexicon);
+  return {
+    expiringItems: usableItems.filter(
+      ({ expiresOn }) => getExpiryStatus(expiresOn, today) === 'expiring',
+    ),
+    findItems: ingredients => [
+      ...new Set(ingredients.map(identify).flatMap(usableIndex.findMatches)),
+    ],
+    hasIngredient: ingredient => usableIndex.hasMatch(identify(ingredient)),
+    countAtHand({ ingredients }) {
+      const identities = ingredients
+        .map(identify)
+        .filter(({ isPurchasable }) => isPurchasable);
+      return {
+        atHandCount: countFoods(identities.filter(usableIndex.hasMatch)),
+        totalCount: countFoods(identities),
+      };
+    },
+    findRecipesUsing(recipes, fridgeItems) {
+      const { hasMatch } = indexItems(fridgeItems, lexicon);
+      return recipes.filter(({ ingredients }) =>
+        ingredients.some(ingredient => hasMatch(identify(ingredient))),
+      );
+    },
+  };
+}
+
+function countFoods(identities: FoodIdentity[]): number {
+  return new Set(identities.map(({ key }) => key)).size;
+}
