@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from sokuri.media.views import MediaFileView, MediaUploadView
+
+urlpatterns = [
+    path("media", MediaUploadView.as_view()),
+    path("media/<slug:key>", MediaFileView.as_view()),
+]
