@@ -215,6 +215,84 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /media:
+    post:
+      operationId: upload_media
+      description: Stores an image. It is deleted after a day unless a record refers
+        to its key.
+      tags:
+      - media
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/MediaUploadRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MediaFile'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /media/{key}:
+    get:
+      operationId: get_media
+      description: Returns the image to its owner, and to others while a visible public
+        entry uses it or its recipe.
+      parameters:
+      - in: path
+        name: key
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: size
+        schema:
+          enum:
+          - display
+          - thumbnail
+          type: string
+          default: display
+          minLength: 1
+      tags:
+      - media
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /products/alternatives:
     get:
       operationId: find_alternatives
@@ -1487,6 +1565,26 @@ components:
       - lunch
       - dinner
       type: string
+    MediaFile:
+      type: object
+      properties:
+        key:
+          type: string
+      required:
+      - key
+    MediaUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+          description: A JPEG, PNG, WebP or HEIC image.
+        uploadId:
+          type: string
+          format: uuid
+          description: Repeating an upload with this id returns the same key.
+      required:
+      - file
     PatchedProfileRequest:
       type: object
       properties:
