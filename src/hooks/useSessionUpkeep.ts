@@ -3,6 +3,7 @@ import { isAxiosError } from 'axios';
 import { useEffect, useEffectEvent } from 'react';
 
 import { renewSession } from '../services/authService';
+import { getErrorCode } from '../services/errors';
 import {
   useAuth,
   useHttpClient,
@@ -32,13 +33,15 @@ export function useSessionUpkeep(): void {
     },
   });
 
-  const expireSession = useEffectEvent(() => signOut('expired'));
+  const endSession = useEffectEvent(signOut);
   useEffect(() => {
     const interceptorId = http.interceptors.response.use(
       undefined,
       (error: unknown) => {
         if (isAxiosError(error) && error.response?.status === 401) {
-          void expireSession();
+          void endSession(
+            getErrorCode(error) === 'account_deleted' ? 'requested' : 'expired',
+          );
         }
         throw error;
       },

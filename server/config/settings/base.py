@@ -148,6 +148,7 @@ SPECTACULAR_SETTINGS = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
         "ErrorCodeEnum": "sokuri.core.errors.ErrorCode",
+        "FeedbackCategoryEnum": "sokuri.accounts.models.FeedbackCategory",
         "FridgeCategoryEnum": "sokuri.fridge.models.FridgeCategory",
         "ImportErrorEnum": "sokuri.imports.models.ImportErrorCode",
         "ImportStatusEnum": "sokuri.imports.models.ImportStatus",

@@ -1,12 +1,12 @@
 from typing import Any, cast
 
 from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
-from rest_framework.exceptions import AuthenticationFailed
 from rest_framework.request import Request
 from rest_framework_simplejwt.authentication import JWTAuthentication
 
 from sokuri.accounts.models import DeviceSession, User
-from sokuri.accounts.sessions import find_session
+from sokuri.accounts.sessions import find_session, is_user_deleted
+from sokuri.core.errors import ApiError, ErrorCode
 
 
 class SessionTokenAuthentication(JWTAuthentication):
@@ -16,10 +16,12 @@ class SessionTokenAuthentication(JWTAuthentication):
         raw_token = self.get_raw_token(self.get_header(request) or b"")
         if raw_token is None:
             return None
-        session = find_session(self.get_validated_token(raw_token))
-        if session is None:
-            raise AuthenticationFailed("The session was revoked.")
-        return session.user, session
+        token = self.get_validated_token(raw_token)
+        if session := find_session(token):
+            return session.user, session
+        if is_user_deleted(token):
+            raise ApiError(ErrorCode.ACCOUNT_DELETED, "The user of the token was deleted.")
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "The session was revoked.")
 
 
 class SessionTokenScheme(SimpleJWTScheme):

@@ -52,3 +52,40 @@ class SignInCode(models.Model):
     code_hash = models.CharField(max_length=64)
     guess_count = models.PositiveSmallIntegerField(default=0)
     expires_at = models.DateTimeField()
+
+
+class SocialIdentity(models.Model):
+    """An OpenID Connect subject that signs in as `user`."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="social_identities")
+    issuer = models.CharField(max_length=255)
+    subject = models.CharField(max_length=255)
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["issuer", "subject"], name="one_user_per_subject")]
+
+
+class FeedbackCategory(models.TextChoices):
+    IMPORT = "import"
+    BUG = "bug"
+    IDEA = "idea"
+    OTHER = "other"
+
+
+class Feedback(models.Model):
+    id = models.UUIDField(primary_key=True, default=uuid4)
+    user = models.ForeignKey(User, on_delete=models.CASCADE)
+    category = models.CharField(max_length=10, choices=FeedbackCategory)
+    text = models.CharField(max_length=2000)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        verbose_name_plural = "feedback"
+
+
+class DeletionRequest(models.Model):
+    """The record that an account was deleted. It outlives the user and holds only their random id."""
+
+    user_id = models.UUIDField(primary_key=True)
+    requested_at = models.DateTimeField(default=timezone.now)
+    completed_at = models.DateTimeField(null=True)

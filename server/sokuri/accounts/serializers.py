@@ -2,7 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from sokuri.accounts.models import User
+from sokuri.accounts.models import Feedback, User
 from sokuri.accounts.sign_in_codes import CODE_LENGTH
 from sokuri.core.validation import TextField
 
@@ -41,3 +41,29 @@ class VerifyCodeSerializer(SendCodeSerializer):
 class SessionSerializer(serializers.Serializer[Any]):
     token = serializers.CharField()
     profile = ProfileSerializer()
+
+
+class ProviderSerializer(serializers.Serializer[Any]):
+    id = serializers.CharField()
+    name = serializers.CharField()
+    issuer = serializers.CharField()
+    client_id = serializers.CharField()
+    redirect_url = serializers.CharField()
+
+
+class NonceSerializer(serializers.Serializer[Any]):
+    nonce = serializers.CharField()
+
+
+class VerifyIdTokenSerializer(serializers.Serializer[Any]):
+    provider_id = serializers.CharField(max_length=50)
+    id_token = serializers.CharField(max_length=8192)
+
+
+class FeedbackSerializer(serializers.ModelSerializer[Feedback]):
+    text = TextField(max_length=2000)
+
+    class Meta:
+        model = Feedback
+        fields = ["id", "category", "text", "created_at"]
+        read_only_fields = ["id", "created_at"]

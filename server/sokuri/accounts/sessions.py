@@ -3,9 +3,10 @@
 from django.utils import timezone
 from rest_framework_simplejwt.tokens import AccessToken, Token
 
-from sokuri.accounts.models import DeviceSession, User
+from sokuri.accounts.models import DeletionRequest, DeviceSession, User
 
 SESSION_CLAIM = "sid"
+USER_CLAIM = "sub"
 
 
 def start_session(user: User) -> str:
@@ -20,9 +21,14 @@ def renew_session(session: DeviceSession) -> str:
 def issue_token(session: DeviceSession) -> str:
     token = AccessToken()
     token[SESSION_CLAIM] = str(session.id)
+    token[USER_CLAIM] = str(session.user_id)
     return str(token)
 
 
 def find_session(token: Token) -> DeviceSession | None:
     """Return the session of a verified `token`, or None if it was revoked."""
     return DeviceSession.objects.select_related("user").filter(pk=token.get(SESSION_CLAIM)).first()
+
+
+def is_user_deleted(token: Token) -> bool:
+    return DeletionRequest.objects.filter(user_id=token.get(USER_CLAIM)).exists()

@@ -15,6 +15,7 @@ class ErrorCode(models.TextChoices):
     SERVICE_UNAVAILABLE = "service_unavailable"
     SERVER_ERROR = "server_error"
 
+    ACCOUNT_DELETED = "account_deleted"
     CODE_INCORRECT = "code_incorrect"
     CODE_EXPIRED = "code_expired"
     MAIL_UNAVAILABLE = "mail_unavailable"
@@ -35,6 +36,7 @@ class ErrorCode(models.TextChoices):
 
 STATUS_BY_CODE = {
     ErrorCode.UNAUTHENTICATED: HTTPStatus.UNAUTHORIZED,
+    ErrorCode.ACCOUNT_DELETED: HTTPStatus.UNAUTHORIZED,
     ErrorCode.FORBIDDEN: HTTPStatus.FORBIDDEN,
     ErrorCode.NOT_FOUND: HTTPStatus.NOT_FOUND,
     ErrorCode.RETRY_NOT_ALLOWED: HTTPStatus.CONFLICT,

@@ -16,7 +16,7 @@ def get_group_name(user_id: UUID) -> str:
 
 
 def publish_change(user_id: UUID, topic: str) -> None:
-    """After commit, tell the user's devices that `topic` changed: a sync entity, "imports" or "session"."""
+    """After commit, tell the user's devices that `topic` changed: a sync entity, "imports" or "profile"."""
 
     def send_event() -> None:
         channel_layer = get_channel_layer()

@@ -15,6 +15,7 @@ export const errors: Korean<typeof source> = {
   service_unavailable:
     '지금은 서버가 응답하지 않아요. 잠시 후에 다시 시도해 주세요.',
   server_error: '문제가 생겼어요. 잠시 후에 다시 시도해 주세요.',
+  account_deleted: '삭제된 계정이에요.',
   code_incorrect: '코드가 맞지 않아요. 다시 확인해 주세요.',
   code_expired: '더 이상 쓸 수 없는 코드예요. 새 코드를 받아 주세요.',
   mail_unavailable: '메일을 보내지 못했어요. 잠시 후에 다시 시도해 주세요.',

@@ -1,11 +1,15 @@
+from http import HTTPStatus
+
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from sokuri.accounts.authentication import get_user
+from sokuri.accounts.deletion import request_deletion
 from sokuri.accounts.models import User
 from sokuri.accounts.serializers import ProfileSerializer
+from sokuri.sync.events import publish_change
 
 
 class ProfileView(APIView):
@@ -21,4 +25,13 @@ class ProfileView(APIView):
         # Saving the whole row could overwrite a concurrent change to another field, such as a deletion request.
         User.objects.filter(pk=user.pk).update(**serializer.validated_data)
         user.refresh_from_db()
+        publish_change(user.id, "profile")
         return Response(ProfileSerializer(user).data)
+
+
+class DeletionView(APIView):
+    @extend_schema(operation_id="request_deletion", request=None, responses={202: None})
+    def post(self, request: Request) -> Response:
+        """Signs out every device at once. A scheduled task then purges the user's rows and files."""
+        request_deletion(get_user(request))
+        return Response(status=HTTPStatus.ACCEPTED)
