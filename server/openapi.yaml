@@ -30,6 +30,59 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /auth/nonce:
+    post:
+      operationId: create_nonce
+      description: Issues the single-use nonce of an authorization request.
+      tags:
+      - auth
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Nonce'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/providers:
+    get:
+      operationId: list_providers
+      description: Lists the OpenID Connect providers. Social sign-in is off while
+        the list is empty.
+      tags:
+      - auth
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Provider'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /auth/session:
     post:
       operationId: renew_session
@@ -79,6 +132,37 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /auth/social:
+    post:
+      operationId: verify_id_token
+      description: Exchanges a provider's ID token for a bearer token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyIdTokenRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /auth/verify:
     post:
       operationId: verify_code
@@ -97,6 +181,66 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /feedback:
+    get:
+      operationId: list_feedback
+      description: Lists the user's latest 100 messages, newest first.
+      tags:
+      - feedback
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Feedback'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: send_feedback
+      tags:
+      - feedback
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FeedbackRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Feedback'
           description: ''
         4XX:
           description: An error
@@ -203,6 +347,30 @@ paths:
               schema:
                 $ref: '#/components/schemas/Profile'
           description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /me/deletion:
+    post:
+      operationId: request_deletion
+      description: Signs out every device at once. A scheduled task then purges the
+        user's rows and files.
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '202':
+          description: No response body
         4XX:
           description: An error
           content:
@@ -1237,6 +1405,7 @@ components:
       - rate_limited
       - service_unavailable
       - server_error
+      - account_deleted
       - code_incorrect
       - code_expired
       - mail_unavailable
@@ -1251,6 +1420,46 @@ components:
       - image_too_large
       - own_entry
       type: string
+    Feedback:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        category:
+          $ref: '#/components/schemas/FeedbackCategoryEnum'
+        text:
+          type: string
+          maxLength: 2000
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - category
+      - createdAt
+      - id
+      - text
+    FeedbackCategoryEnum:
+      enum:
+      - import
+      - bug
+      - idea
+      - other
+      type: string
+    FeedbackRequest:
+      type: object
+      properties:
+        category:
+          $ref: '#/components/schemas/FeedbackCategoryEnum'
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - category
+      - text
     Food:
       type: object
       properties:
@@ -1585,6 +1794,13 @@ components:
           description: Repeating an upload with this id returns the same key.
       required:
       - file
+    Nonce:
+      type: object
+      properties:
+        nonce:
+          type: string
+      required:
+      - nonce
     PatchedProfileRequest:
       type: object
       properties:
@@ -1801,6 +2017,25 @@ components:
       - notifyMeals
       - notifyRecs
       - preferredRetailer
+    Provider:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        issuer:
+          type: string
+        clientId:
+          type: string
+        redirectUrl:
+          type: string
+      required:
+      - clientId
+      - id
+      - issuer
+      - name
+      - redirectUrl
     Recipe:
       type: object
       description: The wire form of one entity. The context holds the owner as "user".
@@ -2111,6 +2346,20 @@ components:
       required:
       - code
       - email
+    VerifyIdTokenRequest:
+      type: object
+      properties:
+        providerId:
+          type: string
+          minLength: 1
+          maxLength: 50
+        idToken:
+          type: string
+          minLength: 1
+          maxLength: 8192
+      required:
+      - idToken
+      - providerId
   securitySchemes:
     jwtAuth:
       type: http
