@@ -303,6 +303,175 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /imports:
+    get:
+      operationId: list_imports
+      description: Lists the user's imports, newest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          format: uuid
+        description: The nextCursor of the previous page.
+      tags:
+      - imports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJobPage'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: create_import
+      description: Answers 201 with a new job, or 200 with the existing job for a
+        replayed request or a duplicate link.
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateImportRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJob'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJob'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /imports/{id}:
+    get:
+      operationId: get_import
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJob'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: dismiss_import
+      description: Removes the job from the list. Its recipe stays, and it still counts
+        toward the daily limit.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /imports/{id}/retry:
+    post:
+      operationId: retry_import
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJob'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /me:
     get:
       operationId: get_profile
@@ -1207,6 +1376,35 @@ components:
       - items
       - retailer
       - updatedAt
+    CreateImportRequest:
+      type: object
+      description: Exactly one of url, photoKey and text is required.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client, so that a replayed request returns the
+            same job.
+        url:
+          type: string
+          description: A link, or text that has one.
+          maxLength: 5000
+        photoKey:
+          type: string
+          minLength: 1
+          maxLength: 32
+        text:
+          type: string
+          minLength: 1
+          description: A pasted recipe.
+          maxLength: 20000
+        failedJobId:
+          type: string
+          format: uuid
+          description: 'With text: the job whose source URL, title and thumbnail carry
+            over.'
+      required:
+      - id
     Deletion:
       type: object
       properties:
@@ -1640,6 +1838,119 @@ components:
       - name
       - quantity
       - updatedAt
+    ImportDraft:
+      type: object
+      properties:
+        title:
+          type: string
+        servings:
+          type: integer
+        ingredients:
+          type: array
+          items:
+            $ref: '#/components/schemas/Ingredient'
+        steps:
+          type: array
+          items:
+            type: string
+      required:
+      - ingredients
+      - servings
+      - steps
+      - title
+    ImportErrorEnum:
+      enum:
+      - no_recipe
+      - timeout
+      - source_private
+      - source_removed
+      - source_blocked
+      - source_unreachable
+      - source_too_large
+      - source_unsupported
+      - internal_error
+      type: string
+    ImportJob:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/ImportStatusEnum'
+        platform:
+          $ref: '#/components/schemas/PlatformEnum'
+        sourceUrl:
+          type: string
+          format: uri
+          nullable: true
+          maxLength: 600
+        title:
+          type: string
+          maxLength: 120
+        thumbnailKey:
+          type: string
+          nullable: true
+        error:
+          allOf:
+          - $ref: '#/components/schemas/ImportErrorEnum'
+          nullable: true
+        attemptCount:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        canRetry:
+          type: boolean
+        recipeId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null again once the recipe is deleted.
+        draft:
+          allOf:
+          - $ref: '#/components/schemas/ImportDraft'
+          nullable: true
+          readOnly: true
+          description: All that a failed job found.
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - attemptCount
+      - canRetry
+      - createdAt
+      - draft
+      - error
+      - id
+      - platform
+      - recipeId
+      - sourceUrl
+      - status
+      - thumbnailKey
+      - title
+    ImportJobPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportJob'
+        nextCursor:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    ImportStatusEnum:
+      enum:
+      - queued
+      - fetching
+      - transcribing
+      - extracting
+      - done
+      - failed
+      type: string
     Ingredient:
       type: object
       properties:
