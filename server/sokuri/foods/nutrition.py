@@ -3,24 +3,21 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+from sokuri.foods.matching import match_food
+from sokuri.foods.portions import Portion
+from sokuri.foods.table import Food
+from sokuri.foods.weights import compute_grams
 
-@dataclass(frozen=True)
-class Portion:
-    """An ingredient as its author wrote it."""
+__all__ = ["Nutrition", "Portion", "PortionNutrition", "compute_nutrition", "estimate_servings"]
 
-    name: str
-    amount: float | None = None
-    amount_max: float | None = None
-    unit: str = ""
-    group: str = ""
-    note: str = ""
-    # The quantity may be misread, so it is not counted until the user confirms it.
-    needs_review: bool = False
+KCAL_PER_SERVING = 550
+GRAMS_PER_SERVING = 450
+MAX_ESTIMATED_SERVINGS = 12
 
 
 @dataclass(frozen=True)
 class PortionNutrition:
-    """`grams` and `kcal` are None if the portion is not counted."""
+    """`grams` and `kcal` describe the part that is eaten, and are None if the portion is not counted."""
 
     food_id: str | None
     fdc_id: int | None
@@ -40,4 +37,32 @@ class Nutrition:
 
 def compute_nutrition(portions: Sequence[Portion], *, steps: Sequence[str] = ()) -> Nutrition:
     """Return the nutrition of each portion, in order, and the totals. A portion without a food is not counted."""
-    return Nutrition([PortionNutrition(None, None, None, None) for _ in portions], 0, 0, 0, 0, is_complete=False)
+    foods = [match_food(portion.name) for portion in portions]
+    weights = [
+        compute_grams(portion, food) if food and not portion.needs_review else None
+        for portion, food in zip(portions, foods, strict=True)
+    ]
+    results = [create_portion_nutrition(food, grams) for food, grams in zip(foods, weights, strict=True)]
+    counted = [(food.per_100_g, grams / 100) for food, grams in zip(foods, weights, strict=True) if food and grams]
+    return Nutrition(
+        portions=results,
+        kcal_total=round(sum(result.kcal or 0 for result in results), 1),
+        protein_g=round(sum(nutrients.protein_g * factor for nutrients, factor in counted), 1),
+        fat_g=round(sum(nutrients.fat_g * factor for nutrients, factor in counted), 1),
+        carb_g=round(sum(nutrients.carb_g * factor for nutrients, factor in counted), 1),
+        is_complete=all(result.kcal is not None for result in results),
+    )
+
+
+def estimate_servings(nutrition: Nutrition) -> int:
+    """Estimate the servings of a source that states none, from its energy or, for a light dish, its weight."""
+    total_grams = sum(portion.grams or 0 for portion in nutrition.portions if portion.kcal)
+    servings = max(nutrition.kcal_total / KCAL_PER_SERVING, total_grams / GRAMS_PER_SERVING)
+    return min(max(round(servings), 1), MAX_ESTIMATED_SERVINGS)
+
+
+def create_portion_nutrition(food: Food | None, grams: float | None) -> PortionNutrition:
+    if food is None:
+        return PortionNutrition(food_id=None, fdc_id=None, grams=None, kcal=None)
+    kcal = None if grams is None else round(grams / 100 * food.per_100_g.kcal, 1)
+    return PortionNutrition(food_id=food.id, fdc_id=food.fdc_id, grams=grams, kcal=kcal)
