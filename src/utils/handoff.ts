@@ -1,0 +1,118 @@
+/** A handoff opens the checked rows at a retailer, one search at a time. */
+import type { BrandPref, Retailer } from '../services/types';
+import type { CartRow } from './cartRows';
+import type { Lexicon } from './Lexicon';
+import type { Quantity } from './quantities';
+import { parseQuantity } from './quantityTotals';
+
+export type BrandChoice = Pick<
+  BrandPref,
+  'brand' | 'productName' | 'packageSize'
+>;
+
+/** A copy of a row, so that a later change to a recipe or the fridge does not move the position. */
+export interface HandoffItem {
+  key: string;
+  name: string;
+  query: string;
+  purchase: Quantity[];
+  packageSize: string;
+  isOpened: boolean;
+}
+
+export interface Handoff {
+  /** Also the id of its CartHandoff record. */
+  id: string;
+  retailer: Retailer;
+  createdAt: string;
+  items: HandoffItem[];
+  /** The next item to open; `items.length` after the last one. */
+  index: number;
+}
+
+/** For example "고추장", "청정원 고추장" or "청정원 순창 찰고추장 500 g". */
+export function describeProduct(
+  shopName: string,
+  choice: BrandChoice | undefined,
+): string {
+  return [choice?.brand, choice?.productName || shopName, choice?.packageSize]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** Shops list a size without a space: 500g. */
+export function buildSearchQuery(
+  shopName: string,
+  choice: BrandChoice | undefined,
+): string {
+  return describeProduct(
+    shopName,
+    choice && { ...choice, packageSize: choice.packageSize?.replace(/ /g, '') },
+  );
+}
+
+export function toHandoffItem(
+  { key, name, shopName, purchase }: CartRow,
+  choice: BrandChoice | undefined,
+): HandoffItem {
+  return {
+    key,
+    name,
+    query: buildSearchQuery(shopName, choice),
+    purchase,
+    packageSize: choice?.packageSize ?? '',
+    isOpened: false,
+  };
+}
+
+export function markCurrentItemOpened(handoff: Handoff): Handoff {
+  return {
+    ...handoff,
+    items: handoff.items.map((item, index) =>
+      index === handoff.index ? { ...item, isOpened: true } : item,
+    ),
+    index: handoff.index + 1,
+  };
+}
+
+export function getOpenedItems({ items }: Handoff): HandoffItem[] {
+  return items.filter(({ isOpened }) => isOpened);
+}
+
+/** Whether `handoff` opens exactly these `items` at this `retailer`. */
+export function isHandoffOf(
+  handoff: Handoff,
+  retailer: Retailer,
+  items: HandoffItem[],
+): boolean {
+  const joinQueries = (list: HandoffItem[]) =>
+    list.map(({ query }) => query).join('\n');
+  return (
+    handoff.retailer === retailer &&
+    joinQueries(handoff.items) === joinQueries(items)
+  );
+}
+
+/**
+ * The chosen package, or else the needed weight or whole count. Returns null for a seasoning or a volume, because
+ * nobody buys 5 g of salt or a spoon of oil.
+ */
+export function estimateBoughtQuantity(
+  { key, purchase, packageSize }: HandoffItem,
+  lexicon: Lexicon,
+): Quantity | null {
+  const packageQuantity = parseQuantity(packageSize, lexicon);
+  const [need] = purchase;
+  if (
+    packageQuantity ||
+    !need?.amount ||
+    lexicon.getFood(key)?.category === 'sauce'
+  ) {
+    return packageQuantity;
+  }
+  const dimension = lexicon.findUnit(need.unit)?.dimension ?? 'count';
+  if (dimension === 'count') {
+    return { amount: Math.ceil(need.amount), unit: need.unit };
+  }
+  return dimension === 'mass' ? need : null;
+}
