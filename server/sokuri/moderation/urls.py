@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from sokuri.moderation.views import ReportView
+
+urlpatterns = [path("entries/<uuid:entry_id>/report", ReportView.as_view())]

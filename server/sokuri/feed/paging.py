@@ -1,0 +1,22 @@
+"""Keyset paging in descending id order. A cursor is the last id of a page, so changes never shift the next page."""
+
+from dataclasses import dataclass
+from typing import Generic, TypeVar
+
+PAGE_SIZE = 20
+# The extra row shows whether another page exists.
+FETCH_SIZE = PAGE_SIZE + 1
+FIRST_CURSOR = 2**63 - 1
+
+ItemT = TypeVar("ItemT")
+
+
+@dataclass(frozen=True)
+class Page(Generic[ItemT]):
+    results: list[ItemT]
+    next_cursor: int | None
+
+
+def get_next_cursor(fetched_ids: list[int]) -> int | None:
+    """Return the cursor after the first PAGE_SIZE of `fetched_ids`, or None if no id follows them."""
+    return fetched_ids[PAGE_SIZE - 1] if len(fetched_ids) > PAGE_SIZE else None
