@@ -194,6 +194,216 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /entries/{entry_id}/like:
+    post:
+      operationId: like_entry
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - entries
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LikeState'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: unlike_entry
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - entries
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LikeState'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /entries/{entry_id}/recipe:
+    get:
+      operationId: get_shared_recipe
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - entries
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SharedRecipe'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /entries/{entry_id}/recipe/copy:
+    post:
+      operationId: save_shared_recipe
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - entries
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recipe'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /entries/{entry_id}/report:
+    post:
+      operationId: report_entry
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /feed:
+    get:
+      operationId: list_feed
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          oneOf:
+          - type: string
+            default: ''
+            pattern: ^[0-9]{0,18}$
+          - type: string
+            maxLength: 0
+        description: A page's nextCursor.
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+        description: Part of a dish name or note.
+      tags:
+      - feed
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostPage'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /feedback:
     get:
       operationId: list_feedback
@@ -528,6 +738,100 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /me/blocks:
+    get:
+      operationId: list_blocked_authors
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          oneOf:
+          - type: string
+            default: ''
+            pattern: ^[0-9]{0,18}$
+          - type: string
+            maxLength: 0
+        description: A page's nextCursor.
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuthorPage'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /me/blocks/{author_id}:
+    put:
+      operationId: block_author
+      parameters:
+      - in: path
+        name: author_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: unblock_author
+      parameters:
+      - in: path
+        name: author_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /me/deletion:
     post:
       operationId: request_deletion
@@ -540,6 +844,69 @@ paths:
       responses:
         '202':
           description: No response body
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /me/likes:
+    get:
+      operationId: list_liked_posts
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          oneOf:
+          - type: string
+            default: ''
+            pattern: ^[0-9]{0,18}$
+          - type: string
+            maxLength: 0
+        description: A page's nextCursor.
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostPage'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /me/likes/count:
+    get:
+      operationId: count_liked_posts
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LikedPostCount'
+          description: ''
         4XX:
           description: An error
           content:
@@ -670,6 +1037,49 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Alternatives'
+          description: ''
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /recipes/{recipe_id}/reviews:
+    get:
+      operationId: list_reviews
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          oneOf:
+          - type: string
+            default: ''
+            pattern: ^[0-9]{0,18}$
+          - type: string
+            maxLength: 0
+        description: A page's nextCursor.
+      - in: path
+        name: recipe_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recipes
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostPage'
           description: ''
         4XX:
           description: An error
@@ -1131,6 +1541,30 @@ components:
       required:
       - code
       - detail
+    Author:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+      required:
+      - displayName
+      - id
+    AuthorPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Author'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     BrandPref:
       type: object
       description: The wire form of one entity. The context holds the owner as "user".
@@ -2079,6 +2513,23 @@ components:
       - foods
       - preparationWords
       - units
+    LikeState:
+      type: object
+      properties:
+        isLiked:
+          type: boolean
+        likeCount:
+          type: integer
+      required:
+      - isLiked
+      - likeCount
+    LikedPostCount:
+      type: object
+      properties:
+        count:
+          type: integer
+      required:
+      - count
     MealEnum:
       enum:
       - breakfast
@@ -2258,6 +2709,81 @@ components:
       - photo
       - text
       type: string
+    Post:
+      type: object
+      description: A public diary entry, under the entry's id.
+      properties:
+        isLiked:
+          type: boolean
+        likeCount:
+          type: integer
+        id:
+          type: string
+          format: uuid
+        author:
+          $ref: '#/components/schemas/Author'
+        publishedAt:
+          type: string
+          format: date-time
+        dishName:
+          type: string
+        photoKey:
+          type: string
+          nullable: true
+        rating:
+          type: integer
+        note:
+          type: string
+        recipe:
+          allOf:
+          - $ref: '#/components/schemas/PostRecipe'
+          nullable: true
+      required:
+      - author
+      - dishName
+      - id
+      - isLiked
+      - likeCount
+      - note
+      - photoKey
+      - publishedAt
+      - rating
+      - recipe
+    PostPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Post'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    PostRecipe:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        servings:
+          type: integer
+        kcalTotal:
+          type: number
+          format: double
+        ingredientCount:
+          type: integer
+          readOnly: true
+      required:
+      - id
+      - ingredientCount
+      - kcalTotal
+      - servings
+      - title
     Product:
       type: object
       properties:
@@ -2347,6 +2873,14 @@ components:
       - issuer
       - name
       - redirectUrl
+    ReasonEnum:
+      enum:
+      - spam
+      - abuse
+      - inappropriate
+      - rights
+      - other
+      type: string
     Recipe:
       type: object
       description: The wire form of one entity. The context holds the owner as "user".
@@ -2574,6 +3108,13 @@ components:
       - company
       - other
       type: string
+    ReportRequest:
+      type: object
+      properties:
+        reason:
+          $ref: '#/components/schemas/ReasonEnum'
+      required:
+      - reason
     RetailerEnum:
       enum:
       - coupang
@@ -2603,6 +3144,75 @@ components:
       required:
       - profile
       - token
+    SharedRecipe:
+      type: object
+      description: The recipe of a public entry, as others see it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        thumbnailKey:
+          type: string
+          nullable: true
+          maxLength: 32
+        title:
+          type: string
+          maxLength: 120
+        sourceUrl:
+          type: string
+          format: uri
+          nullable: true
+          maxLength: 600
+        platform:
+          allOf:
+          - $ref: '#/components/schemas/PlatformEnum'
+          nullable: true
+        servings:
+          type: integer
+          maximum: 20
+          minimum: 1
+        isServingsEstimated:
+          type: boolean
+        ingredients:
+          type: array
+          items:
+            $ref: '#/components/schemas/Ingredient'
+          maxItems: 100
+        steps:
+          type: array
+          items:
+            type: string
+            maxLength: 2000
+          maxItems: 60
+        kcalTotal:
+          type: number
+          format: double
+        proteinG:
+          type: number
+          format: double
+        fatG:
+          type: number
+          format: double
+        carbG:
+          type: number
+          format: double
+        nutritionComplete:
+          type: boolean
+      required:
+      - carbG
+      - fatG
+      - id
+      - ingredients
+      - isServingsEstimated
+      - kcalTotal
+      - nutritionComplete
+      - platform
+      - proteinG
+      - servings
+      - sourceUrl
+      - steps
+      - thumbnailKey
+      - title
     Unit:
       type: object
       properties:
