@@ -1,1 +1,25 @@
-export const cook = {};
+export const cook = {
+  progress: 'Step {{position}} of {{total}}',
+  previous: 'Previous',
+  next: 'Next',
+  allIngredients: 'All ingredients',
+  timer: {
+    name: 'Step {{position}} · {{duration}}',
+    start: 'Start timer: {{name}}',
+    pause: 'Pause timer: {{name}}',
+    resume: 'Resume timer: {{name}}',
+    dismiss: 'Dismiss timer: {{name}}',
+    addMinute: '+1 min',
+    reset: 'Reset',
+    finished: 'Time’s up',
+    finishedDetail: '{{title}} · step {{position}} · {{duration}}',
+    open: 'Open',
+  },
+  share: {
+    label: 'Share as text',
+    ingredients: 'Ingredients ({{servings}})',
+    steps: 'Steps',
+    source: 'Source: {{url}}',
+    failed: 'Couldn’t share the recipe. Try again.',
+  },
+};

@@ -1,4 +1,77 @@
 import type { plan as source } from '../en/plan';
 import type { Korean } from '../types';
 
-export const plan: Korean<typeof source> = {};
+export const plan: Korean<typeof source> = {
+  previousWeek: '이전 주',
+  nextWeek: '다음 주',
+  weekInMonth: '{{start}} – {{day}}일',
+  slot: '{{date}} {{meal}}',
+  emptySlot: '비어 있음',
+  withReminder: '{{title}}, 알림 켜짐',
+  emptyTitle: '아직 식단이 비어 있어요',
+  emptyMessage: '칸을 눌러 요리를 골라요.',
+  shopWeek: '이번 주 장보기',
+  shopOtherWeek: '이 식단 장보기',
+  addHint: '넣을 칸을 골라 주세요. 채워진 칸을 고르면 이 요리로 바뀌어요.',
+  added: '{{slot}}에 넣었어요',
+  openRecipe: '레시피 보기',
+  replace: '다른 요리로 바꾸기',
+  replaced: '{{title}} 대신 넣었어요',
+  move: '다른 칸으로 옮기기',
+  moveHint: '채워진 칸을 고르면 두 요리의 자리가 바뀌어요.',
+  moved: '{{slot, to}} 옮겼어요',
+  swapped: '{{title, with}} 자리를 바꿨어요',
+  clear: '칸 비우기',
+  cleared: '칸을 비웠어요',
+  dayTotal: '하루 합계',
+  dayTotalBasis_other: '{{count}}끼 · 1인분 기준',
+  approximateKcal: '약 {{kcal}} kcal',
+  remind: '식사 알림',
+  remindAt: '식사 1시간 전, {{time}}에 알려 드려요',
+  remindPassed: '알림 시간({{time}})이 이미 지났어요',
+  remindersOff: '식사 알림을 꺼 두어서 이 알림은 오지 않아요.',
+  permission: {
+    allow: '허용',
+    settings: '설정',
+    granted: '이 휴대폰에서 알림을 받을 수 있어요.',
+    inexactAlarms:
+      '알림이 늦을 수 있어요. ‘알람 및 리마인더’를 허용하면 제시간에 와요.',
+    undetermined: {
+      reminder: '알림을 허용하면 식사 전에 알려 드려요.',
+      timer: '알림을 허용하면 앱 밖에서도 타이머가 울려요.',
+      all: '알림을 허용하면 식사 알림, 추천, 타이머를 받을 수 있어요.',
+    },
+    denied: {
+      reminder:
+        '휴대폰에서 소쿠리 알림이 꺼져 있어 알려 드릴 수 없어요. 식단은 저장됐어요.',
+      timer: '알림이 꺼져 있어 타이머는 앱 안에서만 알려 드려요.',
+      all: '휴대폰 설정에서 소쿠리 알림이 꺼져 있어요.',
+    },
+  },
+  settings: {
+    title: '알림',
+    notifyMeals: '식사 알림',
+    notifyMealsDescription: '알림을 켠 식사를 1시간 전에 알려 드려요',
+    notifyRecs: '레시피 추천',
+    notifyRecsDescription:
+      '곧 먹어야 할 재료나 아직 안 만든 레시피를 하루 한 번까지 알려 드려요',
+    mealTimes: '식사 시간',
+    mealTime: '{{meal}} 시간',
+    hourFormat: 'a h시',
+    minuteFormat: 'mm분',
+    later: { hour: '1시간 늦게', minute: '5분 늦게' },
+    earlier: { hour: '1시간 일찍', minute: '5분 일찍' },
+  },
+  notifications: {
+    channels: {
+      meals: '식사 알림',
+      suggestions: '레시피 추천',
+      timers: '요리 타이머',
+    },
+    reminderTitle: '{{meal}} 1시간 전이에요',
+    reminderBody: '{{title}} 만들 준비를 해 볼까요?',
+    suggestionTitle: '오늘 {{title}} 어때요?',
+    expiringBody: '곧 먹어야 할 {{name, object}} 쓸 수 있어요.',
+    uncookedBody: '담아 두고 아직 안 만들어 본 레시피예요.',
+  },
+};

@@ -1,0 +1,120 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useSlotLabel } from '../../hooks/usePlan';
+import type { Recipe } from '../../services/types';
+import {
+  createStyles,
+  radius,
+  selectGradientName,
+  spacing,
+  useTheme,
+} from '../../theme';
+import { selectDishIllustration } from '../../utils/dishIllustration';
+import type { PlannedMeal, SlotPosition } from '../../utils/mealPlan';
+import { Cover } from '../media/Cover';
+import { Icon } from '../ui/Icon';
+import { Illustration } from '../ui/Illustration';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+const ILLUSTRATION_SIZE = 28;
+
+interface SlotCellProps {
+  position: SlotPosition;
+  planned: PlannedMeal | undefined;
+  isDisabled?: boolean;
+  onPress(): void;
+}
+
+export function SlotCell({
+  position,
+  planned,
+  isDisabled,
+  onPress,
+}: SlotCellProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const formatSlot = useSlotLabel();
+  const content = planned?.remind
+    ? t('plan.withReminder', { title: planned.recipe.title })
+    : (planned?.recipe.title ?? t('plan.emptySlot'));
+  return (
+    <Touchable
+      aria-label={`${formatSlot(position)}: ${content}`}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.cell}>
+      {planned ? (
+        <RecipeTile recipe={planned.recipe} />
+      ) : (
+        <Icon name="plus" size={18} color="textSecondary" />
+      )}
+      {planned?.remind && (
+        <View style={styles.reminder}>
+          <Icon name="bell" size={11} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+export function SlotCellSkeleton() {
+  return <View style={useStyles().cell} />;
+}
+
+function RecipeTile({ recipe }: { recipe: Recipe }) {
+  const styles = useStyles();
+  const backgroundImage = useTheme().gradients[selectGradientName(recipe.id)];
+  return (
+    <View style={[styles.tile, { backgroundImage }]}>
+      {recipe.thumbnailKey ? (
+        <Cover
+          recordId={recipe.id}
+          title={recipe.title}
+          mediaKey={recipe.thumbnailKey}
+          illustrationSize={ILLUSTRATION_SIZE}
+          style={styles.photo}
+        />
+      ) : (
+        <View style={styles.illustration}>
+          <Illustration
+            name={selectDishIllustration(recipe.title)}
+            size={ILLUSTRATION_SIZE}
+          />
+        </View>
+      )}
+      <Text
+        variant="badge"
+        align="center"
+        numberOfLines={1}
+        style={styles.title}>
+        {recipe.title}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  cell: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.tile,
+    backgroundColor: colors.surfaceVariant,
+    overflow: 'hidden',
+  },
+  tile: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  photo: { flex: 1 },
+  illustration: { alignItems: 'center', paddingTop: spacing.xs },
+  title: { padding: spacing.xs },
+  reminder: {
+    position: 'absolute',
+    top: spacing.xs,
+    right: spacing.xs,
+    padding: 3,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+  },
+}));
