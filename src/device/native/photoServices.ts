@@ -1,3 +1,16 @@
-import type { PhotoServices } from '../types/photos';
+import {
+  CachesDirectoryPath,
+  DocumentDirectoryPath,
+} from '@dr.pogodin/react-native-fs';
 
-export const nativePhotoServices: PhotoServices = {};
+import type { PhotoServices } from '../types/photos';
+import { camera } from './camera';
+import { createFileStore } from './fileStore';
+import { photoPicker } from './photoPicker';
+
+export const nativePhotoServices: PhotoServices = {
+  camera,
+  photoPicker,
+  photoFiles: createFileStore(`${DocumentDirectoryPath}/photos`),
+  cachedPhotoFiles: createFileStore(`${CachesDirectoryPath}/photos`),
+};
