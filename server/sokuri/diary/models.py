@@ -12,6 +12,8 @@ class DiaryEntry(SyncedModel):
     recipe = models.ForeignKey(Recipe, on_delete=models.SET_NULL, null=True, related_name="diary_entries")
     dish_name = models.CharField(max_length=MAX_TITLE_LENGTH)
     photo = models.ForeignKey(MediaFile, on_delete=models.SET_NULL, null=True, related_name="diary_entries")
+    # When the user last chose or removed the photo. It decides conflicts over `photo`, independently of `updated_at`.
+    photo_changed_at = models.DateTimeField(null=True)
     rating = models.PositiveSmallIntegerField()
     note = models.CharField(max_length=1000, blank=True)
     is_public = models.BooleanField(default=False)

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from sokuri.diary.views import DiaryPhotoView
+
+urlpatterns = [path("diary-entries/<uuid:entry_id>/photo", DiaryPhotoView.as_view())]
