@@ -194,6 +194,43 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /diary-entries/{entry_id}/photo:
+    put:
+      operationId: attach_diary_photo
+      description: Attaches an uploaded photo without changing any other field. A
+        later choice of photo is kept.
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - diary-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PhotoAttachmentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /entries/{entry_id}/like:
     post:
       operationId: like_entry
@@ -1881,6 +1918,10 @@ components:
           type: string
           nullable: true
           maxLength: 32
+        photoChangedAt:
+          type: string
+          format: date-time
+          nullable: true
         rating:
           type: integer
           maximum: 5
@@ -1910,6 +1951,7 @@ components:
       - id
       - isPublic
       - note
+      - photoChangedAt
       - photoKey
       - rating
       - recipeId
@@ -1996,6 +2038,10 @@ components:
           nullable: true
           minLength: 1
           maxLength: 32
+        photoChangedAt:
+          type: string
+          format: date-time
+          nullable: true
         rating:
           type: integer
           maximum: 5
@@ -2585,6 +2631,20 @@ components:
         dinnerTime:
           type: string
           format: time
+    PhotoAttachmentRequest:
+      type: object
+      properties:
+        photoKey:
+          type: string
+          minLength: 1
+          maxLength: 32
+        chosenAt:
+          type: string
+          format: date-time
+          description: The entry's photoChangedAt when the user chose this photo.
+      required:
+      - chosenAt
+      - photoKey
     PlanSlot:
       type: object
       description: The wire form of one entity. The context holds the owner as "user".
