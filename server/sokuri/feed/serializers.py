@@ -5,10 +5,8 @@ from rest_framework import serializers
 from sokuri.core.validation import TextField
 from sokuri.feed.paging import FIRST_CURSOR
 from sokuri.feed.shared_recipes import SHARED_FIELD_NAMES
-from sokuri.recipes.models import Recipe
+from sokuri.recipes.models import MAX_TITLE_LENGTH, Recipe
 from sokuri.recipes.serializers import RecipeSerializer
-
-MAX_QUERY_LENGTH = 100
 
 
 class PageQuerySerializer(serializers.Serializer[Any]):
@@ -19,7 +17,7 @@ class PageQuerySerializer(serializers.Serializer[Any]):
 
 
 class FeedQuerySerializer(PageQuerySerializer):
-    q = TextField(max_length=MAX_QUERY_LENGTH, default="", allow_blank=True, help_text="Part of a dish name or note.")
+    q = TextField(max_length=MAX_TITLE_LENGTH, default="", allow_blank=True, help_text="Part of a dish name or note.")
 
 
 class AuthorSerializer(serializers.Serializer[Any]):

@@ -1,0 +1,79 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import React, { useRef, type ReactElement } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { PagedList } from '../../hooks/usePagedList';
+import { spacing, useTheme } from '../../theme';
+import { layoutStyles } from '../layout/layoutStyles';
+import {
+  ListPlaceholder,
+  LoadMoreButton,
+  StaleListBanner,
+} from './PagedListParts';
+
+/** New items are scrolled into view for a reader at the top, and leave the position of any other reader unchanged. */
+const SCROLL_ANCHORING = { autoscrollToTopThreshold: 80 };
+
+interface PagedListViewProps<Item> {
+  list: PagedList<Item>;
+  renderItem(item: Item): ReactElement;
+  skeleton: ReactElement;
+  emptyState: ReactElement;
+}
+
+/** A full-height list with pull to refresh, paging, and its loading, empty, failed and offline states. */
+export function PagedListView<Item extends { id: string }>({
+  list,
+  renderItem,
+  skeleton,
+  emptyState,
+}: PagedListViewProps<Item>) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+  return (
+    <View style={layoutStyles.fill}>
+      <StaleListBanner list={list} style={styles.banner} />
+      <FlashList
+        ref={listRef}
+        data={list.items}
+        keyExtractor={item => item.id}
+        renderItem={({ item }) => renderItem(item)}
+        ListEmptyComponent={
+          <ListPlaceholder
+            list={list}
+            skeleton={skeleton}
+            emptyState={emptyState}
+          />
+        }
+        ListFooterComponent={<LoadMoreButton list={list} />}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={1}
+        refreshControl={
+          <RefreshControl
+            refreshing={list.isRefreshing}
+            onRefresh={list.refresh}
+            colors={[colors.primary]}
+            tintColor={colors.primary}
+            progressBackgroundColor={colors.surfaceRaised}
+          />
+        }
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        contentContainerStyle={{
+          ...styles.content,
+          paddingBottom: insets.bottom + spacing.md,
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter },
+});
