@@ -416,7 +416,7 @@ paths:
         schema:
           type: string
           default: ''
-          maxLength: 100
+          maxLength: 120
         description: Part of a dish name or note.
       tags:
       - feed
