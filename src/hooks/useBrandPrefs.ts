@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { BrandPref } from '../services/types';
 import { useUserScope } from '../session/contexts';
 import { deriveRecordId } from '../sync/recordIds';
-import type { BrandChoice } from '../utils/handoff';
+import type { BrandChoice } from '../utils/brandChoice';
 import { useRecordActions, useRecords } from './useRecords';
 import { useToast } from './useToast';
 
@@ -28,10 +28,10 @@ export function useBrandPrefActions() {
       choice: BrandChoice,
     ) =>
       saveRecord({
+        ...choice,
         id: deriveRecordId(userId, key),
         ingredientKey: key,
         ingredientName: name,
-        ...choice,
       }),
     /** Offers undo. */
     async clearBrandPref(pref: BrandPref): Promise<void> {

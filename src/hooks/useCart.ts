@@ -12,6 +12,8 @@ import { useProfile } from './useProfile';
 import { useRecords } from './useRecords';
 import { useToast } from './useToast';
 
+export type CartState = ReturnType<typeof useCart>;
+
 /** The stored cart with `selections` as its recipes, or with its own recipes if `selections` is undefined. */
 export function useCart(selections: RecipeSelection[] | undefined) {
   const [storedCart, setStoredCart] = useAtom(cartAtom);

@@ -1,14 +1,10 @@
 /** A handoff opens the checked rows at a retailer, one search at a time. */
-import type { BrandPref, Retailer } from '../services/types';
+import type { Retailer } from '../services/types';
+import { buildSearchQuery, type BrandChoice } from './brandChoice';
 import type { CartRow } from './cartRows';
 import type { Lexicon } from './Lexicon';
 import type { Quantity } from './quantities';
 import { parseQuantity } from './quantityTotals';
-
-export type BrandChoice = Pick<
-  BrandPref,
-  'brand' | 'productName' | 'packageSize'
->;
 
 /** A copy of a row, so that a later change to a recipe or the fridge does not move the position. */
 export interface HandoffItem {
@@ -28,27 +24,6 @@ export interface Handoff {
   items: HandoffItem[];
   /** The next item to open; `items.length` after the last one. */
   index: number;
-}
-
-/** For example "고추장", "청정원 고추장" or "청정원 순창 찰고추장 500 g". */
-export function describeProduct(
-  shopName: string,
-  choice: BrandChoice | undefined,
-): string {
-  return [choice?.brand, choice?.productName || shopName, choice?.packageSize]
-    .filter(Boolean)
-    .join(' ');
-}
-
-/** Shops list a size without a space: 500g. */
-export function buildSearchQuery(
-  shopName: string,
-  choice: BrandChoice | undefined,
-): string {
-  return describeProduct(
-    shopName,
-    choice && { ...choice, packageSize: choice.packageSize?.replace(/ /g, '') },
-  );
 }
 
 export function toHandoffItem(

@@ -141,8 +141,24 @@ export function findShortfall(
     : [];
 }
 
-export function formatQuantities(quantities: readonly Quantity[]): string {
-  return quantities.map(formatQuantity).join(' + ');
+/** English count units are stored in the singular. */
+function pluralizeUnit(quantity: Quantity, lexicon: Lexicon): Quantity {
+  const plural = [`${quantity.unit}s`, `${quantity.unit}es`].find(
+    spelling => lexicon.findUnit(spelling)?.dimension === 'count',
+  );
+  return plural && (quantity.amount ?? 0) > 1
+    ? { ...quantity, unit: plural }
+    : quantity;
+}
+
+/** For example "1개 + 100 g" or "3 pieces". */
+export function formatQuantities(
+  quantities: readonly Quantity[],
+  lexicon: Lexicon,
+): string {
+  return quantities
+    .map(quantity => formatQuantity(pluralizeUnit(quantity, lexicon)))
+    .join(' + ');
 }
 
 /** Reads a number followed by a known unit, such as "500 g" or "2개". */

@@ -1,0 +1,158 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useLexicon } from '../../hooks/useLexicon';
+import type { BrandPref } from '../../services/types';
+import { createStyles, radius, sizes, spacing } from '../../theme';
+import { describeProduct } from '../../utils/brandChoice';
+import { isCheckedByDefault } from '../../utils/cart';
+import type { CartRow } from '../../utils/cartRows';
+import { formatQuantities } from '../../utils/quantityTotals';
+import { IconButton } from '../forms/IconButton';
+import { SelectionMark } from '../forms/SelectionMark';
+import { FoodSummary } from '../fridge/FoodSummary';
+import { layoutStyles } from '../layout/layoutStyles';
+import { Badge } from '../ui/Badge';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+const CHECKBOX_COLUMN_WIDTH = 36;
+
+interface CartRowViewProps {
+  row: CartRow;
+  isChecked: boolean;
+  brandPref: BrandPref | undefined;
+  /** For a cart of several recipes. */
+  showsRecipes: boolean;
+  onToggle(): void;
+  onChooseBrand(): void;
+  onRemove(): void;
+}
+
+export function CartRowView(props: CartRowViewProps) {
+  const { row, isChecked, brandPref, onToggle, onChooseBrand, onRemove } =
+    props;
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { name } = row;
+  const isToBuy = isCheckedByDefault(row);
+  return (
+    <View>
+      <View style={layoutStyles.row}>
+        <Touchable
+          role="checkbox"
+          aria-checked={isChecked}
+          onPress={onToggle}
+          style={styles.checkbox}>
+          <View aria-hidden style={styles.mark}>
+            <SelectionMark shape="checkbox" isSelected={isChecked} />
+          </View>
+          <RowSummary {...props} />
+          {!isToBuy && (
+            <Badge tone="success" icon="check" label={t('cart.haveIt')} />
+          )}
+        </Touchable>
+        {isToBuy && !brandPref && (
+          <Touchable
+            aria-label={t('cart.brand.chooseFor', { name })}
+            onPress={onChooseBrand}
+            style={styles.brandButton}>
+            <Badge icon="tag-outline" label={t('cart.brand.choose')} />
+          </Touchable>
+        )}
+        {row.isAdded && (
+          <View style={styles.removeButton}>
+            <IconButton
+              icon="close"
+              iconSize={18}
+              color="textSecondary"
+              label={t('cart.removeItem', { name })}
+              onPress={onRemove}
+            />
+          </View>
+        )}
+      </View>
+      {(isToBuy ? brandPref : isChecked) && <BrandLine {...props} />}
+    </View>
+  );
+}
+
+function RowSummary({ row, isChecked, showsRecipes }: CartRowViewProps) {
+  const { t } = useTranslation();
+  const lexicon = useLexicon();
+  const need = formatQuantities(row.need, lexicon);
+  const stock = formatQuantities(row.stock, lexicon);
+  const shortfall = formatQuantities(row.shortfall, lexicon);
+  const comparison = [
+    need && t('cart.need', { quantity: need }),
+    t('cart.stock', { quantity: stock }),
+  ];
+  return (
+    <FoodSummary
+      food={row.food}
+      name={row.name}
+      isMuted={!isChecked}
+      caption={row.isInFridge ? comparison.filter(Boolean).join(' · ') : need}>
+      {showsRecipes && row.recipeTitles.length > 0 && (
+        <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+          {row.recipeTitles.join(', ')}
+        </Text>
+      )}
+      {shortfall !== '' && (
+        <Text variant="label" color={isChecked ? 'primaryText' : 'warningText'}>
+          {t(isChecked ? 'cart.buying' : 'cart.shortfall', {
+            quantity: shortfall,
+          })}
+        </Text>
+      )}
+    </FoodSummary>
+  );
+}
+
+function BrandLine({ row, brandPref, onChooseBrand }: CartRowViewProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { name, shopName } = row;
+  const product = brandPref && describeProduct(shopName, brandPref);
+  return (
+    <Touchable
+      aria-label={
+        product
+          ? `${t('cart.brand.changeFor', { name })}, ${product}`
+          : t('cart.brand.chooseFor', { name })
+      }
+      onPress={onChooseBrand}
+      style={styles.brandLine}>
+      <Icon name="tag-outline" size={16} color="primaryText" />
+      <Text variant="secondary" numberOfLines={2} style={layoutStyles.fill}>
+        {product ?? t('cart.brand.choose')}
+      </Text>
+      {product && (
+        <Text variant="secondary" color="textSecondary">
+          {t('cart.brand.change')}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  checkbox: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  mark: { width: CHECKBOX_COLUMN_WIDTH },
+  brandButton: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  removeButton: { marginLeft: -spacing.sm, marginRight: -spacing.md },
+  brandLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    marginLeft: CHECKBOX_COLUMN_WIDTH,
+    marginBottom: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.tile,
+    backgroundColor: colors.surfaceVariant,
+  },
+}));

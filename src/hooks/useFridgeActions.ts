@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+
+import { limits } from '../services/limits';
+import type { FridgeItem } from '../services/types';
+import { createRecordId } from '../sync/recordIds';
+import { getUnitName } from '../utils/fridgeItems';
+import { estimateBoughtQuantity, type HandoffItem } from '../utils/handoff';
+import { PIECE_SPELLING } from '../utils/quantityTotals';
+import { useLanguage } from './useLanguage';
+import { useLexicon } from './useLexicon';
+import { useRecordActions } from './useRecords';
+import { useToast } from './useToast';
+
+export function useFridgeActions() {
+  const { saveRecord, deleteRecord } = useRecordActions('fridge-items');
+  const lexicon = useLexicon();
+  const language = useLanguage();
+  const showToast = useToast();
+  const { t } = useTranslation();
+
+  function saveBoughtItem(item: HandoffItem): Promise<boolean> {
+    const bought = estimateBoughtQuantity(item, lexicon);
+    return saveRecord({
+      id: createRecordId(),
+      name: item.name,
+      category: lexicon.getFood(item.key)?.category ?? 'other',
+      quantity: Math.min(
+        bought?.amount ?? 1,
+        limits.FridgeItemRequest.quantity.maximum,
+      ),
+      unit: bought?.unit ?? getUnitName(PIECE_SPELLING, lexicon, language),
+      expiresOn: null,
+    });
+  }
+
+  return {
+    saveItem: saveRecord,
+    /** Offers undo. */
+    async deleteItem(item: FridgeItem): Promise<void> {
+      if (await deleteRecord(item.id)) {
+        showToast({
+          message: t('fridge.deleted', { name: item.name }),
+          action: { label: t('common.undo'), onPress: () => saveRecord(item) },
+        });
+      }
+    },
+    async addBoughtItems(items: HandoffItem[]): Promise<void> {
+      const results = await Promise.all(items.map(saveBoughtItem));
+      if (results.every(Boolean)) {
+        showToast({
+          message: t('cart.handoff.addedToFridge', { count: items.length }),
+        });
+      }
+    },
+  };
+}
