@@ -22,7 +22,7 @@ export function EmptyFridge({ onAdd }: { onAdd(initialName?: string): void }) {
     <ScrollBody>
       <EmptyState
         illustration="carrot"
-        gradient="mint"
+        gradient="leaf"
         title={t('fridge.emptyTitle')}
         message={t('fridge.emptyMessage')}
         action={{ icon: 'plus', label: t('fridge.addItem'), onPress: onAdd }}>
