@@ -134,7 +134,7 @@ SPEECH_MODEL_DIRECTORY = env.str("SPEECH_MODEL_DIRECTORY", "")
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["sokuri.accounts.authentication.SessionTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["sokuri.core.parsers.JsonParser"],
     "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "sokuri.core.schema.ErrorAwareSchema",
     "EXCEPTION_HANDLER": "sokuri.core.exception_handler.handle_exception",
