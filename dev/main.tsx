@@ -4,6 +4,7 @@ import { AppRegistry } from 'react-native';
 import { App } from '../src/App';
 import type { DeviceServices } from '../src/device/DeviceServices';
 import { createHttpClient } from '../src/services/httpClient';
+import { createHttpProductSource } from '../src/services/productSource';
 import { browserAccountServices } from './device/accountServices';
 import { browserCoreServices } from './device/coreServices';
 import { browserNotificationServices } from './device/notificationServices';
@@ -16,9 +17,16 @@ const device: DeviceServices = {
   ...browserAccountServices,
 };
 const httpClient = createHttpClient(`${location.origin}/api`);
+const productSource = createHttpProductSource(httpClient);
 
 function PreviewApp() {
-  return <App device={device} httpClient={httpClient} />;
+  return (
+    <App
+      device={device}
+      httpClient={httpClient}
+      productSource={productSource}
+    />
+  );
 }
 
 AppRegistry.registerComponent('Sokuri', () => PreviewApp);

@@ -4,6 +4,7 @@ import React from 'react';
 import { App } from '../src/App';
 import { createFakeDevice } from './fakes/device';
 import { FakeServer } from './fakes/FakeServer';
+import { createFakeProductSource } from './fakes/productSource';
 
 export const user = userEvent.setup({
   advanceTimers: jest.advanceTimersByTime,
@@ -29,6 +30,7 @@ export async function renderApp({
   records = {},
   server = new FakeServer(records),
   device = createFakeDevice(),
+  productSource = createFakeProductSource(),
   isSignedIn = true,
 } = {}) {
   if (isSignedIn) {
@@ -42,7 +44,13 @@ export async function renderApp({
     );
   }
   async function launchApp() {
-    await render(<App device={device} httpClient={server.http} />);
+    await render(
+      <App
+        device={device}
+        httpClient={server.http}
+        productSource={productSource}
+      />,
+    );
     await advanceTime(0);
     await advanceTime();
   }

@@ -1,14 +1,13 @@
 import { useMemo } from 'react';
 
 import type { Recipe } from '../services/types';
-import { recipeSortKeys } from '../utils/recipeSearch';
-import { sortByKey } from '../utils/sortByKey';
+import { sortNewestFirst } from '../utils/sortByKey';
 import { useRecordActions, useRecords } from './useRecords';
 
 /** The user's recipes, newest first. */
 export function useRecipes(): readonly Recipe[] {
   const recipes = useRecords('recipes');
-  return useMemo(() => sortByKey(recipes, recipeSortKeys.newest), [recipes]);
+  return useMemo(() => sortNewestFirst(recipes), [recipes]);
 }
 
 /** Deleting a recipe also clears its `slotCount` plan slots. */

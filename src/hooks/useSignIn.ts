@@ -1,6 +1,14 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { sendSignInCode, verifySignInCode } from '../services/authService';
+import { useDevice } from '../device/DeviceServices';
+import {
+  createNonce,
+  fetchProviders,
+  sendSignInCode,
+  verifyIdToken,
+  verifySignInCode,
+} from '../services/authService';
+import type { Schemas } from '../services/types';
 import { useAuth, useHttpClient } from '../session/contexts';
 
 export function useSendCode() {
@@ -16,5 +24,28 @@ export function useVerifyCode(email: string) {
   return useMutation({
     mutationFn: async (code: string) =>
       saveSession(await verifySignInCode(http, { email, code })),
+  });
+}
+
+export function useProviders(): Schemas['Provider'][] {
+  const http = useHttpClient();
+  return (
+    useQuery({ queryKey: ['providers'], queryFn: () => fetchProviders(http) })
+      .data ?? []
+  );
+}
+
+export function useSocialSignIn() {
+  const http = useHttpClient();
+  const { openId } = useDevice();
+  const { saveSession } = useAuth();
+  return useMutation({
+    async mutationFn(provider: Schemas['Provider']) {
+      const { nonce } = await createNonce(http);
+      const idToken = await openId.requestIdToken({ ...provider, nonce });
+      await saveSession(
+        await verifyIdToken(http, { providerId: provider.id, idToken }),
+      );
+    },
   });
 }

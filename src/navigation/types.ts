@@ -7,6 +7,8 @@ import type {
   StackScreenProps,
 } from '@react-navigation/stack';
 
+import type { ImportJob } from '../services/types';
+
 export type AuthParamList = {
   SignIn: undefined;
   VerifyCode: { email: string };
@@ -33,8 +35,8 @@ export type MainParamList = {
   MyRecipes:
     { shouldFocusSearch?: boolean; fridgeItemIds?: string[] } | undefined;
   RecipeDetail: { recipeId: string };
-  /** Edits `recipeId`, or creates a recipe, prefilled from the failed import `jobId` if given. */
-  RecipeEdit: { recipeId?: string; jobId?: string } | undefined;
+  /** Edits `recipeId`, or creates a recipe, prefilled from `failedJob` if given. */
+  RecipeEdit: { recipeId?: string; failedJob?: ImportJob } | undefined;
   CookMode: RecipeSelection;
   /** A recipe that is planned twice is listed twice. Without params, resumes the stored cart. */
   CartBuilder: { recipes: RecipeSelection[] } | undefined;

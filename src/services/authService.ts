@@ -30,3 +30,20 @@ export async function revokeSession(
     headers: { Authorization: `Bearer ${token}` },
   });
 }
+
+export async function fetchProviders(
+  http: HttpClient,
+): Promise<Schemas['Provider'][]> {
+  return (await http.get('/auth/providers')).data;
+}
+
+export async function createNonce(http: HttpClient): Promise<Schemas['Nonce']> {
+  return (await http.post('/auth/nonce')).data;
+}
+
+export async function verifyIdToken(
+  http: HttpClient,
+  request: Schemas['VerifyIdTokenRequest'],
+): Promise<Schemas['Session']> {
+  return (await http.post('/auth/social', request)).data;
+}

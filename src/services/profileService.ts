@@ -11,3 +11,11 @@ export async function updateProfile(
 ): Promise<Profile> {
   return (await http.patch('/me', changes)).data;
 }
+
+export async function requestDeletion(http: HttpClient): Promise<void> {
+  await http.post('/me/deletion');
+}
+
+export function getExportUrl(http: HttpClient): string {
+  return http.getUri({ url: '/me/export' });
+}

@@ -8,6 +8,7 @@ export type DiaryEntry = Schemas['DiaryEntry'];
 export type Food = Schemas['Food'];
 export type FridgeCategory = Schemas['FridgeCategoryEnum'];
 export type FridgeItem = Schemas['FridgeItem'];
+export type ImportJob = Schemas['ImportJob'];
 export type Ingredient = Schemas['Ingredient'];
 export type Meal = Schemas['MealEnum'];
 export type PlanSlot = Schemas['PlanSlot'];

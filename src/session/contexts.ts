@@ -41,3 +41,11 @@ export interface UserScope {
 
 export const [UserScopeContext, useUserScope] =
   createRequiredContext<UserScope>('UserScopeContext');
+
+interface SharedText {
+  nextText: string | undefined;
+  removeText(text: string): Promise<void>;
+}
+
+export const [SharedTextContext, useSharedText] =
+  createRequiredContext<SharedText>('SharedTextContext');

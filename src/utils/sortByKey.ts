@@ -11,3 +11,9 @@ export function sortByKey<Item>(
     )
     .map(({ item }) => item);
 }
+
+export function sortNewestFirst<Item extends { createdAt: string }>(
+  items: readonly Item[],
+): Item[] {
+  return sortByKey(items, ({ createdAt }) => -Date.parse(createdAt));
+}

@@ -1,3 +1,6 @@
 export function createFakeAccountServices() {
-  return {};
+  return {
+    openId: { requestIdToken: jest.fn(async () => 'id-token') },
+    downloads: { shareDownload: jest.fn(async () => {}) },
+  };
 }

@@ -36,6 +36,14 @@ class User(AbstractBaseUser, PermissionsMixin):
 
     USERNAME_FIELD = "email"
 
+    class Meta:
+        # Every feed query excludes the few users who await their purge.
+        indexes = [
+            models.Index(
+                fields=["id"], condition=models.Q(deletion_requested_at__isnull=False), name="user_deletion_requested"
+            )
+        ]
+
 
 class DeviceSession(models.Model):
     """One signed-in device. Deleting the row revokes its tokens at once."""

@@ -29,6 +29,12 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** Shows `label` as the placeholder instead of above the field. */
   isLabelHidden?: boolean;
   error?: string;
+  /** Marks the field only, for a row of narrow fields that shows the message under the row. */
+  isErrorHidden?: boolean;
+  /** Less padding, for a narrow field. */
+  isDense?: boolean;
+  /** The minimum height of a multiline field. */
+  height?: number;
   icon?: IconName;
   trailing?: ReactNode;
   /** Shown inside a multiline field, under the text. */
@@ -42,6 +48,9 @@ export function TextField({
   label,
   isLabelHidden = false,
   error,
+  isErrorHidden = false,
+  isDense = false,
+  height = 96,
   icon,
   trailing,
   footer,
@@ -89,8 +98,12 @@ export function TextField({
             }}
             style={[
               styles.input,
+              isDense && styles.denseInput,
               icon && styles.inputAfterIcon,
-              inputProps.multiline && styles.multilineInput,
+              inputProps.multiline && [
+                styles.multilineInput,
+                { minHeight: height },
+              ],
             ]}
             {...inputProps}
           />
@@ -98,7 +111,7 @@ export function TextField({
         </View>
         {footer}
       </View>
-      <FieldError message={error} />
+      {!isErrorHidden && <FieldError message={error} />}
     </View>
   );
 }
@@ -125,9 +138,9 @@ const useStyles = createStyles(({ colors }) => ({
     fontWeight: '500',
     color: colors.text,
   },
+  denseInput: { paddingHorizontal: 10 },
   inputAfterIcon: { paddingLeft: spacing.sm, paddingRight: spacing.xs },
   multilineInput: {
-    minHeight: 96,
     paddingVertical: spacing.md,
     lineHeight: 24,
     textAlignVertical: 'top',

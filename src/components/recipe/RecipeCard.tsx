@@ -12,6 +12,7 @@ import { Card } from '../layout/Card';
 import { layoutStyles } from '../layout/layoutStyles';
 import { Cover } from '../media/Cover';
 import { Text } from '../ui/Text';
+import { AtHandBadge } from './AtHandBadge';
 import { MacroBar } from './MacroBar';
 
 const MIN_HEIGHT = 120;
@@ -42,6 +43,7 @@ export const RecipeCard = memo(function RecipeCardView({
           </Text>
         </View>
         <View style={layoutStyles.row}>
+          <AtHandBadge recipe={recipe} />
           <MacroBar recipe={recipe} />
         </View>
       </View>

@@ -42,6 +42,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
 
 const styles = StyleSheet.create({
   badge: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -5,6 +5,7 @@ export const auth = {
   emailInvalid: 'Enter an address like name@example.com.',
   sendCode: 'Send me a code',
   noPassword: 'No password. You sign in with a 6-digit code.',
+  continueWith: 'Continue with {{provider}}',
   codeTitle: 'Check your e-mail',
   codeSent: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
   code: 'Sign-in code',

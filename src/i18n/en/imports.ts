@@ -1,1 +1,105 @@
-export const imports = {};
+export const imports = {
+  prompt: 'What are we cooking?',
+  sourcesHint: 'Shorts · Reels · TikTok · blogs. Always free.',
+  link: 'Recipe link',
+  linkPlaceholder: 'Paste a link',
+  paste: 'Paste',
+  clipboardEmpty: 'Copy a link first, then tap Paste.',
+  submit: 'Import',
+  fromPhoto: 'From photo',
+  enterManually: 'Enter manually',
+  writeOwn: 'Write one',
+  recent: 'Recent imports',
+  history: 'History',
+  untitled: 'New recipe',
+  queuedToast: 'Saved. We’ll import it as soon as you’re connected.',
+  waiting: 'Waiting for a connection',
+  remove: 'Remove {{title}}',
+  status: {
+    queued: 'Waiting',
+    fetching: 'Fetching',
+    transcribing: 'Listening',
+    extracting: 'Organizing',
+    done: 'Done',
+    failed: 'Failed',
+  },
+  recipeDeleted: 'Recipe deleted',
+  progressTitle: 'Importing',
+  failedHeader: 'Import',
+  stages: {
+    queued: 'Got it',
+    fetching: 'Fetch the source',
+    transcribing: 'Listen to and read the video',
+    extracting: 'Organize ingredients and steps',
+    done: 'Ready to cook',
+  },
+  stageHints: {
+    queued: 'Starting in a moment',
+    fetching: 'Looking for the recipe',
+    transcribing: 'This can take up to a minute',
+    extracting: 'Counting the calories too',
+  },
+  stageComplete: '{{stage}}, complete',
+  continueLater: 'I’ll do something else',
+  offlineProgress: 'You’re offline. The import goes on without you.',
+  openRecipe: 'Open the recipe',
+  failures: {
+    no_recipe: {
+      title: 'Couldn’t find a recipe here',
+      message: 'If the recipe is in a comment or elsewhere, paste its text.',
+    },
+    timeout: {
+      title: 'That took too long',
+      message: 'The source didn’t answer within two minutes.',
+    },
+    source_private: {
+      title: 'This post is private',
+      message: 'If you can see it, copy its text and paste it here.',
+    },
+    source_removed: {
+      title: 'This post is gone',
+      message: 'It was removed, or the link is incomplete.',
+    },
+    source_blocked: {
+      title: 'The site blocked our request',
+      message: 'Copy the recipe’s text and paste it here instead.',
+    },
+    source_unreachable: {
+      title: 'Couldn’t reach the source',
+      message: 'The site may be down for a moment.',
+    },
+    source_too_large: {
+      title: 'This one is too long to read',
+      message: 'Paste just the recipe’s text instead.',
+    },
+    source_unsupported: {
+      title: 'This source isn’t supported yet',
+      message:
+        'The link leads to a site that we can’t read. Paste the recipe’s text instead.',
+    },
+    internal_error: {
+      title: 'Something went wrong on our side',
+      message: 'It isn’t anything you did.',
+    },
+  },
+  photoTip: 'Fill the frame with the recipe, flat and in good light.',
+  draftIngredients_one:
+    'We found {{count}} ingredient, and filled it in for you.',
+  draftIngredients_other:
+    'We found {{count}} ingredients, and filled them in for you.',
+  draftSteps_one: 'We found {{count}} step, and filled it in for you.',
+  draftSteps_other: 'We found {{count}} steps, and filled them in for you.',
+  attemptsUsed_one: 'You’ve used all {{count}} attempt.',
+  attemptsUsed_other: 'You’ve used all {{count}} attempts.',
+  pasteText: 'Paste the text',
+  pasteTextInstead: 'Paste the recipe’s text instead',
+  pasteTextHint:
+    'Copy the caption, comment or post that has the ingredients and steps.',
+  recipeText: 'Recipe text',
+  textExample:
+    'Ingredients\n2 eggs\n1 tbsp soy sauce\n\nSteps\n1. Beat the eggs…',
+  textRequired: 'Paste the recipe’s text.',
+  makeRecipe: 'Make it a recipe',
+  emptyTitle: 'No imports yet',
+  emptyMessage: 'Links and photos that you import are listed here.',
+};

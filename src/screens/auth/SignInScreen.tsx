@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { object, string } from 'yup';
 
+import { SocialSignIn } from '../../components/auth/SocialSignIn';
 import { WelcomeArtwork } from '../../components/auth/WelcomeArtwork';
 import { Button } from '../../components/forms/Button';
 import { FormTextField } from '../../components/forms/FormTextField';
@@ -71,6 +72,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
             {t('auth.noPassword')}
           </Text>
         </View>
+        <SocialSignIn />
       </ScrollBody>
     </Screen>
   );

@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SyncBanner } from '../../components/feedback/SyncBanner';
 import { IconButton } from '../../components/forms/IconButton';
+import { ImportCard } from '../../components/imports/ImportCard';
+import { RecentImports } from '../../components/imports/RecentImports';
 import { TabHeader } from '../../components/layout/Header';
 import { Screen, ScrollBody } from '../../components/layout/Screen';
 import { SectionHeader } from '../../components/layout/SectionHeader';
@@ -47,6 +49,8 @@ export function HomeScreen() {
       </TabHeader>
       <SyncBanner entity="recipes" />
       <ScrollBody contentContainerStyle={styles.body}>
+        <ImportCard />
+        <RecentImports />
         {isFirstPull && <RecipeCardSkeleton />}
         {!isFirstPull && recipes.length === 0 && (
           <EmptyState

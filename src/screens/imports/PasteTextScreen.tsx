@@ -1,12 +1,102 @@
+import { yupResolver } from '@hookform/resolvers/yup';
 import React from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
 
+import { Button } from '../../components/forms/Button';
+import { FormTextField } from '../../components/forms/FormTextField';
 import { StackHeader } from '../../components/layout/Header';
-import { Screen } from '../../components/layout/Screen';
+import { layoutStyles } from '../../components/layout/layoutStyles';
+import { Footer, Screen, ScrollBody } from '../../components/layout/Screen';
+import { ConfirmDialog } from '../../components/modals/ConfirmDialog';
+import { Text } from '../../components/ui/Text';
+import { useDevice } from '../../device/DeviceServices';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useStartImport } from '../../hooks/useImportQueue';
+import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
+import type { MainScreenProps } from '../../navigation/types';
+import { limits } from '../../services/limits';
+import { createTextSchema } from '../../utils/textSchema';
 
-export function PasteTextScreen() {
+export function PasteTextScreen({
+  navigation,
+  route,
+}: MainScreenProps<'PasteText'>) {
+  const { t } = useTranslation();
+  const { clipboard } = useDevice();
+  const getErrorMessage = useErrorMessage();
+  const startImport = useStartImport();
+  const schema = object({
+    text: createTextSchema(t, limits.CreateImportRequest.text.maxLength)
+      .trim()
+      .required(t('imports.textRequired')),
+  });
+  const { control, formState, getValues, handleSubmit, setValue } = useForm({
+    defaultValues: { text: '' },
+    resolver: yupResolver(schema),
+  });
+  const { allowLeaving, dialogProps } = useLeaveConfirmation(formState.isDirty);
+
+  async function appendClipboardText(): Promise<void> {
+    const texts = [
+      getValues('text'),
+      await clipboard.readText().catch(() => ''),
+    ];
+    setValue('text', texts.filter(Boolean).join('\n'), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+  }
+
+  const importText = handleSubmit(({ text }) =>
+    startImport.mutate(
+      { text, failedJobId: route.params?.failedJobId },
+      {
+        onSuccess(job) {
+          allowLeaving();
+          return job
+            ? navigation.replace('ImportProgress', { jobId: job.id })
+            : navigation.goBack();
+        },
+      },
+    ),
+  );
+
   return (
     <Screen>
-      <StackHeader title="PasteText" />
+      <StackHeader leading="close" title={t('imports.pasteText')} />
+      <ScrollBody>
+        <Text color="textSecondary">{t('imports.pasteTextHint')}</Text>
+        <FormTextField
+          control={control}
+          name="text"
+          multiline
+          height={260}
+          isLabelHidden
+          label={t('imports.recipeText')}
+          placeholder={t('imports.textExample')}
+          error={
+            startImport.error ? getErrorMessage(startImport.error) : undefined
+          }
+        />
+        <Button
+          variant="secondary"
+          size="small"
+          icon="content-paste"
+          label={t('imports.paste')}
+          onPress={appendClipboardText}
+        />
+      </ScrollBody>
+      <Footer>
+        <Button
+          label={t('imports.makeRecipe')}
+          isLoading={startImport.isPending}
+          onPress={importText}
+          style={layoutStyles.fill}
+        />
+      </Footer>
+      <ConfirmDialog {...dialogProps} />
     </Screen>
   );
 }

@@ -1,12 +1,34 @@
 import React from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { StackHeader } from '../../components/layout/Header';
-import { Screen } from '../../components/layout/Screen';
+import { Screen, ScrollBody } from '../../components/layout/Screen';
+import { TextSection } from '../../components/profile/TextSection';
+
+const SECTIONS = [
+  { name: 'stored', illustration: 'parcel' },
+  { name: 'visible', illustration: 'speech' },
+  { name: 'imports', illustration: 'link' },
+  { name: 'photos', illustration: 'camera' },
+  { name: 'thirdParties', illustration: 'shield' },
+  { name: 'deletion', illustration: 'lock' },
+] as const;
 
 export function PrivacyScreen() {
+  const { t } = useTranslation();
   return (
     <Screen>
-      <StackHeader title="Privacy" />
+      <StackHeader title={t('profile.privacy.title')} />
+      <ScrollBody>
+        {SECTIONS.map(({ name, illustration }) => (
+          <TextSection
+            key={name}
+            illustration={illustration}
+            title={t(`profile.privacy.${name}.title`)}
+            body={t(`profile.privacy.${name}.body`)}
+          />
+        ))}
+      </ScrollBody>
     </Screen>
   );
 }

@@ -1,12 +1,45 @@
 import React from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Card } from '../../components/layout/Card';
 import { StackHeader } from '../../components/layout/Header';
-import { Screen } from '../../components/layout/Screen';
+import { ListRow } from '../../components/layout/ListRow';
+import { Screen, ScrollBody } from '../../components/layout/Screen';
+import { AccountCard } from '../../components/profile/AccountCard';
+import { ProfileSummary } from '../../components/profile/ProfileSummary';
+import { SettingsCard } from '../../components/profile/SettingsCard';
+import type { MainScreenProps } from '../../navigation/types';
 
-export function ProfileScreen() {
+export function ProfileScreen({ navigation }: MainScreenProps<'Profile'>) {
+  const { t } = useTranslation();
   return (
     <Screen>
-      <StackHeader title="Profile" />
+      <StackHeader title={t('common.profile')} />
+      <ScrollBody>
+        <ProfileSummary />
+        <Card>
+          <ListRow
+            icon="history"
+            label={t('profile.activity.title')}
+            value={t('profile.activity.summary')}
+            onPress={() => navigation.navigate('Activity')}
+          />
+        </Card>
+        <SettingsCard />
+        <Card>
+          <ListRow
+            icon="lock-outline"
+            label={t('profile.privacy.title')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+          <ListRow
+            icon="file-document-outline"
+            label={t('profile.credits.title')}
+            onPress={() => navigation.navigate('Credits')}
+          />
+        </Card>
+        <AccountCard />
+      </ScrollBody>
     </Screen>
   );
 }

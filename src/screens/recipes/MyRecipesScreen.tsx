@@ -2,45 +2,72 @@ import React, { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Banner } from '../../components/feedback/Banner';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SyncBanner } from '../../components/feedback/SyncBanner';
 import { Chip, ChipRow } from '../../components/forms/Chip';
 import { IconButton } from '../../components/forms/IconButton';
 import { SearchField } from '../../components/forms/SearchField';
+import { CardList } from '../../components/layout/CardList';
 import { StackHeader } from '../../components/layout/Header';
 import { layoutStyles } from '../../components/layout/layoutStyles';
 import { Screen } from '../../components/layout/Screen';
-import { RecipeCardSkeleton } from '../../components/recipe/RecipeCard';
-import { RecipeList } from '../../components/recipe/RecipeList';
+import {
+  RecipeCard,
+  RecipeCardSkeleton,
+} from '../../components/recipe/RecipeCard';
+import { useFridgeStock } from '../../hooks/useFridgeStock';
 import { useRecipes } from '../../hooks/useRecipes';
-import { usePullState } from '../../hooks/useRecords';
+import { usePullState, useRecords } from '../../hooks/useRecords';
 import type { MainScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
-import { recipeSortKeys, searchRecipes } from '../../utils/recipeSearch';
-import { sortByKey } from '../../utils/sortByKey';
-
-const SORT_ORDERS = ['newest', 'title', 'calories'] as const;
+import {
+  RECIPE_SORT_ORDERS,
+  searchRecipes,
+  sortRecipes,
+  type RecipeSortOrder,
+} from '../../utils/recipeSearch';
 
 export function MyRecipesScreen({
   navigation,
   route,
 }: MainScreenProps<'MyRecipes'>) {
+  const { fridgeItemIds, shouldFocusSearch } = route.params ?? {};
   const { t } = useTranslation();
   const recipes = useRecipes();
+  const stock = useFridgeStock();
+  const fridgeItems = useRecords('fridge-items');
   const { isFirstPull } = usePullState('recipes');
   const [query, setQuery] = useState('');
-  const [sortOrder, setSortOrder] =
-    useState<(typeof SORT_ORDERS)[number]>('newest');
+  const [sortOrder, setSortOrder] = useState<RecipeSortOrder>(
+    fridgeItemIds ? 'atHand' : 'newest',
+  );
   const deferredQuery = useDeferredValue(query);
 
+  const requiredItems = useMemo(
+    () => fridgeItems.filter(({ id }) => fridgeItemIds?.includes(id)),
+    [fridgeItemIds, fridgeItems],
+  );
   const sortedRecipes = useMemo(
-    () => sortByKey(recipes, recipeSortKeys[sortOrder]),
-    [recipes, sortOrder],
+    () =>
+      sortRecipes(
+        requiredItems.length > 0
+          ? stock.findRecipesUsing(recipes, requiredItems)
+          : recipes,
+        sortOrder,
+        stock,
+      ),
+    [recipes, requiredItems, sortOrder, stock],
   );
   const shownRecipes = useMemo(
     () => searchRecipes(sortedRecipes, deferredQuery),
     [deferredQuery, sortedRecipes],
   );
+
+  function clearFilters(): void {
+    setQuery('');
+    navigation.setParams({ fridgeItemIds: undefined });
+  }
 
   const emptyState =
     recipes.length === 0 ? (
@@ -62,7 +89,7 @@ export function MyRecipesScreen({
         action={{
           label: t('recipes.showAll'),
           variant: 'secondary',
-          onPress: () => setQuery(''),
+          onPress: clearFilters,
         }}
       />
     );
@@ -78,15 +105,26 @@ export function MyRecipesScreen({
       </StackHeader>
       <SyncBanner entity="recipes" />
       <View style={styles.filters}>
-        <SearchField
-          label={t('recipes.search')}
-          autoFocus={route.params?.shouldFocusSearch}
-          value={query}
-          onChangeText={setQuery}
-          style={layoutStyles.gutter}
-        />
+        <View style={[layoutStyles.gutter, layoutStyles.stack]}>
+          <SearchField
+            label={t('recipes.search')}
+            autoFocus={shouldFocusSearch}
+            value={query}
+            onChangeText={setQuery}
+          />
+          {requiredItems.length > 0 && (
+            <Banner
+              tone="success"
+              icon="fridge-outline"
+              message={t('recipes.usingItems', {
+                names: requiredItems.map(({ name }) => name).join(', '),
+              })}
+              action={{ label: t('recipes.seeAll'), onPress: clearFilters }}
+            />
+          )}
+        </View>
         <ChipRow>
-          {SORT_ORDERS.map(order => (
+          {RECIPE_SORT_ORDERS.map(order => (
             <Chip
               key={order}
               label={t(`recipes.sort.${order}`)}
@@ -96,9 +134,10 @@ export function MyRecipesScreen({
           ))}
         </ChipRow>
       </View>
-      <RecipeList
+      <CardList
         key={sortOrder}
-        recipes={shownRecipes}
+        items={shownRecipes}
+        renderCard={recipe => <RecipeCard recipe={recipe} />}
         emptyState={isFirstPull ? <RecipeCardSkeleton /> : emptyState}
       />
     </Screen>

@@ -15,6 +15,7 @@ import { RecipeNotices } from '../../components/recipe/RecipeNotices';
 import { RecipeSummary } from '../../components/recipe/RecipeSummary';
 import { ServingsStepper } from '../../components/recipe/ServingsStepper';
 import { StepList } from '../../components/recipe/StepList';
+import { useFridgeStock } from '../../hooks/useFridgeStock';
 import { useRecord, useRecords, useSyncStatus } from '../../hooks/useRecords';
 import {
   useMainNavigation,
@@ -44,6 +45,9 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
   const cookedCount = useRecords('diary-entries').filter(
     entry => entry.recipeId === recipe.id,
   ).length;
+  const stock = useFridgeStock();
+  const { atHandCount, totalCount } = stock.countAtHand(recipe);
+  const missingCount = totalCount - atHandCount;
   const selection = { recipeId: recipe.id, servings };
 
   const tabOptions: { value: Tab; label: string }[] = [
@@ -93,6 +97,7 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
             <IngredientList
               ingredients={recipe.ingredients}
               scaleFactor={servings / recipe.servings}
+              isInFridge={stock.hasIngredient}
             />
           </>
         )}
@@ -121,7 +126,11 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
         />
         <Button
           icon="cart-outline"
-          label={t('recipes.shop')}
+          label={
+            missingCount > 0
+              ? t('recipes.shopCount', { total: missingCount })
+              : t('recipes.shop')
+          }
           onPress={() =>
             navigation.navigate('CartBuilder', { recipes: [selection] })
           }

@@ -1,12 +1,64 @@
-import React from 'react';
+import React, { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { StackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
+import { RecipeForm } from '../../components/recipe/RecipeForm';
+import { useDismissImport } from '../../hooks/useImports';
+import { useRecord, useRecordActions } from '../../hooks/useRecords';
+import { useToast } from '../../hooks/useToast';
+import type { MainScreenProps } from '../../navigation/types';
+import { createRecipe } from '../../utils/createRecipe';
+import type { RecipeContent } from '../../utils/recipeForm';
 
-export function RecipeEditScreen() {
+export function RecipeEditScreen({
+  navigation,
+  route,
+}: MainScreenProps<'RecipeEdit'>) {
+  const { recipeId, failedJob } = route.params ?? {};
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { saveRecord } = useRecordActions('recipes');
+  const dismissImport = useDismissImport();
+  const storedRecipe = useRecord('recipes', recipeId);
+  // Kept, so that the edit can still be saved if another device deletes the recipe meanwhile.
+  const [initialRecipe] = useState(
+    () => storedRecipe ?? createRecipe(failedJob),
+  );
+
+  function saveContent(content: RecipeContent): Promise<boolean> {
+    const recipe = storedRecipe ?? initialRecipe;
+    return saveRecord({
+      ...recipe,
+      ...content,
+      isServingsEstimated:
+        recipe.isServingsEstimated && content.servings === recipe.servings,
+    });
+  }
+
+  function leaveEditor(): void {
+    showToast({ message: t('recipes.edit.saved') });
+    if (failedJob) {
+      dismissImport.mutate(failedJob.id);
+    }
+    if (recipeId) {
+      navigation.goBack();
+    } else {
+      navigation.replace('RecipeDetail', { recipeId: initialRecipe.id });
+    }
+  }
+
   return (
     <Screen>
-      <StackHeader title="RecipeEdit" />
+      <StackHeader
+        leading="close"
+        title={t(recipeId ? 'recipes.edit.editTitle' : 'recipes.edit.newTitle')}
+      />
+      <RecipeForm
+        initialContent={initialRecipe}
+        onSave={saveContent}
+        onSaved={leaveEditor}
+      />
     </Screen>
   );
 }

@@ -3,28 +3,32 @@ import React, { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Recipe } from '../../services/types';
 import { spacing } from '../../theme';
-import { RecipeCard } from './RecipeCard';
 
-export function RecipeList({
-  recipes,
-  emptyState,
-}: {
-  recipes: readonly Recipe[];
+interface CardListProps<Item> {
+  items: readonly Item[];
+  renderCard(item: Item): ReactElement;
   emptyState: ReactElement;
-}) {
+  onEndReached?(): void;
+}
+
+/** A virtualized list that fills the rest of a stack screen. */
+export function CardList<Item extends { id: string }>({
+  items,
+  renderCard,
+  emptyState,
+  onEndReached,
+}: CardListProps<Item>) {
   const insets = useSafeAreaInsets();
   return (
     <FlashList
-      data={recipes}
-      keyExtractor={recipe => recipe.id}
+      data={items}
+      keyExtractor={item => item.id}
       renderItem={({ item }) => (
-        <View style={styles.item}>
-          <RecipeCard recipe={item} />
-        </View>
+        <View style={styles.item}>{renderCard(item)}</View>
       )}
       ListEmptyComponent={emptyState}
+      onEndReached={onEndReached}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}

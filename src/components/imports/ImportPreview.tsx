@@ -1,0 +1,57 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ImportJob } from '../../services/types';
+import { radius, spacing } from '../../theme';
+import { getSourceName } from '../../utils/recipeSource';
+import { layoutStyles } from '../layout/layoutStyles';
+import { Cover } from '../media/Cover';
+import { SourceIcon } from '../recipe/SourceIcon';
+import { Text } from '../ui/Text';
+
+/** The picture, title and source of what is being imported. */
+export function ImportPreview({ job }: { job: ImportJob }) {
+  const { t } = useTranslation();
+  const hasFailed = job.status === 'failed';
+  return (
+    <View style={styles.preview}>
+      <Cover
+        recordId={job.recipeId ?? job.id}
+        title={job.title}
+        mediaKey={job.thumbnailKey}
+        illustrationSize={hasFailed ? 72 : 104}
+        style={[styles.cover, hasFailed && styles.smallCover]}
+      />
+      {(job.title !== '' || !hasFailed) && (
+        <Text
+          variant={hasFailed ? 'bodyStrong' : 'heading'}
+          align="center"
+          numberOfLines={2}>
+          {job.title || t('imports.untitled')}
+        </Text>
+      )}
+      <View style={layoutStyles.row}>
+        <SourceIcon platform={job.platform} />
+        <Text variant="secondary" color="textSecondary">
+          {t(`recipes.sources.${getSourceName(job)}`)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+  cover: {
+    width: 168,
+    height: 208,
+    marginBottom: spacing.md,
+    borderRadius: radius.sheet,
+  },
+  smallCover: { width: 120, height: 120 },
+});

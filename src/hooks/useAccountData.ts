@@ -1,0 +1,41 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useDevice } from '../device/DeviceServices';
+import { getExportUrl, requestDeletion } from '../services/profileService';
+import { useHttpClient, useUserScope } from '../session/contexts';
+import { useImportQueue } from './useImportQueue';
+import { useRecordCountByStatus } from './useRecords';
+
+/** How many records, imports and photos exist only on this device. */
+export function useUnsyncedCount(): number {
+  return (
+    useRecordCountByStatus('pending') +
+    useRecordCountByStatus('rejected') +
+    useImportQueue().queue.length
+  );
+}
+
+export function useExportData() {
+  const http = useHttpClient();
+  const { downloads } = useDevice();
+  const { session, synchronizer } = useUserScope();
+  return useMutation({
+    async mutationFn() {
+      await synchronizer.pushChanges();
+      await downloads.shareDownload({
+        url: getExportUrl(http),
+        headers: { Authorization: `Bearer ${session.token}` },
+        fileName: 'sokuri-export.zip',
+      });
+    },
+  });
+}
+
+export function useDeleteData() {
+  const http = useHttpClient();
+  const { signOut } = useUserScope();
+  return useMutation({
+    mutationFn: () => requestDeletion(http),
+    onSuccess: () => signOut('requested'),
+  });
+}
