@@ -106,6 +106,7 @@ export function buildDiaryEntry(overrides = {}) {
     recipeId: null,
     dishName: '김치찌개',
     photoKey: null,
+    photoChangedAt: null,
     rating: 4,
     note: '',
     isPublic: false,

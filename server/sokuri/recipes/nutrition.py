@@ -1,10 +1,10 @@
 from dataclasses import asdict, fields
 
-from sokuri.foods.nutrition import Portion, compute_nutrition
+from sokuri.foods.nutrition import Nutrition, Portion, compute_nutrition
 from sokuri.recipes.models import Recipe
 
 
-def update_nutrition(recipe: Recipe) -> None:
+def update_nutrition(recipe: Recipe) -> Nutrition:
     """Recompute the food matches and nutrition of `recipe` from its ingredients, without saving it."""
     portions = [
         Portion(**{field.name: ingredient[field.name] for field in fields(Portion)})
@@ -20,3 +20,4 @@ def update_nutrition(recipe: Recipe) -> None:
     recipe.fat_g = nutrition.fat_g
     recipe.carb_g = nutrition.carb_g
     recipe.nutrition_complete = nutrition.is_complete
+    return nutrition
