@@ -1,21 +1,168 @@
-"""Resolves an ingredient's name to a food."""
+"""Resolves an ingredient's name to a food. A wrong match is worse than none, so a substring alone never matches."""
 
-from collections.abc import Mapping
-from functools import cache
+import re
+from collections.abc import Iterator, Mapping
+from functools import cache, lru_cache
 
-from sokuri.foods.modifiers import PREPARATION_WORDS
-from sokuri.foods.table import Food, get_foods
-from sokuri.foods.text import create_key
+from sokuri.foods.modifiers import (
+    CLASS_NAMES,
+    DRYING_PREFIXES,
+    NEUTRAL_PREFIXES,
+    NEUTRAL_SUFFIXES,
+    POWDER_AFFIXES,
+    STATE_WORDS,
+)
+from sokuri.foods.table import Food, Role, get_foods
+from sokuri.foods.text import create_key, normalize_characters
+
+MAX_NAME_LENGTH = 100
+MAX_AFFIX_COUNT = 4
+MIN_DRY_FOOD_KCAL = 230
+MIN_BRAND_LENGTH = 2
+
+# "소고기(양지)", "[냉동] 새우"
+BRACKETED_TEXT = re.compile(r"[(\[]([^()\[\]]*)[)\]]?")
+# "맛술 또는 청주", "butter or margarine", "맛술/청주", "onion, chopped", "oil for frying"
+TRAILING_CLAUSE = re.compile(r"(?:또는|혹은|\s(?:or|for|plus|such as)\s|(?<=[가-힣])or|(?<!\d)/|,).*")
+# "홍고추1개", "스팸 200g", "닭 9호"
+TRAILING_QUANTITY = re.compile(r"(?<=[가-힣])\s*\d[\d./~]*\s*[가-힣a-z]{0,4}$")
+# "달걀 삶은 것", "표고버섯말린것"
+TRAILING_STATE = re.compile(r"^(.+)(삶은|말린|마른|찐|구운|볶은) ?것$")
+# "all-purpose", "confectioners'", "🧄마늘"
+PUNCTUATION = re.compile(r"[^\w\s]|_")
+# "국거리용소고기", "장식용 파슬리"
+PURPOSE_PREFIX = re.compile(r"^[가-힣]{1,5}?용")
+# "돼지고기찌개용", "소고기구이감": the purpose is at least two syllables long.
+PURPOSE_SUFFIX_LENGTHS = (3, 4, 5)
+PURPOSE_ENDINGS = ("용", "감", "거리")
+SYNONYM_PREFIXES = {
+    "쇠고기": "소고기",
+    "한우": "소고기",
+    "소": "소고기",
+    "돼지": "돼지고기",
+    "돼지고기": "돼지",
+    "닭고기": "닭",
+    "계란": "달걀",
+    "익힌": "삶은",
+    "찐": "삶은",
+    "말린": "건",
+    "마른": "건",
+    "건조": "건",
+}
+PLURAL_ENDINGS = {"ies": "y", "ves": "f", "es": "", "s": "", "": "s"}
 
 
 def match_food(name: str) -> Food | None:
     """Return the food that `name` refers to, or None if it is unknown."""
-    index = get_alias_index()
-    words = [word for word in map(create_key, name.split()) if word not in PREPARATION_WORDS]
+    return match_text(normalize_characters(name).casefold()) if len(name) <= MAX_NAME_LENGTH else None
+
+
+@lru_cache(maxsize=4096)
+def match_text(text: str) -> Food | None:
+    name = TRAILING_QUANTITY.sub("", TRAILING_CLAUSE.sub("", BRACKETED_TEXT.sub(" ", text)).strip())
+    words = split_name(TRAILING_STATE.sub(r"\2 \1", name))
     key = "".join(words)
-    return index.get(create_key(name)) or index.get(key) or index.get(key.removesuffix("s"))
+    # A qualifier can select a part or a state: 달걀(노른자), 표고버섯(말린 것).
+    for qualifier in BRACKETED_TEXT.findall(text):
+        qualifier_key = "".join(split_name(qualifier)).removesuffix("것")
+        if food := find_alias(key + qualifier_key) or find_alias(qualifier_key + key):
+            return food
+    return match_without_affixes(key) or match_final_words(words) or match_branded_name(key)
+
+
+def split_name(name: str) -> list[str]:
+    return PUNCTUATION.sub(" ", name).split()
 
 
 @cache
 def get_alias_index() -> Mapping[str, Food]:
-    return {create_key(alias): food for food in get_foods().values() for alias in food.aliases}
+    return {"".join(split_name(create_key(alias))): food for food in get_foods().values() for alias in food.aliases}
+
+
+def find_alias(key: str) -> Food | None:
+    index = get_alias_index()
+    return index.get(key) or next((index[variant] for variant in list_variants(key) if variant in index), None)
+
+
+def list_variants(key: str) -> list[str]:
+    """Return the other grammatical number of an English name, or the synonyms of a Korean one."""
+    if not key.isascii():
+        return [new + key.removeprefix(old) for old, new in SYNONYM_PREFIXES.items() if key.startswith(old)]
+    return [key.removesuffix(old) + new for old, new in PLURAL_ENDINGS.items() if key and key.endswith(old)]
+
+
+def match_without_affixes(key: str) -> Food | None:
+    """Remove as few known modifiers as possible: 냉동다진마늘 is 다진마늘."""
+    keys = {key}
+    for _ in range(MAX_AFFIX_COUNT + 1):
+        longest_first = sorted(keys, key=lambda candidate: (-len(candidate), candidate))
+        for candidate in longest_first:
+            if food := find_alias(candidate) or match_unchanged_state(candidate):
+                return food
+        keys = {shorter for candidate in keys for shorter in remove_one_affix(candidate) if shorter}
+    return None
+
+
+def remove_one_affix(key: str) -> Iterator[str]:
+    yield from remove_prefixes(key, NEUTRAL_PREFIXES)
+    yield from remove_suffixes(key, NEUTRAL_SUFFIXES)
+    if purpose := PURPOSE_PREFIX.match(key):
+        yield key[purpose.end() :]
+    if key.endswith(PURPOSE_ENDINGS):
+        yield from (key[:-length] for length in PURPOSE_SUFFIX_LENGTHS)
+
+
+def remove_prefixes(key: str, prefixes: tuple[str, ...]) -> list[str]:
+    if not key.startswith(prefixes):
+        return []
+    return [key.removeprefix(prefix) for prefix in prefixes if key.startswith(prefix)]
+
+
+def remove_suffixes(key: str, suffixes: tuple[str, ...]) -> list[str]:
+    if not key.endswith(suffixes):
+        return []
+    return [key.removesuffix(suffix) for suffix in suffixes if key.endswith(suffix)]
+
+
+def match_unchanged_state(key: str) -> Food | None:
+    """Match a dried or ground form of a food that is already dry or a spice: 건당면, ground cumin."""
+    for food in map(find_alias, remove_prefixes(key, DRYING_PREFIXES)):
+        if food and (food.role == Role.SPICE or is_dry(food)):
+            return food
+    for food in map(find_alias, remove_prefixes(key, POWDER_AFFIXES) + remove_suffixes(key, POWDER_AFFIXES)):
+        if food and food.role in (Role.SPICE, Role.POWDER):
+            return food
+    return None
+
+
+def is_dry(food: Food) -> bool:
+    return food.category == "other" and food.per_100_g.kcal >= MIN_DRY_FOOD_KCAL
+
+
+def match_final_words(words: list[str]) -> Food | None:
+    """Skip unknown leading words, such as a brand: `청정원 순창 고추장`. The last words name the food."""
+    for index in range(1, len(words)):
+        if changes_food(words[index - 1]):
+            return None
+        key = "".join(words[index:])
+        if key not in CLASS_NAMES and (food := match_without_affixes(key)):
+            return food
+    return None
+
+
+def match_branded_name(key: str) -> Food | None:
+    """Skip an unknown prefix that is attached to a Korean condiment: 범일고추장. Other names occur inside other foods."""
+    if key.isascii():
+        return None
+    for index in range(MIN_BRAND_LENGTH, len(key) - 1):
+        prefix, name = key[:index], key[index:]
+        food = get_alias_index().get(name)
+        if food and food.category == "sauce" and name not in CLASS_NAMES:
+            return None if changes_food(prefix) else food
+    return None
+
+
+def changes_food(word: str) -> bool:
+    """Whether `word` is a state or itself a food, as in 튀긴 두부 and 딸기 우유."""
+    is_state = word in STATE_WORDS or (not word.isascii() and word.endswith(STATE_WORDS))
+    return is_state or match_without_affixes(word) is not None

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+from sokuri.foods.losses import WeighedPortion, compute_eaten_grams, detect_cooking_method
 from sokuri.foods.matching import match_food
 from sokuri.foods.portions import Portion
 from sokuri.foods.table import Food
@@ -38,10 +39,7 @@ class Nutrition:
 def compute_nutrition(portions: Sequence[Portion], *, steps: Sequence[str] = ()) -> Nutrition:
     """Return the nutrition of each portion, in order, and the totals. A portion without a food is not counted."""
     foods = [match_food(portion.name) for portion in portions]
-    weights = [
-        compute_grams(portion, food) if food and not portion.needs_review else None
-        for portion, food in zip(portions, foods, strict=True)
-    ]
+    weights = compute_eaten_weights(portions, foods, steps)
     results = [create_portion_nutrition(food, grams) for food, grams in zip(foods, weights, strict=True)]
     counted = [(food.per_100_g, grams / 100) for food, grams in zip(foods, weights, strict=True) if food and grams]
     return Nutrition(
@@ -59,6 +57,21 @@ def estimate_servings(nutrition: Nutrition) -> int:
     total_grams = sum(portion.grams or 0 for portion in nutrition.portions if portion.kcal)
     servings = max(nutrition.kcal_total / KCAL_PER_SERVING, total_grams / GRAMS_PER_SERVING)
     return min(max(round(servings), 1), MAX_ESTIMATED_SERVINGS)
+
+
+def compute_eaten_weights(
+    portions: Sequence[Portion], foods: Sequence[Food | None], steps: Sequence[str]
+) -> list[float | None]:
+    weighed_portions = [weigh_portion(portion, food) for portion, food in zip(portions, foods, strict=True)]
+    method = detect_cooking_method([weighed for weighed in weighed_portions if weighed], steps)
+    return [compute_eaten_grams(weighed, method) if weighed else None for weighed in weighed_portions]
+
+
+def weigh_portion(portion: Portion, food: Food | None) -> WeighedPortion | None:
+    if food is None or portion.needs_review:
+        return None
+    grams = compute_grams(portion, food)
+    return None if grams is None else WeighedPortion(portion, food, grams)
 
 
 def create_portion_nutrition(food: Food | None, grams: float | None) -> PortionNutrition:

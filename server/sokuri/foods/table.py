@@ -62,6 +62,8 @@ class Food:
     # False for water and whatever else nobody buys.
     is_purchasable: bool
     role: Role
+    # The share of the weight that is not bone or shell. `per_100_g` describes this part.
+    edible_share: float
     per_100_g: Nutrients
     # The database that `per_100_g` comes from (usda, rda or mfds), and the key of the row in it.
     source: str
@@ -101,6 +103,7 @@ def parse_food(row: Mapping[str, str]) -> Food:
         grams_by_unit={unit_id: float(grams) for unit_id, grams in unit_weights},
         is_purchasable=row["is_purchasable"] == "yes",
         role=Role(row["role"]),
+        edible_share=float(row["edible_share"]),
         per_100_g=Nutrients(float(row["kcal"]), float(row["protein_g"]), float(row["fat_g"]), float(row["carb_g"])),
         source=row["source"],
         source_id=row["source_id"],
