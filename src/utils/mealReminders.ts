@@ -1,26 +1,34 @@
-import { parseISO, subHours } from 'date-fns';
+import { parseISO, subMilliseconds } from 'date-fns';
 
 import type { Meal, Profile } from '../services/types';
 import type { SlotPosition } from './mealPlan';
+import { toZonedTimestamp } from './timeZones';
 
 export type MealTimes = Pick<Profile, `${Meal}Time`>;
 
-/** Has no daylight-saving change within days of it, so every time of day exists. */
+const REMINDER_LEAD_TIME_MS = 60 * 60 * 1000;
+/** Has no daylight-saving change near it, so every time of day exists. */
 const TIME_OF_DAY_REFERENCE_DATE = '2001-01-15';
 
-/** A meal time is a wall-clock time in the device's time zone. */
-function getMealTime({ date, meal }: SlotPosition, mealTimes: MealTimes): Date {
-  return parseISO(`${date}T${mealTimes[`${meal}Time`]}`);
-}
-
-/** Only the hours and minutes of the result are meaningful. */
+/** For display: only the hours and minutes of the result are meaningful. */
 export function getMealTimeOfDay(meal: Meal, mealTimes: MealTimes): Date {
-  return getMealTime({ date: TIME_OF_DAY_REFERENCE_DATE, meal }, mealTimes);
+  return parseISO(`${TIME_OF_DAY_REFERENCE_DATE}T${mealTimes[`${meal}Time`]}`);
 }
 
-export function getReminderTime(
-  position: SlotPosition,
+export function getReminderTimeOfDay(meal: Meal, mealTimes: MealTimes): Date {
+  return subMilliseconds(
+    getMealTimeOfDay(meal, mealTimes),
+    REMINDER_LEAD_TIME_MS,
+  );
+}
+
+export function getReminderTimestamp(
+  { date, meal }: SlotPosition,
   mealTimes: MealTimes,
-): Date {
-  return subHours(getMealTime(position, mealTimes), 1);
+  timeZone: string,
+): number {
+  return (
+    toZonedTimestamp(date, mealTimes[`${meal}Time`], timeZone) -
+    REMINDER_LEAD_TIME_MS
+  );
 }

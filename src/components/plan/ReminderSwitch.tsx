@@ -6,8 +6,12 @@ import { useDateFormat } from '../../hooks/useLanguage';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { usePlanActions } from '../../hooks/usePlan';
 import { useProfile } from '../../hooks/useProfile';
+import { useTimeZone } from '../../hooks/useTimeZone';
 import type { PlannedMeal } from '../../utils/mealPlan';
-import { getReminderTime } from '../../utils/mealReminders';
+import {
+  getReminderTimeOfDay,
+  getReminderTimestamp,
+} from '../../utils/mealReminders';
 import { Banner } from '../feedback/Banner';
 import { SwitchRow } from '../forms/SwitchRow';
 import { NotificationPermissionBanner } from './NotificationPermissionBanner';
@@ -27,8 +31,9 @@ export function ReminderSwitch({
   const profile = useProfile();
   const { setReminder } = usePlanActions();
   const { requestIfUndetermined } = useNotificationPermission();
-  const reminderTime = getReminderTime(planned, profile);
-  const hasPassed = reminderTime.getTime() <= Date.now();
+  const timeZone = useTimeZone();
+  const hasPassed =
+    getReminderTimestamp(planned, profile, timeZone) <= Date.now();
 
   function changeReminder(isOn: boolean): void {
     void setReminder(planned, isOn);
@@ -52,7 +57,7 @@ export function ReminderSwitch({
       <SwitchRow
         label={t('plan.remind')}
         description={t(hasPassed ? 'plan.remindPassed' : 'plan.remindAt', {
-          time: formatDate(reminderTime, 'time'),
+          time: formatDate(getReminderTimeOfDay(planned.meal, profile), 'time'),
         })}
         isOn={planned.remind}
         onChange={changeReminder}

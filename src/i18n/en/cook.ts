@@ -1,5 +1,6 @@
 export const cook = {
   progress: 'Step {{position}} of {{total}}',
+  step: 'Step {{position}}',
   previous: 'Previous',
   next: 'Next',
   allIngredients: 'All ingredients',
@@ -12,7 +13,6 @@ export const cook = {
     addMinute: '+1 min',
     reset: 'Reset',
     finished: 'Time’s up',
-    finishedDetail: '{{title}} · step {{position}} · {{duration}}',
     open: 'Open',
   },
   share: {

@@ -3,6 +3,7 @@ import type { Korean } from '../types';
 
 export const cook: Korean<typeof source> = {
   progress: '{{total}}단계 중 {{position}}단계',
+  step: '{{position}}단계',
   previous: '이전',
   next: '다음',
   allIngredients: '전체 재료',
@@ -15,7 +16,6 @@ export const cook: Korean<typeof source> = {
     addMinute: '+1분',
     reset: '초기화',
     finished: '시간이 다 됐어요',
-    finishedDetail: '{{title}} · {{position}}단계 · {{duration}}',
     open: '보기',
   },
   share: {
