@@ -20,10 +20,12 @@ class AlternativesQuerySerializer(serializers.Serializer[Any]):
 
 
 class ProductSerializer(serializers.Serializer[Any]):
-    id = serializers.CharField()
-    brand = serializers.CharField()
-    name = serializers.CharField(help_text="The shelf name, without the brand.")
-    package_size = serializers.CharField(help_text='Display text such as "500 g"; empty if unknown.')
+    id = serializers.CharField(source="product.id")
+    brand = serializers.CharField(source="product.brand")
+    name = serializers.CharField(source="product.name", help_text="The shelf name, without the brand.")
+    package_size = serializers.CharField(
+        source="product.package_size", help_text='Display text such as "500 g"; empty if unknown.'
+    )
     relation = serializers.ChoiceField([relation.value for relation in Relation])
     covers_need = serializers.BooleanField(help_text="False only if one package is known to hold less than `grams`.")
 
