@@ -1,0 +1,96 @@
+"""Reads the captions that are burned into a video."""
+
+from collections.abc import Iterator
+from datetime import datetime
+
+import cv2
+import numpy as np
+from django.utils import timezone
+
+from sokuri.imports.recognition.containers import decode_frames
+from sokuri.imports.recognition.passes import read_lines
+from sokuri.imports.recognition.regions import GrayImage, TextRegion, find_regions, label_components
+
+SAMPLE_INTERVAL_SECONDS = 0.45
+SHORT_SIDE = 720
+MAX_ASPECT_RATIO = 3
+# In pixels of the scaled frame.
+GLYPH_SIZE = 30
+MAX_GLYPH_SIZE = 110
+MAX_STROKE_WIDTH = 21
+MIN_BRIGHTNESS = 170
+MIN_EDGE_CONTRAST = 90
+MIN_LINE_ASPECT = 1.8
+# The share of a line's pixels that two samples have in common if both show that line.
+MIN_SHARED_RATIO = 0.85
+MAX_LINE_COUNT = 300
+MIN_CONFIDENCE = 70
+
+
+def read_on_screen_text(file: bytes, stop_at: datetime) -> str:
+    """Return each distinct caption line that appears before `stop_at`, in order."""
+    trackers = [CaptionTracker(), CaptionTracker()]
+    line_images: list[GrayImage] = []
+    for frame in sample_frames(file):
+        if timezone.now() >= stop_at or len(line_images) >= MAX_LINE_COUNT:
+            break
+        # The second tracker follows dark text on a light box.
+        regions = [*trackers[0].find_new_lines(frame), *trackers[1].find_new_lines(255 - frame)]
+        line_images += [region.image for region in sorted(regions, key=lambda region: region.box.top)]
+    lines = [reading.text for reading in read_lines(line_images) if reading.confidence >= MIN_CONFIDENCE]
+    return "\n".join({"".join(line.split()): line for line in lines}.values())
+
+
+def sample_frames(file: bytes) -> Iterator[GrayImage]:
+    next_time = 0.0
+    for frame in decode_frames(file, "video"):
+        if (frame.time or 0) >= next_time:
+            next_time = (frame.time or 0) + SAMPLE_INTERVAL_SECONDS
+            scale = SHORT_SIDE / max(min(frame.width, frame.height), max(frame.width, frame.height) / MAX_ASPECT_RATIO)
+            yield frame.to_ndarray(width=round(frame.width * scale), height=round(frame.height * scale), format="gray")
+
+
+class CaptionTracker:
+    """Reports each line of light text once: at the second consecutive sample that shows it."""
+
+    def __init__(self) -> None:
+        self.previous_mask: GrayImage | None = None
+        self.previous_steady_mask: GrayImage | None = None
+
+    def find_new_lines(self, frame: GrayImage) -> list[TextRegion]:
+        mask = mask_light_strokes(frame)
+        if self.previous_mask is None or self.previous_steady_mask is None or self.previous_mask.shape != mask.shape:
+            self.previous_mask = self.previous_steady_mask = np.zeros_like(mask)
+        # Highlights in the picture move between samples, and captions do not.
+        steady_mask = keep_steady_components(mask, self.previous_mask)
+        ink = frame * cv2.dilate(steady_mask.astype(np.uint8), np.ones((3, 3), np.uint8))
+        regions = [
+            region
+            for region in find_regions(ink, steady_mask, GLYPH_SIZE)
+            if region.box.width > MIN_LINE_ASPECT * region.box.height
+            and is_same_line(steady_mask[region.box.slices], mask[region.box.slices])
+            and not is_same_line(steady_mask[region.box.slices], self.previous_steady_mask[region.box.slices])
+        ]
+        self.previous_mask, self.previous_steady_mask = mask, steady_mask
+        return regions
+
+
+def mask_light_strokes(frame: GrayImage) -> GrayImage:
+    """Mark the glyph-sized light components that are much lighter than what borders them."""
+    prominence = cv2.morphologyEx(frame, cv2.MORPH_TOPHAT, np.ones((MAX_STROKE_WIDTH, MAX_STROKE_WIDTH), np.uint8))
+    is_light = frame > MIN_BRIGHTNESS
+    labels, statistics = label_components(is_light)
+    _, _, widths, heights, areas = statistics.T
+    mean_prominence = np.bincount(labels[is_light], prominence[is_light], len(areas)) / np.maximum(areas, 1)
+    is_stroke = (mean_prominence > MIN_EDGE_CONTRAST) & (heights < MAX_GLYPH_SIZE) & (widths < 3 * MAX_GLYPH_SIZE)
+    return is_stroke[labels]
+
+
+def keep_steady_components(mask: GrayImage, previous_mask: GrayImage) -> GrayImage:
+    labels, statistics = label_components(mask)
+    shared_areas = np.bincount(labels[mask & previous_mask], minlength=len(statistics))
+    return (shared_areas > statistics[:, 4] * MIN_SHARED_RATIO)[labels]
+
+
+def is_same_line(first_mask: GrayImage, second_mask: GrayImage) -> bool:
+    return bool(np.count_nonzero(first_mask & second_mask) > np.count_nonzero(first_mask | second_mask) * MIN_SHARED_RATIO)

@@ -1,0 +1,47 @@
+"""Reads the text of a photo or screenshot, in any orientation."""
+
+import numpy as np
+from PIL import Image
+
+from sokuri.imports.recognition.ink import extract_ink, measure_text_angle, rotate_image, threshold_ink
+from sokuri.imports.recognition.layout import Phrase, arrange_text
+from sokuri.imports.recognition.passes import read_lines
+from sokuri.imports.recognition.regions import (
+    GrayImage,
+    TextRegion,
+    find_regions,
+    measure_glyph_size,
+    remove_non_glyphs,
+)
+from sokuri.imports.recognition.tesseract import run_tesseract
+
+MAX_REGION_COUNT = 200
+PROBE_LINE_COUNT = 4
+PROBE_WIDTH = 500
+
+
+def read_photo_text(photo: Image.Image) -> str:
+    ink = extract_ink(np.asarray(photo.convert("L")))
+    mask = threshold_ink(ink)
+    glyph_size = measure_glyph_size(mask)
+    ink = rotate_image(ink, measure_text_angle(remove_non_glyphs(mask, glyph_size), glyph_size))
+    regions = find_longest_regions(ink, glyph_size)
+    if is_upside_down(regions):
+        regions = find_longest_regions(rotate_image(ink, 180), glyph_size)
+    readings = read_lines([region.image for region in regions])
+    return arrange_text(
+        [Phrase(region.box, reading.text) for region, reading in zip(regions, readings, strict=True) if reading.text]
+    )
+
+
+def find_longest_regions(ink: GrayImage, glyph_size: float) -> list[TextRegion]:
+    """The texture of a picture or a table top yields many short regions, which the limit drops first."""
+    regions = find_regions(ink, remove_non_glyphs(threshold_ink(ink), glyph_size), glyph_size)
+    return sorted(regions, key=lambda region: -region.image.shape[1])[:MAX_REGION_COUNT]
+
+
+def is_upside_down(regions: list[TextRegion]) -> bool:
+    upright_images = [region.image[:, :PROBE_WIDTH] for region in regions[:PROBE_LINE_COUNT]]
+    flipped_images = [np.rot90(image, 2) for image in upright_images]
+    confidences = [reading.confidence for reading in run_tesseract(upright_images + flipped_images, "Hangul")]
+    return sum(confidences[len(upright_images) :]) > sum(confidences[: len(upright_images)])
