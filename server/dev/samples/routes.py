@@ -27,7 +27,9 @@ def answer_request(routes: Routes, request: OutboundRequest) -> OutboundResponse
 def build_response(
     body: str | bytes = b"", *, content_type: str = "text/html; charset=utf-8", status: int = HTTPStatus.OK
 ) -> OutboundResponse:
-    return OutboundResponse("", status, {"content-type": content_type}, body.encode() if isinstance(body, str) else body)
+    return OutboundResponse(
+        "", status, {"content-type": content_type}, body.encode() if isinstance(body, str) else body
+    )
 
 
 def build_json_response(data: Any) -> OutboundResponse:

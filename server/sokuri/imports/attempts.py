@@ -49,7 +49,9 @@ class Attempt:
             recipe_id = self.find_duplicate_recipe_id()
             if recipe_id is None:
                 writer.save(recipe)
-            self.update(status=ImportStatus.DONE, recipe_id=recipe_id or recipe.id, draft=None, text="")
+            self.update(
+                status=ImportStatus.DONE, recipe_id=recipe_id or recipe.id, title=recipe.title, draft=None, text=""
+            )
 
     def find_duplicate_recipe_id(self) -> UUID | None:
         """Submission cannot detect a duplicate behind a short link, or one that was imported before a retry."""

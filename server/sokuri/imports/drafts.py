@@ -44,20 +44,22 @@ def build_recipe(job: ImportJob, extracted: ExtractedRecipe) -> Recipe:
         ingredients=[ingredient for ingredient in ingredients if ingredient["name"]][:MAX_INGREDIENT_COUNT],
         steps=[step for step in steps if step][:MAX_STEP_COUNT],
     )
-    update_nutrition(recipe)
-    if not recipe.title and recipe.ingredients:
-        # A photo often crops the dish name, and the first ingredient is usually the main one.
-        recipe.title = recipe.ingredients[0]["name"]
-    servings = extracted.servings or estimate_servings(recipe.kcal_total)
+    nutrition = update_nutrition(recipe)
+    servings = extracted.servings or estimate_servings(nutrition)
     recipe.servings = min(servings, MAX_SERVINGS)
     recipe.is_servings_estimated = recipe.servings != extracted.servings
     return recipe
 
 
 def build_draft(recipe: Recipe) -> dict[str, Any] | None:
-    if not (recipe.title or recipe.steps):
+    if not (recipe.title or recipe.ingredients or recipe.steps):
         return None
-    return {"title": recipe.title, "servings": recipe.servings, "ingredients": recipe.ingredients, "steps": recipe.steps}
+    return {
+        "title": recipe.title,
+        "servings": recipe.servings,
+        "ingredients": recipe.ingredients,
+        "steps": recipe.steps,
+    }
 
 
 def fit_ingredient(ingredient: ExtractedIngredient) -> dict[str, Any]:

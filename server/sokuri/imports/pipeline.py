@@ -55,6 +55,8 @@ class RecipeCollector:
         self.attempt.update(status=ImportStatus.EXTRACTING)
         if not self.is_complete:
             raise ImportFailedError(ImportErrorCode.NO_RECIPE)
+        # A photo often crops the dish name, and the first ingredient is usually the main one.
+        self.recipe.title = self.recipe.title or self.recipe.ingredients[0]["name"]
         self.attempt.complete(self.recipe)
 
 

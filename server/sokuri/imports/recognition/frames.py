@@ -93,4 +93,6 @@ def keep_steady_components(mask: GrayImage, previous_mask: GrayImage) -> GrayIma
 
 
 def is_same_line(first_mask: GrayImage, second_mask: GrayImage) -> bool:
-    return bool(np.count_nonzero(first_mask & second_mask) > np.count_nonzero(first_mask | second_mask) * MIN_SHARED_RATIO)
+    return bool(
+        np.count_nonzero(first_mask & second_mask) > np.count_nonzero(first_mask | second_mask) * MIN_SHARED_RATIO
+    )

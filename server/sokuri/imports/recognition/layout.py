@@ -8,7 +8,9 @@ from statistics import median_low
 from sokuri.imports.recognition.regions import Box
 
 # "200g", "1/2 큰술", "2 cups", "약간", and a step number such as "3."
-QUANTITY_PATTERN = re.compile(r"[\d\s./~()-]+[^\s\d]{0,11}( ?\(.*\))?|약간|조금|적당량|소량|(반|한|두|세) ?\S{1,3}|to taste")
+QUANTITY_PATTERN = re.compile(
+    r"[\d\s./~()-]+[^\s\d]{0,11}( ?\(.*\))?|약간|조금|적당량|소량|(반|한|두|세) ?\S{1,3}|to taste"
+)
 # A multiple of the median distance between rows.
 PARAGRAPH_PITCH = 1.45
 
@@ -62,7 +64,9 @@ def are_columns(left: list[Phrase], right: list[Phrase]) -> bool:
 
 def splits_table(left_rows: list[Row], right_rows: list[Row]) -> bool:
     """Whether the left side's names lack the amounts that start the right side's rows."""
-    has_own_amounts = sum(any(re.search(r"\d", phrase.text) for phrase in row) for row in left_rows) > len(left_rows) / 3
+    has_own_amounts = (
+        sum(any(re.search(r"\d", phrase.text) for phrase in row) for row in left_rows) > len(left_rows) / 3
+    )
     return not has_own_amounts and is_mostly_quantities([row[0] for row in right_rows])
 
 

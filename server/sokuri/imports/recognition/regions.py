@@ -131,7 +131,9 @@ def group_blobs(statistics: GrayImage, glyph_size: float) -> list[list[int]]:
         )
 
     for label in sorted(boxes, key=lambda label: boxes[label].left):
-        run = next((run for run in runs if boxes[run[-1]].is_in_row_of(boxes[label]) and is_adjacent(run[-1], label)), None)
+        run = next(
+            (run for run in runs if boxes[run[-1]].is_in_row_of(boxes[label]) and is_adjacent(run[-1], label)), None
+        )
         if run is None:
             runs.append([label])
         else:

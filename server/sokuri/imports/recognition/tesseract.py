@@ -59,6 +59,4 @@ def parse_output(output: str, page_count: int) -> list[Reading]:
                 confidences[page_index] += [float(confidence)] * len(word.strip())
             case _ if line.strip():
                 texts[page_index].append(" ".join(line.split()))
-    return [
-        Reading("\n".join(lines), fmean(values or [0])) for lines, values in zip(texts, confidences, strict=True)
-    ]
+    return [Reading("\n".join(lines), fmean(values or [0])) for lines, values in zip(texts, confidences, strict=True)]

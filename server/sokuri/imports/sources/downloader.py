@@ -80,7 +80,13 @@ class Downloader(YoutubeDL):
         self.client = client
         # Extractors often swallow a failed request and report only that data is missing.
         self.request_error_code = ImportErrorCode.SOURCE_UNREACHABLE
-        defaults = {"cachedir": False, "extractor_retries": 0, "logger": SilentLogger(), "noplaylist": True, "proxy": ""}
+        defaults = {
+            "cachedir": False,
+            "extractor_retries": 0,
+            "logger": SilentLogger(),
+            "noplaylist": True,
+            "proxy": "",
+        }
         super().__init__(cast(Any, {**defaults, **options}), auto_init=False)
 
     def build_request_director(self, handlers: Any, preferences: Any = None) -> Any:
