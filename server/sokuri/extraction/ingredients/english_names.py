@@ -1,0 +1,57 @@
+"""Separating an English ingredient's name from the words around it."""
+
+import re
+from functools import lru_cache
+
+from sokuri.extraction.ingredients.brackets import join_notes
+from sokuri.extraction.lexicon import find_exact_food, is_food
+from sokuri.extraction.vocabulary import build_word_pattern
+
+EDGE_PUNCTUATION = " .,:;-–—~=*_\"“”!?/+"
+SIZE = build_word_pattern("names.sizes_english")
+# of large, 96/4, optional:
+LEADING_NOTE = re.compile(rf"(?:(?:{SIZE}(?: (?:or|to) {SIZE})?|of|an?|the|your|optional:?|\d\d/\d\d?|x)\.?,? )+", re.IGNORECASE)
+# rice cake for topokki, butter or margarine, onion - diced, gochugaru 고춧가루
+TRAILING_NOTE = re.compile(
+    rf" (?:{build_word_pattern('names.purposes_english')}\b|or |and/or |[-–—] )| ?[,;:*/]|\. | ?[가-힣]", re.IGNORECASE
+)
+# chicken or vegetable stock
+SHARED_NOUN = re.compile(r"(\S+)(?: or |/)\S+ (stock|broth|oil|vinegar|wine|sugar|onions?|milk|flour|juice|rice)\b", re.IGNORECASE)
+# onion finely chopped, butter at room temperature
+POSSIBLE_PREPARATION = re.compile(r" (?:\w+(?:ed|ly)|beaten|torn|ground|thin|cold|warm|room)\b", re.IGNORECASE)
+
+
+def split_name(text: str) -> tuple[str, str]:
+    """Return the name in `text`, which has no quantity, and the remaining words as a note."""
+    text = text.strip(EDGE_PUNCTUATION)
+    leading = LEADING_NOTE.match(text)
+    prefix = leading[0] if leading else ""
+    text = text.removeprefix(prefix)
+    size = " ".join(re.findall(rf"\b{SIZE}\b|optional", prefix, re.IGNORECASE))
+    if shared := SHARED_NOUN.match(text):
+        return f"{shared[1]} {shared[2]}", join_notes(size, text)
+    trailing = TRAILING_NOTE.search(text)
+    end = find_name_end(text[: trailing.start()] if trailing else text)
+    return text[:end].strip(EDGE_PUNCTUATION), join_notes(size, text[end:])
+
+
+@lru_cache(maxsize=1024)
+def find_name_end(phrase: str) -> int:
+    """Return the index at which a preparation without a comma starts, or the length of `phrase`."""
+    if find_exact_food(phrase) or not POSSIBLE_PREPARATION.search(phrase):
+        return len(phrase)
+    for match in POSSIBLE_PREPARATION.finditer(phrase):
+        if is_food(phrase[: match.start()]) and not is_food(phrase[match.start() :].strip()):
+            return match.start()
+    if is_food(phrase):
+        return len(phrase)
+    preparation = find_preparation(phrase)
+    return phrase.rfind(preparation) if preparation and phrase.endswith(f" {preparation}") else len(phrase)
+
+
+def find_preparation(phrase: str) -> str:
+    # Importing the library loads its model, which takes seconds and is needed only in workers.
+    from ingredient_parser import parse_ingredient
+
+    preparation = parse_ingredient(phrase).preparation
+    return preparation.text if preparation else ""

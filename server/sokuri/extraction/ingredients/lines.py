@@ -1,0 +1,85 @@
+"""One line of an ingredient list, with its markers and group labels."""
+
+import re
+from dataclasses import replace
+
+from sokuri.extraction.ingredient import ExtractedIngredient
+from sokuri.extraction.ingredients.brackets import mask_parentheses, remove_parentheses, unwrap_parentheses
+from sokuri.extraction.ingredients.english import parse_english_list
+from sokuri.extraction.ingredients.korean import parse_korean_list
+from sokuri.extraction.lexicon import create_name_key, find_exact_food, is_food
+from sokuri.extraction.normalization import has_hangul, remove_decoration
+from sokuri.extraction.quantities import DECIMAL_COMMA, LATIN_UNIT, NUMBER, find_quantities
+from sokuri.extraction.vocabulary import build_word_pattern, get_words
+
+MAX_LINE_LENGTH = 1000
+BULLET = re.compile(r"^(?:[-–—*+:>·.,_=#→ㄴ°] ?(?!(?<=\.)\d))+")
+# [양념장] 간장 1큰술
+BRACKETED_LABEL = re.compile(r"[\[<《〈【{]([^\[\]<>《》〈〉【】{}]{1,40})[\]>》〉】}]")
+# 소스: 간장 1큰술, 양념) 간장 1큰술, 양념장 - 간장 1큰술
+COLON_LABEL = re.compile(r"([^:,]{1,40}?) ?(?::|(?<=[가-힣])\)| [-–=](?= )) ?(?=\S)")
+# 양념장 간장 1큰술, (양념) 간장 1큰술
+BARE_LABEL = re.compile(
+    rf"\(?((?:[가-힣]{{1,6}} ?)??{build_word_pattern('headings.ingredients', 'headings.groups')}(?: ?재료)?)\)?(?: ?\([^()]{{1,20}}\))? (?=[가-힣])"
+)
+# 2 tbsp gochugaru 고춧가루
+ENGLISH_START = re.compile(rf"{NUMBER} ?(?:{LATIN_UNIT})? ?[A-Za-z]{{3}}")
+
+
+def parse_ingredient_line(line: str, group: str = "") -> list[ExtractedIngredient]:
+    """Return the ingredients of a normalized `line`. A label within the line replaces `group`."""
+    text = DECIMAL_COMMA.sub(r"\1.\2", remove_bullet(line[:MAX_LINE_LENGTH]))
+    ingredients = []
+    for label, entries in split_labelled_parts(unwrap_parentheses(text)):
+        group = label or group
+        is_korean = has_hangul(remove_parentheses(entries)) and not ENGLISH_START.match(entries)
+        parsed = parse_korean_list(entries) if is_korean else parse_english_list(entries)
+        ingredients += [replace(ingredient, group=group) for ingredient in parsed if is_ingredient_name(ingredient.name)]
+    return ingredients
+
+
+def remove_bullet(line: str) -> str:
+    return BULLET.sub("", remove_decoration(line)).strip()
+
+
+def is_ingredient_name(name: str) -> bool:
+    return any(map(str.isalpha, name)) and name.lower() not in get_words("names.tools")
+
+
+def split_labelled_parts(text: str) -> list[tuple[str, str]]:
+    """Return the label and the entries of each group in `text`."""
+    parts = []
+    label, start = "", 0
+    for match in BRACKETED_LABEL.finditer(mask_parentheses(text)):
+        content = text[match.start(1) : match.end(1)].strip()
+        if match.start() > 0 and not text[match.end() :].strip()[:1].isalpha():
+            # A note in square brackets: 두부 1모[300g]
+            text = f"{text[: match.start()]}({text[match.start(1) : match.end(1)]}){text[match.end() :]}"
+            continue
+        parts.append((label, text[start : match.start()]))
+        label, start = content, match.end()
+    parts.append((label, text[start:]))
+    return [take_leading_label(label, stripped) for label, entries in parts if (stripped := remove_bullet(entries))]
+
+
+def take_leading_label(label: str, entries: str) -> tuple[str, str]:
+    match = COLON_LABEL.match(mask_parentheses(entries))
+    if match and is_group_label(entries[: match.end(1)], entries[match.end() :]):
+        return entries[: match.end(1)], entries[match.end() :]
+    match = BARE_LABEL.match(entries)
+    if match and starts_with_food(entries[match.end() :]) and not find_exact_food("".join(entries.split()[:2])):
+        return match[0].strip(), entries[match.end() :]
+    return label, entries
+
+
+def is_group_label(label: str, entries: str) -> bool:
+    """In `달걀: 6개` the label is the name, and in `소스: 간장 2큰술` it is a group."""
+    if find_quantities(remove_parentheses(label)) and is_food(label.split()[0]):
+        return False
+    parse = parse_korean_list if has_hangul(entries) else parse_english_list
+    names = [ingredient.name for ingredient in parse(entries)]
+    return any(map(is_food, names)) or (len(names) > 1 and not is_food(label)) or create_name_key(label) in get_words("headings.ingredients")
+
+
+def starts_with_food(entries: str) -> bool:
+    return any(is_food(ingredient.name) for ingredient in parse_korean_list(entries)[:1])

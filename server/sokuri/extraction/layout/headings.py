@@ -1,0 +1,65 @@
+"""Recognizing headings under their decoration: 📌재료📌, 《준비물》, [재료_2인분]."""
+
+import re
+
+from sokuri.extraction.ingredients.brackets import remove_parentheses
+from sokuri.extraction.layout.line import LineKind
+from sokuri.extraction.lexicon import is_food
+from sokuri.extraction.normalization import collapse_spaces
+from sokuri.extraction.servings import SERVINGS
+from sokuri.extraction.vocabulary import build_word_pattern
+
+MAX_HEADING_LENGTH = 40
+PUNCTUATION = re.compile(r"[^\w'& ]|_")
+# [ 1스푼 = 10ml ], 2인분 기준, for 12
+QUALIFIER = re.compile(rf"\[[^\[\]]*=[^\[\]]*\]|(?:약 ?)?(?:{SERVINGS.pattern})(?: ?(?:기준|분량))?| for \d+\b|\S+ ?기준$", re.IGNORECASE)
+BRACKETED = re.compile(r"[\[<《〈【{(][^\d]{1,30}[\]>》〉】})]:?|[^\d]{1,40}:")
+
+
+def compile_heading(key: str) -> re.Pattern[str]:
+    """Match a heading that ends with one of the words. A Korean heading can repeat it in English."""
+    return re.compile(rf"(?<![A-Za-z]){build_word_pattern(key)}(?:(?<=[가-힣]) [a-z ]+| \d)?$", re.IGNORECASE)
+
+
+INGREDIENT_HEADING = compile_heading("headings.ingredients")
+GROUP_HEADING = compile_heading("headings.groups")
+STEP_HEADING = compile_heading("headings.steps")
+NOTE_HEADING = compile_heading("headings.notes")
+FOR_THE = re.compile(r"(?:for|to) (?:the )?\w+(?: \w+){0,3}$|ingredients for ", re.IGNORECASE)
+
+
+def get_heading_text(text: str) -> str:
+    words = remove_parentheses(text) or text
+    return collapse_spaces(PUNCTUATION.sub(" ", QUALIFIER.sub(" ", words) or words))
+
+
+def classify_heading(text: str) -> LineKind | None:
+    heading = get_heading_text(text)
+    if not heading or len(heading) > MAX_HEADING_LENGTH:
+        return None
+    if INGREDIENT_HEADING.search(heading):
+        return LineKind.INGREDIENT_HEADING
+    if NOTE_HEADING.search(heading) and len(heading.split()) <= 4:
+        return LineKind.NOTE_HEADING
+    if STEP_HEADING.search(heading):
+        return LineKind.STEP_HEADING
+    is_group_name = GROUP_HEADING.fullmatch(heading) or FOR_THE.match(heading)
+    is_bracketed = BRACKETED.fullmatch(text) and (not text.startswith("(") or GROUP_HEADING.search(heading))
+    is_named_group = GROUP_HEADING.search(heading) and not is_food(heading) and not any(map(str.isdigit, heading))
+    return LineKind.GROUP_HEADING if is_group_name or is_bracketed or (is_named_group and "," not in text and len(heading.split()) <= 4) else None
+
+
+def is_plain_step_heading(text: str) -> bool:
+    """만드는 법 starts the steps, whereas 양념장 만들기 and 레시피 can also start a list."""
+    heading = get_heading_text(text)
+    return STEP_HEADING.fullmatch(heading) is not None and heading.lower() not in ("레시피", "recipe")
+
+
+def get_group_name(text: str) -> str:
+    """Return the group that a heading names, or "" for the main list: 양념 재료 is 양념."""
+    heading = re.sub(r"^(?:ingredients )?for (?:the )?", "", get_heading_text(text), flags=re.IGNORECASE)
+    name = STEP_HEADING.sub("", heading).strip() or heading
+    if match := INGREDIENT_HEADING.search(name):
+        prefix = name[: match.start()].strip()
+        name = prefix if GROUP_HEADING.search(prefix) else name if prefix in ("주", "부") else ""
+    return "" if STEP_HEADING.fullmatch(name) else name[:1].upper() + name[1:]

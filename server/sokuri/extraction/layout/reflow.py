@@ -1,0 +1,61 @@
+"""Repairs line breaks that do not match the structure of the text."""
+
+import re
+from itertools import pairwise
+
+from sokuri.extraction.ingredients.lines import remove_bullet
+from sokuri.extraction.quantities import KOREAN_VAGUE, NATIVE_QUANTITY, NUMERIC_QUANTITY
+from sokuri.extraction.vocabulary import build_word_pattern
+
+SECTION = build_word_pattern("headings.ingredients", "headings.steps")
+# ... 맛있어요 [재료] 두부 1모 만드는 법: 두부를 썬다
+INLINE_HEADING = re.compile(
+    rf"(?<![A-Za-z])(?<![A-Za-z가-힣] (?=[a-z가-힣]))(?:[\[<《【]{SECTION}[^\[\]<>:]{{0,12}}[\]>》】] ?:?|(?<![가-힣]){SECTION}(?: ?\([^()]{{1,24}}\))? ?:)",
+    re.IGNORECASE,
+)
+# 1. 썬다 2. 볶는다
+INLINE_NUMBER = re.compile(r"(?<![\d/~(.\-])(\d{1,2})(?:\. ?(?!\d)|\) (?!\d))|([①-⑳]) ?(?![에의을를과와은는번])")
+QUANTITY_ONLY = re.compile(rf"(?:{NUMERIC_QUANTITY.pattern}|{NATIVE_QUANTITY.pattern}|{KOREAN_VAGUE})(?: ?\([^()]*\))?,?")
+# 1. or STEP 1, with the instruction on the next line
+NUMBER_ONLY = re.compile(r"\d{1,2}[.)]|[①-⑳]|(?i:step) ?\d{1,2}[.:]?")
+MAX_NAME_LINE_LENGTH = 20
+MAX_PARENTHESIS_LENGTH = 200
+
+
+def reflow_lines(lines: list[str]) -> list[str]:
+    reflowed: list[str] = []
+    for line in (part for line in lines for section in split_headings(line) for part in split_numbered_items(section)):
+        if reflowed and is_continuation(reflowed[-1], line):
+            reflowed[-1] = f"{reflowed[-1]} {line}".strip()
+        else:
+            reflowed.append(line)
+    return reflowed
+
+
+def is_continuation(previous: str, line: str) -> bool:
+    if NUMBER_ONLY.fullmatch(previous):
+        return True
+    if previous.count("(") > previous.count(")") and len(previous) < MAX_PARENTHESIS_LENGTH:
+        return line.count(")") > line.count("(") or (previous.startswith("(") and bool(line))
+    is_name = 0 < len(previous) <= MAX_NAME_LINE_LENGTH and previous[-1].isalpha() and not any(map(str.isdigit, previous))
+    return is_name and not line.isdigit() and "인분" not in line and QUANTITY_ONLY.fullmatch(line) is not None
+
+
+def split_headings(line: str) -> list[str]:
+    boundaries = [index for match in INLINE_HEADING.finditer(line) for index in match.span()]
+    parts = split_at(line, boundaries)
+    return [part for part in parts if remove_bullet(part)] if boundaries else parts
+
+
+def split_numbered_items(line: str) -> list[str]:
+    """Split before each number of an ascending sequence."""
+    matches = list(INLINE_NUMBER.finditer(line))
+    numbers = [int(match[1]) if match[1] else ord(match[2]) - ord("①") + 1 for match in matches]
+    if len(numbers) < 2 or any(second != first + 1 for first, second in pairwise(numbers)):
+        return [line]
+    return split_at(line, [match.start() for match in matches])
+
+
+def split_at(line: str, boundaries: list[int]) -> list[str]:
+    parts = [line[start:end].strip() for start, end in pairwise([0, *boundaries, len(line)])]
+    return [part for part in parts if part] or [""]

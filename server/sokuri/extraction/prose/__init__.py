@@ -1,0 +1,1 @@
+"""Ingredients and instructions in running text and speech."""
