@@ -4,7 +4,9 @@ import re
 import unicodedata
 
 # Zero-width characters, direction marks, variation selectors and control characters other than line breaks and tabs.
-INVISIBLE = re.compile("[\x00-\x08\x0e-\x1f\x7f\xad\u200b-\u200f\u202a-\u202e\u2060-\u2064\ufe00-\ufe0f\ufeff\ufffc\ud800-\udfff]")
+INVISIBLE = re.compile(
+    "[\x00-\x08\x0e-\x1f\x7f\xad\u200b-\u200f\u202a-\u202e\u2060-\u2064\ufe00-\ufe0f\ufeff\ufffc\ud800-\udfff]"
+)
 # Includes the Hangul filler and the Braille blank, which Instagram authors use for empty lines.
 SPACES = re.compile("[\\s\u3164\u2800]+")
 # ２００ｇ, ㎖, 𝐑𝐞𝐜𝐢𝐩𝐞. NFKC on all text would turn 1½ into 11/2 and ① into 1.
@@ -19,7 +21,9 @@ HANGUL = re.compile("[가-힣]")
 # Pictographs, dingbats, arrows, shapes and reference marks
 SYMBOLS = "\U0001f000-\U0001faff\u2190-\u21ff\u2300-\u23ff\u2500-\u2775\u2794-\u27bf\u2b00-\u2bff※‼⁉•"
 # 😋, ^^, ㅎㅎ, :)
-DECORATION = re.compile(f"(?:(?![→])[{SYMBOLS}])+|\\^[_.]?\\^+|[ㅋㅎㅠㅜ]+|[:;]-?[)D](?!\\w)|[>+]_+[<+]?|(?<!\\d)~+(?! ?\\d)")
+DECORATION = re.compile(
+    f"(?:(?![→])[{SYMBOLS}])+|\\^[_.]?\\^+|[ㅋㅎㅠㅜ]+|[:;]-?[)D](?!\\w)|[>+]_+[<+]?|(?<!\\d)~+(?! ?\\d)"
+)
 
 
 def normalize_lines(text: str) -> list[str]:
@@ -40,7 +44,9 @@ def collapse_spaces(text: str) -> str:
 
 
 def remove_decoration(text: str) -> str:
-    return collapse_spaces(DECORATION.sub(lambda match: "" if match[0].startswith("~") and is_inside_word(match) else " ", text))
+    return collapse_spaces(
+        DECORATION.sub(lambda match: "" if match[0].startswith("~") and is_inside_word(match) else " ", text)
+    )
 
 
 def is_inside_word(match: re.Match[str]) -> bool:

@@ -20,7 +20,11 @@ MAX_GRAMS = 3000
 def review_ingredients(ingredients: list[ExtractedIngredient]) -> list[ExtractedIngredient]:
     """Correct misread names, drop specks that were read as words, and flag doubtful quantities."""
     corrected = (replace(item, name=correct_name(item.name), needs_review=is_doubtful(item)) for item in ingredients)
-    return [item for item in corrected if is_food(item.name) or (find_unit(item.unit) and len(item.name) > 1) or is_word(item)]
+    return [
+        item
+        for item in corrected
+        if is_food(item.name) or (find_unit(item.unit) and len(item.name) > 1) or is_word(item)
+    ]
 
 
 def is_word(ingredient: ExtractedIngredient) -> bool:

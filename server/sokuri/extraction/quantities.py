@@ -53,7 +53,9 @@ NUMERIC_QUANTITY = re.compile(
     rf"(?:[ -]?(?P<unit>{UNIT})(?P<half> ?(?:하고 )?반(?![가-힣]))?)?"
 )
 # What can follow a unit within its word: 한줌씩, 2스푼을, 1컵넣고
-UNIT_SUFFIX = re.compile(r"(?![가-힣])|씩|정도|쯤|가량|분량|가득|듬뿍|[을를은는이가과와도만에의랑로]|으로|하고|넣|반|당|기준|짜리|크기")
+UNIT_SUFFIX = re.compile(
+    r"(?![가-힣])|씩|정도|쯤|가량|분량|가득|듬뿍|[을를은는이가과와도만에의랑로]|으로|하고|넣|반|당|기준|짜리|크기"
+)
 # 반 캔, 세 꼬집, 한컵 반, 하나
 NATIVE_QUANTITY = re.compile(
     rf"(?P<numeral>{build_alternation(NATIVE_NUMERALS)}) ?(?P<unit>{KOREAN_UNIT}|[Tt]\b)(?P<half> ?반(?![가-힣]))?"

@@ -82,7 +82,9 @@ def read_text(origin: Origin, text: str) -> PartialRecipe:
     else:
         recipe = read_written_text(texts)
     if origin in (Origin.ON_SCREEN_TEXT, Origin.PHOTO_TEXT):
-        return replace(recipe, ingredients=review_ingredients(recipe.ingredients), mentions=review_ingredients(recipe.mentions))
+        return replace(
+            recipe, ingredients=review_ingredients(recipe.ingredients), mentions=review_ingredients(recipe.mentions)
+        )
     return recipe
 
 
@@ -95,7 +97,11 @@ def read_written_text(texts: list[str]) -> PartialRecipe:
     mentions = find_ingredients(sentence for step in steps for sentence in split_sentences(step))
     listed = [ingredient for ingredient_list in ingredient_lists for ingredient in ingredient_list.ingredients]
     has_heading = any(ingredient_list.has_heading for ingredient_list in ingredient_lists)
-    if not has_heading and is_review(" ".join(texts)) and count_amounts(listed or mentions) < 2 * MIN_MENTIONED_FOOD_COUNT:
+    if (
+        not has_heading
+        and is_review(" ".join(texts))
+        and count_amounts(listed or mentions) < 2 * MIN_MENTIONED_FOOD_COUNT
+    ):
         return PartialRecipe(Reliability.PROSE, introduction=introduction)
     if listed and (has_heading or count_amounts(listed) >= count_amounts(mentions)):
         return PartialRecipe(Reliability.LIST, listed, steps, servings, introduction, mentions)
@@ -105,7 +111,9 @@ def read_written_text(texts: list[str]) -> PartialRecipe:
     ingredients = merge_mentions([*measured, *unmeasured], keep_repeated_amounts=True)
     if not describes_recipe(ingredients, steps):
         ingredients = []
-        steps = steps if any(line.number or line.kind is LineKind.STEP_HEADING for line in lines) and len(steps) > 1 else []
+        steps = (
+            steps if any(line.number or line.kind is LineKind.STEP_HEADING for line in lines) and len(steps) > 1 else []
+        )
     return PartialRecipe(Reliability.PROSE, ingredients, steps, servings, introduction, mentions)
 
 
@@ -127,7 +135,9 @@ def read_on_screen_text(texts: list[str]) -> PartialRecipe:
     steps = select_spoken_steps([line.text for line in lines if line.kind is LineKind.PROSE])
     introduction = texts[:MAX_INTRODUCTION_LINE_COUNT]
     ingredients = ingredients if len(ingredients) > 1 else []
-    return PartialRecipe(Reliability.SPOKEN, ingredients, steps, find_servings(get_servings_texts(lines)), introduction, mentions)
+    return PartialRecipe(
+        Reliability.SPOKEN, ingredients, steps, find_servings(get_servings_texts(lines)), introduction, mentions
+    )
 
 
 def read_speech(texts: list[str]) -> PartialRecipe:

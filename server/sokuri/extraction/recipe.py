@@ -63,11 +63,15 @@ def merge_ingredients(parts: list[PartialRecipe]) -> list[ExtractedIngredient]:
         return add_stated_amounts(best.ingredients, [mention for part in parts for mention in part.mentions])
     listed_keys = {get_food_key(ingredient.name) for ingredient in best.ingredients}
     others = [ingredient for part in parts if part is not best for ingredient in part.ingredients]
-    additions = merge_mentions((item for item in others if get_food_key(item.name) not in listed_keys), keep_repeated_amounts=False)
+    additions = merge_mentions(
+        (item for item in others if get_food_key(item.name) not in listed_keys), keep_repeated_amounts=False
+    )
     return add_stated_amounts(best.ingredients, others) + additions
 
 
-def add_stated_amounts(ingredients: list[ExtractedIngredient], mentions: list[ExtractedIngredient]) -> list[ExtractedIngredient]:
+def add_stated_amounts(
+    ingredients: list[ExtractedIngredient], mentions: list[ExtractedIngredient]
+) -> list[ExtractedIngredient]:
     """Give an ingredient without a quantity the amount that `mentions` state, if they state exactly one."""
     stated: dict[str, dict[tuple[float, str], ExtractedIngredient]] = {}
     for mention in mentions:
@@ -79,7 +83,13 @@ def add_stated_amounts(ingredients: list[ExtractedIngredient], mentions: list[Ex
         key = get_food_key(ingredient.name)
         if not ingredient.unit and key not in measured_keys and len(stated.get(key, ())) == 1:
             [source] = stated[key].values()
-            ingredient = replace(ingredient, amount=source.amount, amount_max=source.amount_max, unit=source.unit, needs_review=source.needs_review)
+            ingredient = replace(
+                ingredient,
+                amount=source.amount,
+                amount_max=source.amount_max,
+                unit=source.unit,
+                needs_review=source.needs_review,
+            )
             measured_keys.add(key)
         completed.append(ingredient)
     return completed
@@ -89,6 +99,10 @@ def select_steps(parts: list[PartialRecipe]) -> list[str]:
     """Prefer written steps, unless there is only one, which is usually a remark, and speech has more."""
 
     def rank(part: PartialRecipe) -> tuple[bool, bool, int]:
-        return len(part.steps) > 1 or (bool(part.steps) and part.reliability is Reliability.STRUCTURED), part.reliability > Reliability.SPOKEN and bool(part.steps), len(part.steps)
+        return (
+            len(part.steps) > 1 or (bool(part.steps) and part.reliability is Reliability.STRUCTURED),
+            part.reliability > Reliability.SPOKEN and bool(part.steps),
+            len(part.steps),
+        )
 
     return max(parts, key=rank).steps

@@ -14,10 +14,17 @@ SEPARATOR = re.compile(rf"[{SYMBOLS}|ㅣ\[\]()<>《》【】!?:,/~\"“”…#]+
 HASHTAG = re.compile(r"#[^\s#]+")
 KOREAN_FILLER = re.compile(build_word_pattern("titles.fillers_korean"))
 # 김치찌개를, 두부조림입니다
-KOREAN_DISH = re.compile(rf"([가-힣]*?{build_word_pattern('titles.dishes_korean')})(?:[은는이가을를도]|입니다|이에요|예요|인데요?)?")
-ENGLISH_FILLER = re.compile(rf"\b{build_word_pattern('titles.fillers_english')}(?![\w'])|\b(?:only )?\d+ ?(?:g|k?cals?|calories)\b.*", re.IGNORECASE)
+KOREAN_DISH = re.compile(
+    rf"([가-힣]*?{build_word_pattern('titles.dishes_korean')})(?:[은는이가을를도]|입니다|이에요|예요|인데요?)?"
+)
+ENGLISH_FILLER = re.compile(
+    rf"\b{build_word_pattern('titles.fillers_english')}(?![\w'])|\b(?:only )?\d+ ?(?:g|k?cals?|calories)\b.*",
+    re.IGNORECASE,
+)
 # today we're making a garlic chicken stir fry
-ENGLISH_ANNOUNCEMENT = re.compile(r"\b(?:we're|we are|i'm|let's) (?:making|make) (?:an? |some |my )?([^.!?,]{3,50})", re.IGNORECASE)
+ENGLISH_ANNOUNCEMENT = re.compile(
+    r"\b(?:we're|we are|i'm|let's) (?:making|make) (?:an? |some |my )?([^.!?,]{3,50})", re.IGNORECASE
+)
 ENGLISH_CLAUSE = re.compile(r"\b(?:i|you|we|it|is|are|this|these|that|your|if|why|what)\b", re.IGNORECASE)
 # Instagram's title for every post
 PLACEHOLDER = re.compile(r"(?:video|post|reel) by \S+", re.IGNORECASE)
@@ -55,7 +62,9 @@ def find_korean_dish(texts: list[str]) -> str:
     dishes = [dish for text in texts for segment in split_segments(text) for dish in find_korean_dishes(segment)]
     joined = "".join("".join(texts).split())
     # An ingredient (김치, 간장 소스) is the dish only if nothing else is.
-    return max(dishes, key=lambda dish: (not is_component(dish), min(joined.count(dish.replace(" ", "")), 2)), default="")
+    return max(
+        dishes, key=lambda dish: (not is_component(dish), min(joined.count(dish.replace(" ", "")), 2)), default=""
+    )
 
 
 def is_component(dish: str) -> bool:
@@ -71,7 +80,11 @@ def find_korean_dishes(segment: str) -> Iterator[str]:
         if not dish or (dish == word and is_modifier(word) and read_korean_dish(following)):
             continue
         start = index
-        while start > max(index - MAX_MODIFIER_COUNT, 0) and is_modifier(words[start - 1]) and words[start - 1] not in dish:
+        while (
+            start > max(index - MAX_MODIFIER_COUNT, 0)
+            and is_modifier(words[start - 1])
+            and words[start - 1] not in dish
+        ):
             start -= 1
         if len(dish) > 1 or (start < index and dish not in ("전", "밥")):
             yield " ".join([*words[start:index], dish])
@@ -83,7 +96,9 @@ def read_korean_dish(word: str) -> str:
 
 
 def is_modifier(word: str) -> bool:
-    is_compound = any(find_exact_food(word[:index]) and find_exact_food(word[index:]) for index in range(1, min(len(word), 8)))
+    is_compound = any(
+        find_exact_food(word[:index]) and find_exact_food(word[index:]) for index in range(1, min(len(word), 8))
+    )
     return word in get_words("titles.modifiers_korean") or is_compound or find_exact_food(word) is not None
 
 

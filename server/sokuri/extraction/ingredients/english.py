@@ -31,7 +31,8 @@ CONJUNCTION = re.compile(r" (?:and|&|\+) |,(?: and\b)?", re.IGNORECASE)
 MODIFIER_COMMA = re.compile(rf"(?<![\w-])({build_word_pattern('names.modifiers_english')}), (?=[a-z])", re.IGNORECASE)
 # Juice of 1 lemon, about 2 cups, optional: 15g
 LEADING_NOTE = re.compile(
-    rf"(?:(?:the )?(?:(?:juice|zest)(?: (?:and|&) (?:juice|zest))? (?:of|from))|{SIZE}\.?|optional:?|~) ?(?=[\d ]|an? |one |half )", re.IGNORECASE
+    rf"(?:(?:the )?(?:(?:juice|zest)(?: (?:and|&) (?:juice|zest))? (?:of|from))|{SIZE}\.?|optional:?|~) ?(?=[\d ]|an? |one |half )",
+    re.IGNORECASE,
 )
 NUMERAL = re.compile(rf"{build_alternation(ENGLISH_NUMERALS)}(?: of)? ", re.IGNORECASE)
 VAGUE = build_word_pattern("quantities.vague_english")
@@ -41,11 +42,13 @@ TRAILING_VAGUE = re.compile(rf"(?:^|,? ){VAGUE}\.?$", re.IGNORECASE)
 IMPLIED_ONE = re.compile(rf"(?:{SIZE} )?(?=(?:pinch|dash|handful|knob|bunch|sprig|clove|slice|can) )", re.IGNORECASE)
 # The package size in 1 15-ounce can and 2 x 400g tins, or a size word, before the unit
 UNIT_AFTER_SIZE = re.compile(
-    rf"[ {MASK}]*(?P<size>(?:x ?)?{NUMBER}[ -]{{0,2}}(?:{LATIN_UNIT}|[”\"])\.? |(?:{SIZE} )+)?(?P<unit>{LATIN_UNIT})\.?(?=[ {MASK}]|$)", re.IGNORECASE
+    rf"[ {MASK}]*(?P<size>(?:x ?)?{NUMBER}[ -]{{0,2}}(?:{LATIN_UNIT}|[”\"])\.? |(?:{SIZE} )+)?(?P<unit>{LATIN_UNIT})\.?(?=[ {MASK}]|$)",
+    re.IGNORECASE,
 )
 # 1 cup / 240 ml, 1 cup plus 2 tbsp, 1 inch piece, 14 oz can
 SECOND_QUANTITY = re.compile(
-    rf"\.?[ {MASK}]*(?:(?:[/|+=]|plus|or)? ?{NUMBER} ?{LATIN_UNIT}\.?|(?:pieces?|knob|can|tin|jar|package|pack|bag|block|box)(?= \w))", re.IGNORECASE
+    rf"\.?[ {MASK}]*(?:(?:[/|+=]|plus|or)? ?{NUMBER} ?{LATIN_UNIT}\.?|(?:pieces?|knob|can|tin|jar|package|pack|bag|block|box)(?= \w))",
+    re.IGNORECASE,
 )
 TRAILING_UNIT = re.compile(rf"(.+) ({build_word_pattern('quantities.trailing_counters_english')})", re.IGNORECASE)
 EACH = re.compile(r" ?each\b(?: of)?:? ?", re.IGNORECASE)
@@ -89,7 +92,12 @@ def starts_new_entry(segment: str, previous_entry: str, entry_count: int) -> boo
 def split_pair(ingredient: ExtractedIngredient) -> list[ExtractedIngredient]:
     """Salt and pepper to taste"""
     names = CONJUNCTION.split(ingredient.name)
-    if ingredient.amount is not None or find_exact_food(ingredient.name) and len(set(names)) == 1 or not all(map(is_food, names)):
+    if (
+        ingredient.amount is not None
+        or find_exact_food(ingredient.name)
+        and len(set(names)) == 1
+        or not all(map(is_food, names))
+    ):
         return [ingredient]
     return [replace(ingredient, name=name) for name in names]
 
@@ -122,7 +130,11 @@ def take_leading_quantity(entry: str) -> tuple[Quantity, str, str]:
     if quantity is None:
         return Quantity(None), "", entry
     end, size = quantity.end, ""
-    if not quantity.unit and (match := UNIT_AFTER_SIZE.match(masked, end)) and text[match.end() :].strip()[:1] not in ("", ","):
+    if (
+        not quantity.unit
+        and (match := UNIT_AFTER_SIZE.match(masked, end))
+        and text[match.end() :].strip()[:1] not in ("", ",")
+    ):
         quantity, end, size = replace(quantity, unit=match["unit"]), match.end(), match["size"] or ""
     elif not quantity.unit:
         return quantity, prefix.removesuffix(" of "), text[end:]
@@ -138,7 +150,11 @@ def take_leading_quantity(entry: str) -> tuple[Quantity, str, str]:
 def read_leading_number(masked: str) -> Quantity | None:
     if match := NUMERIC_QUANTITY.match(masked):
         return read_numeric_quantity(match)
-    if (numeral := NUMERAL.match(masked)) and not find_exact_food(" ".join(masked.split()[:3])) and not masked.lower().startswith("five spice"):
+    if (
+        (numeral := NUMERAL.match(masked))
+        and not find_exact_food(" ".join(masked.split()[:3]))
+        and not masked.lower().startswith("five spice")
+    ):
         return Quantity(ENGLISH_NUMERALS[numeral[0].lower().strip().removesuffix(" of")], end=numeral.end())
     implied = IMPLIED_ONE.match(masked)
     return Quantity(1, end=implied.end()) if implied else None
@@ -149,7 +165,11 @@ def take_trailing_quantity(entry: str) -> tuple[Quantity, str]:
     masked = mask_parentheses(entry)
     for quantity in find_quantities(masked):
         is_last = not masked[quantity.end :].strip(f" .{MASK}")
-        if quantity.start > 0 and (quantity.unit or is_last) and not TRAILING_NOTE_BEFORE.search(masked[: quantity.start]):
+        if (
+            quantity.start > 0
+            and (quantity.unit or is_last)
+            and not TRAILING_NOTE_BEFORE.search(masked[: quantity.start])
+        ):
             return quantity, f"{entry[: quantity.start].rstrip(' :x×-–—')}, {entry[quantity.end :]}"
     for note in get_parenthesized(entry):
         quantity, _, remainder = take_leading_quantity(f"{note} food")

@@ -7,16 +7,20 @@ from sokuri.extraction.ingredients.brackets import join_notes
 from sokuri.extraction.lexicon import find_exact_food, is_food
 from sokuri.extraction.vocabulary import build_word_pattern
 
-EDGE_PUNCTUATION = " .,:;-–—~=*_\"“”!?/+"
+EDGE_PUNCTUATION = ' .,:;-–—~=*_"“”!?/+'
 SIZE = build_word_pattern("names.sizes_english")
 # of large, 96/4, optional:
-LEADING_NOTE = re.compile(rf"(?:(?:{SIZE}(?: (?:or|to) {SIZE})?|of|an?|the|your|optional:?|\d\d/\d\d?|x)\.?,? )+", re.IGNORECASE)
+LEADING_NOTE = re.compile(
+    rf"(?:(?:{SIZE}(?: (?:or|to) {SIZE})?|of|an?|the|your|optional:?|\d\d/\d\d?|x)\.?,? )+", re.IGNORECASE
+)
 # rice cake for topokki, butter or margarine, onion - diced, gochugaru 고춧가루
 TRAILING_NOTE = re.compile(
     rf" (?:{build_word_pattern('names.purposes_english')}\b|or |and/or |[-–—] )| ?[,;:*/]|\. | ?[가-힣]", re.IGNORECASE
 )
 # chicken or vegetable stock
-SHARED_NOUN = re.compile(r"(\S+)(?: or |/)\S+ (stock|broth|oil|vinegar|wine|sugar|onions?|milk|flour|juice|rice)\b", re.IGNORECASE)
+SHARED_NOUN = re.compile(
+    r"(\S+)(?: or |/)\S+ (stock|broth|oil|vinegar|wine|sugar|onions?|milk|flour|juice|rice)\b", re.IGNORECASE
+)
 # onion finely chopped, butter at room temperature
 POSSIBLE_PREPARATION = re.compile(r" (?:\w+(?:ed|ly)|beaten|torn|ground|thin|cold|warm|room)\b", re.IGNORECASE)
 

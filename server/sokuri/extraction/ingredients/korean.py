@@ -68,13 +68,19 @@ def split_entries(segment: str) -> list[str]:
     """Split where an author omitted the comma, or OCR joined two columns: 참나물 40g 모시조개 300g."""
     masked = mask_parentheses(segment)
     ends = sorted(quantity.end for quantity in find_entry_quantities(masked))
-    ends = ends or [match.end() for match in re.finditer(f"{MASK}+", masked) if find_quantities(segment[slice(*match.span())])]
+    ends = ends or [
+        match.end() for match in re.finditer(f"{MASK}+", masked) if find_quantities(segment[slice(*match.span())])
+    ]
     entries = []
     start = 0
     for end in ends:
         suffix = QUANTITY_SUFFIX.match(masked, end)
         boundary = suffix.end() if suffix else end
-        if has_hangul(masked[start:end]) and starts_new_entry(segment[boundary:]) and parse_entry(segment[start:boundary]).name:
+        if (
+            has_hangul(masked[start:end])
+            and starts_new_entry(segment[boundary:])
+            and parse_entry(segment[start:boundary]).name
+        ):
             entries.append(segment[start:boundary].strip())
             start = boundary
     return [*entries, segment[start:].strip()]
@@ -99,7 +105,16 @@ def find_entry_quantities(masked: str) -> list[Quantity]:
     ]
     numeric = [quantity for quantity in find_quantities(masked) if not is_part_of_name(quantity, masked)]
     # In 듬뿍 1T and 2번 톡톡, the vague word only modifies the number.
-    vague = [item for item in vague if not any(-1 <= other.start - item.end <= 1 or 0 <= item.start - other.end <= 1 or other.start <= item.start < other.end for other in numeric)]
+    vague = [
+        item
+        for item in vague
+        if not any(
+            -1 <= other.start - item.end <= 1
+            or 0 <= item.start - other.end <= 1
+            or other.start <= item.start < other.end
+            for other in numeric
+        )
+    ]
     return sorted(numeric + vague, key=lambda quantity: quantity.start)
 
 
@@ -144,11 +159,19 @@ def select_quantity(quantities: list[Quantity], masked: str) -> Quantity:
 def take_parenthesized_quantity(notes: list[str]) -> tuple[Quantity, list[str]]:
     """Return the quantity of 새우(대하, 3마리), and the notes without it."""
     for index, note in enumerate(notes):
-        numeric = [quantity for quantity in find_quantities(note) if quantity.unit or quantity.end - quantity.start == len(note)]
+        numeric = [
+            quantity
+            for quantity in find_quantities(note)
+            if quantity.unit or quantity.end - quantity.start == len(note)
+        ]
         vague = VAGUE_QUANTITY.fullmatch(note.rpartition(",")[2].strip())
         if ALTERNATIVE_START.match(note) or not (numeric or vague):
             continue
-        quantity = select_quantity(numeric, note) if numeric else Quantity(None, None, vague[0] if vague else "", len(note) - len(vague[0] if vague else ""), len(note))
+        quantity = (
+            select_quantity(numeric, note)
+            if numeric
+            else Quantity(None, None, vague[0] if vague else "", len(note) - len(vague[0] if vague else ""), len(note))
+        )
         preceding = note[: quantity.start].strip(EDGE_PUNCTUATION)
         if "," not in note[: quantity.start] and find_exact_food(preceding) and not find_unit(preceding):
             # The quantity belongs to another food: 육수(멸치 10마리)
@@ -159,7 +182,9 @@ def take_parenthesized_quantity(notes: list[str]) -> tuple[Quantity, list[str]]:
 
 
 def create_ingredient(entry: str, name: str, quantity: Quantity, note: str) -> ExtractedIngredient:
-    return ExtractedIngredient(name, quantity.amount, quantity.amount_max, quantity.unit, note=note, original_text=entry)
+    return ExtractedIngredient(
+        name, quantity.amount, quantity.amount_max, quantity.unit, note=note, original_text=entry
+    )
 
 
 def attach_remainder(ingredient: ExtractedIngredient, remainder: ExtractedIngredient) -> ExtractedIngredient:
@@ -175,4 +200,6 @@ def share_quantity(ingredients: list[ExtractedIngredient], source: ExtractedIngr
     for index in reversed(range(len(ingredients))):
         if ingredients[index].amount is not None or ingredients[index].unit:
             return
-        ingredients[index] = replace(ingredients[index], amount=source.amount, amount_max=source.amount_max, unit=source.unit)
+        ingredients[index] = replace(
+            ingredients[index], amount=source.amount, amount_max=source.amount_max, unit=source.unit
+        )

@@ -8,7 +8,9 @@ from sokuri.extraction.vocabulary import build_word_pattern, get_words
 
 EDGE_PUNCTUATION = " .,:;-–—~=*_'\"“”!?/…·>)]"
 # 페퍼론치노 또는 건고추, 설탕이나 꿀, 꿀/올리고당
-ALTERNATIVE = re.compile(r" (?:또는|혹은|아니면|이나|대신|대체) ?| ?(?<![A-Za-z])(?i:or)(?![A-Za-z]) ?| ?/ ?|(?<=[가-힣])이나 |또는")
+ALTERNATIVE = re.compile(
+    r" (?:또는|혹은|아니면|이나|대신|대체) ?| ?(?<![A-Za-z])(?i:or)(?![A-Za-z]) ?| ?/ ?|(?<=[가-힣])이나 |또는"
+)
 # 배나 사과
 SHORT_ALTERNATIVE = re.compile(r"(\S+)나 (.+)")
 # 우유 milk, Milk 우유
@@ -20,7 +22,9 @@ TRAILING_NOTE = re.compile(
     r"|(?<=[가-힣])(?:채썬|다진|썬|간|불린|삶은|데친|작은|큰) ?것| ?\d[\d.~x×*]{0,6} ?(?:호|cm|센티|센치|mm)(?: ?(?:짜리|크기|길이))?)$"
 )
 # 큰 양파, 색 내기용 고춧가루
-LEADING_NOTE = re.compile(rf"(?:{build_word_pattern('names.sizes_korean')}|그리고|및|선택|옵션|취향껏|기호에 ?따라|취향에 ?따라|.{{1,20}} \S{{0,5}}기용) (?=\S)")
+LEADING_NOTE = re.compile(
+    rf"(?:{build_word_pattern('names.sizes_korean')}|그리고|및|선택|옵션|취향껏|기호에 ?따라|취향에 ?따라|.{{1,20}} \S{{0,5}}기용) (?=\S)"
+)
 MAX_TRAILING_NOTE_COUNT = 5
 
 

@@ -34,7 +34,9 @@ def parse_ingredient_line(line: str, group: str = "") -> list[ExtractedIngredien
         group = label or group
         is_korean = has_hangul(remove_parentheses(entries)) and not ENGLISH_START.match(entries)
         parsed = parse_korean_list(entries) if is_korean else parse_english_list(entries)
-        ingredients += [replace(ingredient, group=group) for ingredient in parsed if is_ingredient_name(ingredient.name)]
+        ingredients += [
+            replace(ingredient, group=group) for ingredient in parsed if is_ingredient_name(ingredient.name)
+        ]
     return ingredients
 
 
@@ -78,7 +80,11 @@ def is_group_label(label: str, entries: str) -> bool:
         return False
     parse = parse_korean_list if has_hangul(entries) else parse_english_list
     names = [ingredient.name for ingredient in parse(entries)]
-    return any(map(is_food, names)) or (len(names) > 1 and not is_food(label)) or create_name_key(label) in get_words("headings.ingredients")
+    return (
+        any(map(is_food, names))
+        or (len(names) > 1 and not is_food(label))
+        or create_name_key(label) in get_words("headings.ingredients")
+    )
 
 
 def starts_with_food(entries: str) -> bool:

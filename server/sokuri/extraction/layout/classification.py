@@ -24,9 +24,14 @@ BARE_DOMAIN = re.compile(r"[a-z0-9.-]{2,40}\.(?:com|net|me|kr)")
 LINK_CARD_LINE_COUNT = 2
 HASHTAG_RUN = re.compile(r"(?:#[^\s#]+ ?){2,}|#[^\s#\d][^\s#]*$")
 # 00:16 메밀, 3,000원, Prep time
-METADATA = re.compile(r"^\(?\d{1,2}:\d\d|\d,?\d00 ?원|^(?:track|music|출처|(?:prep|cook|total) time|(?:조리|소요) ?시간|난이도)\b", re.IGNORECASE)
+METADATA = re.compile(
+    r"^\(?\d{1,2}:\d\d|\d,?\d00 ?원|^(?:track|music|출처|(?:prep|cook|total) time|(?:조리|소요) ?시간|난이도)\b",
+    re.IGNORECASE,
+)
 # 1컵 = 200ml, 계량은 밥숟가락 기준
-LEGEND = re.compile(r"^[^=가-힣]*(?:\S+ ?){0,2}(?:스푼|숟가락|숟갈|수저|술|컵|[Tt]|cup|tbsp|tsp) ?[=:] ?\S|계량[^,]{0,30}기준|(?:숟가락|숟갈|수저|스푼|컵)\S{0,8} ?(?:계량|기준)(?:입니다|이에요|이예요|임)?\W*$")
+LEGEND = re.compile(
+    r"^[^=가-힣]*(?:\S+ ?){0,2}(?:스푼|숟가락|숟갈|수저|술|컵|[Tt]|cup|tbsp|tsp) ?[=:] ?\S|계량[^,]{0,30}기준|(?:숟가락|숟갈|수저|스푼|컵)\S{0,8} ?(?:계량|기준)(?:입니다|이에요|이예요|임)?\W*$"
+)
 # 1. 1) (1) [1] ① Step 1:
 NUMBER_MARKER = re.compile(
     r"(?:[(\[]?(?P<digits>\d{1,2})(?P<style>\.(?!\d)|[)\]]|단계[.:]?| - (?!\d)|\.(?=\d+(?:분|도|시간)))|(?P<circled>[①-⑳❶-❿➀-➓])"
@@ -75,7 +80,9 @@ def classify_line(raw_text: str) -> Line:
         return replace(line, kind=heading_kind)
     if len(text) > MAX_LINE_LENGTH:
         return line
-    ingredients = [item for item in parse_ingredient_line(text) if item.name.lower() not in get_words("names.nutrients")]
+    ingredients = [
+        item for item in parse_ingredient_line(text) if item.name.lower() not in get_words("names.nutrients")
+    ]
     kind = classify_ingredients(text, ingredients)
     if number is None and not (kind is LineKind.MEASURED_FOOD and is_food(ingredients[0].name)) and is_legend(text):
         return replace(line, kind=LineKind.LEGEND)
@@ -87,7 +94,9 @@ def has_quantity_before_noise(text: str, number: int | None) -> bool:
     outside = remove_parentheses(text)
     if NOISE.search(outside) or METADATA.search(outside):
         return False
-    return number is not None or any(item.amount is not None and is_food(item.name) for item in parse_ingredient_line(outside))
+    return number is not None or any(
+        item.amount is not None and is_food(item.name) for item in parse_ingredient_line(outside)
+    )
 
 
 def take_marker(content: str) -> tuple[int | None, str, str]:

@@ -12,7 +12,9 @@ from sokuri.extraction.vocabulary import build_word_pattern
 MAX_HEADING_LENGTH = 40
 PUNCTUATION = re.compile(r"[^\w'& ]|_")
 # [ 1스푼 = 10ml ], 2인분 기준, for 12
-QUALIFIER = re.compile(rf"\[[^\[\]]*=[^\[\]]*\]|(?:약 ?)?(?:{SERVINGS.pattern})(?: ?(?:기준|분량))?| for \d+\b|\S+ ?기준$", re.IGNORECASE)
+QUALIFIER = re.compile(
+    rf"\[[^\[\]]*=[^\[\]]*\]|(?:약 ?)?(?:{SERVINGS.pattern})(?: ?(?:기준|분량))?| for \d+\b|\S+ ?기준$", re.IGNORECASE
+)
 BRACKETED = re.compile(r"[\[<《〈【{(][^\d]{1,30}[\]>》〉】})]:?|[^\d]{1,40}:")
 
 
@@ -46,7 +48,11 @@ def classify_heading(text: str) -> LineKind | None:
     is_group_name = GROUP_HEADING.fullmatch(heading) or FOR_THE.match(heading)
     is_bracketed = BRACKETED.fullmatch(text) and (not text.startswith("(") or GROUP_HEADING.search(heading))
     is_named_group = GROUP_HEADING.search(heading) and not is_food(heading) and not any(map(str.isdigit, heading))
-    return LineKind.GROUP_HEADING if is_group_name or is_bracketed or (is_named_group and "," not in text and len(heading.split()) <= 4) else None
+    return (
+        LineKind.GROUP_HEADING
+        if is_group_name or is_bracketed or (is_named_group and "," not in text and len(heading.split()) <= 4)
+        else None
+    )
 
 
 def is_plain_step_heading(text: str) -> bool:

@@ -81,14 +81,25 @@ def ends_run(lines: list[Line], index: int, last_entry_index: int) -> bool:
     if line.kind is LineKind.PROSE:
         prose_count = sum(item.kind is LineKind.PROSE for item in lines[max(last_entry_index, index - 8) : index + 1])
         is_remark = line.marker in ("*", "※") or line.text.startswith("(")
-        return line.number is not None or prose_count >= MAX_INTERRUPTION_LINE_COUNT or (not is_remark and is_instruction(line.text))
+        return (
+            line.number is not None
+            or prose_count >= MAX_INTERRUPTION_LINE_COUNT
+            or (not is_remark and is_instruction(line.text))
+        )
     if line.kind is LineKind.INGREDIENT_HEADING and not get_group_name(line.text):
         # Foods before the first heading are a title or an introduction.
         return all(item.kind is not LineKind.MEASURED_FOOD for item in lines[max(index - 4, 0) : index])
-    is_numbered_title = line.number is not None and line.kind not in FOOD_KINDS and lines[last_entry_index].number is None
+    is_numbered_title = (
+        line.number is not None and line.kind not in FOOD_KINDS and lines[last_entry_index].number is None
+    )
     is_step_heading = line.kind is LineKind.STEP_HEADING and is_plain_step_heading(line.text)
     is_distant = index - last_entry_index > 2 * MAX_INTERRUPTION_LINE_COUNT
-    return line.kind is LineKind.NOTE_HEADING or is_step_heading or is_distant or (is_numbered_title and not GROUP_HEADING.search(line.text))
+    return (
+        line.kind is LineKind.NOTE_HEADING
+        or is_step_heading
+        or is_distant
+        or (is_numbered_title and not GROUP_HEADING.search(line.text))
+    )
 
 
 def find_heading_index(lines: list[Line], first_entry_index: int) -> int:
@@ -97,7 +108,11 @@ def find_heading_index(lines: list[Line], first_entry_index: int) -> int:
         line = lines[index]
         if line.kind is LineKind.INGREDIENT_HEADING:
             return index
-        if line.kind in FOOD_KINDS or line.number is not None or (line.kind is LineKind.PROSE and is_instruction(line.text)):
+        if (
+            line.kind in FOOD_KINDS
+            or line.number is not None
+            or (line.kind is LineKind.PROSE and is_instruction(line.text))
+        ):
             break
         if line.kind in HEADING_KINDS and index == start - 1 and not is_plain_step_heading(line.text):
             start = index
@@ -144,13 +159,20 @@ def is_group_label(line: Line, following: Line | None, *, is_first: bool) -> boo
         return True
     is_paragraph_title = line.starts_paragraph and not following.starts_paragraph
     if has_hangul(line.text):
-        return (is_paragraph_title or is_first) and (line.kind is LineKind.PHRASE or bool(GROUP_HEADING.search(line.text)))
+        return (is_paragraph_title or is_first) and (
+            line.kind is LineKind.PHRASE or bool(GROUP_HEADING.search(line.text))
+        )
     return is_paragraph_title and (line.text.istitle() or line.text.isupper() or is_first)
 
 
 def apply_spoon_unit(ingredient: ExtractedIngredient) -> ExtractedIngredient:
     food = find_exact_food(ingredient.name)
-    is_counted = food is not None and food.category != "sauce" and not ingredient.name.startswith("다진") and bool(food.grams_by_unit)
+    is_counted = (
+        food is not None
+        and food.category != "sauce"
+        and not ingredient.name.startswith("다진")
+        and bool(food.grams_by_unit)
+    )
     if ingredient.unit or ingredient.amount is None or ingredient.amount > MAX_SPOON_COUNT or is_counted:
         return ingredient
     return replace(ingredient, unit="큰술")

@@ -4,7 +4,13 @@ import re
 
 from sokuri.extraction.layout.line import Line, LineKind
 from sokuri.extraction.normalization import has_hangul
-from sokuri.extraction.prose.instructions import NOISE, has_cooking_action, is_instruction, is_sentence_end, split_sentences
+from sokuri.extraction.prose.instructions import (
+    NOISE,
+    has_cooking_action,
+    is_instruction,
+    is_sentence_end,
+    split_sentences,
+)
 
 TEXT_KINDS = (LineKind.PROSE, LineKind.MEASURED_FOOD, LineKind.FOOD, LineKind.PHRASE)
 TIP = re.compile(r"[\[(]?(?:tip|note|꿀?팁|참고|주의)(?![a-z가-힣])", re.IGNORECASE)
@@ -26,7 +32,16 @@ def split_paragraphs(lines: list[Line]) -> list[str]:
             continue
         if previous is None or starts_step(previous, line, has_paragraphs=has_paragraphs):
             paragraphs.append([])
-        separator = "," if paragraphs[-1] and line.ingredients and previous and previous.ingredients and not previous.text.endswith(",") and previous.kind is LineKind.MEASURED_FOOD else ""
+        separator = (
+            ","
+            if paragraphs[-1]
+            and line.ingredients
+            and previous
+            and previous.ingredients
+            and not previous.text.endswith(",")
+            and previous.kind is LineKind.MEASURED_FOOD
+            else ""
+        )
         paragraphs[-1].append(f"{separator} {line.text}")
         previous = line
     texts = ("".join(paragraph).strip() for paragraph in paragraphs)
@@ -65,5 +80,7 @@ def read_instructions(paragraph: str, *, is_strict: bool) -> str:
     return " ".join(
         sentence
         for sentence in sentences
-        if has_cooking_action(sentence) or any(map(str.isdigit, sentence)) or not (is_korean or sentence.endswith(("?", "!")))
+        if has_cooking_action(sentence)
+        or any(map(str.isdigit, sentence))
+        or not (is_korean or sentence.endswith(("?", "!")))
     )

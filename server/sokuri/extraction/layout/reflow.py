@@ -3,8 +3,9 @@
 import re
 from itertools import pairwise
 
+from sokuri.extraction.ingredients.brackets import remove_parentheses
 from sokuri.extraction.ingredients.lines import remove_bullet
-from sokuri.extraction.quantities import KOREAN_VAGUE, NATIVE_QUANTITY, NUMERIC_QUANTITY
+from sokuri.extraction.quantities import KOREAN_VAGUE, find_quantities
 from sokuri.extraction.vocabulary import build_word_pattern
 
 SECTION = build_word_pattern("headings.ingredients", "headings.steps")
@@ -15,7 +16,7 @@ INLINE_HEADING = re.compile(
 )
 # 1. 썬다 2. 볶는다
 INLINE_NUMBER = re.compile(r"(?<![\d/~(.\-])(\d{1,2})(?:\. ?(?!\d)|\) (?!\d))|([①-⑳]) ?(?![에의을를과와은는번])")
-QUANTITY_ONLY = re.compile(rf"(?:{NUMERIC_QUANTITY.pattern}|{NATIVE_QUANTITY.pattern}|{KOREAN_VAGUE})(?: ?\([^()]*\))?,?")
+VAGUE_QUANTITY = re.compile(KOREAN_VAGUE)
 # 1. or STEP 1, with the instruction on the next line
 NUMBER_ONLY = re.compile(r"\d{1,2}[.)]|[①-⑳]|(?i:step) ?\d{1,2}[.:]?")
 MAX_NAME_LINE_LENGTH = 20
@@ -37,8 +38,17 @@ def is_continuation(previous: str, line: str) -> bool:
         return True
     if previous.count("(") > previous.count(")") and len(previous) < MAX_PARENTHESIS_LENGTH:
         return line.count(")") > line.count("(") or (previous.startswith("(") and bool(line))
-    is_name = 0 < len(previous) <= MAX_NAME_LINE_LENGTH and previous[-1].isalpha() and not any(map(str.isdigit, previous))
-    return is_name and not line.isdigit() and "인분" not in line and QUANTITY_ONLY.fullmatch(line) is not None
+    is_name = (
+        0 < len(previous) <= MAX_NAME_LINE_LENGTH and previous[-1].isalpha() and not any(map(str.isdigit, previous))
+    )
+    return is_name and "인분" not in line and is_quantity(remove_parentheses(line).removesuffix(","))
+
+
+def is_quantity(text: str) -> bool:
+    is_measured = any(
+        item.unit and item.end - item.start == len(text) for item in find_quantities(text[:MAX_NAME_LINE_LENGTH])
+    )
+    return is_measured or VAGUE_QUANTITY.fullmatch(text) is not None
 
 
 def split_headings(line: str) -> list[str]:

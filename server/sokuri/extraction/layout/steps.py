@@ -37,12 +37,18 @@ def find_steps(lines: list[Line], ingredient_lists: list[IngredientList]) -> lis
 def read_steps(lines: list[Line]) -> list[str]:
     lines = remove_notes(lines)
     numbered = read_numbered_steps(lines)
-    heading_indexes = (index for index, line in enumerate(lines) if line.kind is LineKind.STEP_HEADING and is_plain_step_heading(line.text))
+    heading_indexes = (
+        index
+        for index, line in enumerate(lines)
+        if line.kind is LineKind.STEP_HEADING and is_plain_step_heading(line.text)
+    )
     heading_index = next(heading_indexes, None)
     if len(numbered) > 1:
         return numbered
     paragraphs = split_paragraphs(lines[heading_index:])
-    steps = [step for paragraph in paragraphs if (step := read_instructions(paragraph, is_strict=heading_index is None))]
+    steps = [
+        step for paragraph in paragraphs if (step := read_instructions(paragraph, is_strict=heading_index is None))
+    ]
     return remove_closing(steps)
 
 
@@ -52,9 +58,20 @@ def remove_notes(lines: list[Line]) -> list[Line]:
     last_number = instruction_count = 0
     notes: list[Line] = []
     for line in lines:
-        is_aside = instruction_count < MIN_STEP_COUNT_BEFORE_NOTES and len(notes) > 1 and line.starts_paragraph and line.number is None
-        is_next_step = line.number == last_number + 1 and (not notes or notes[-1].number != last_number) and (last_number > 0 or len(notes) > 1)
-        if line.kind is LineKind.NOTE_HEADING or (notes and not (is_aside or is_next_step or line.kind is LineKind.STEP_HEADING)):
+        is_aside = (
+            instruction_count < MIN_STEP_COUNT_BEFORE_NOTES
+            and len(notes) > 1
+            and line.starts_paragraph
+            and line.number is None
+        )
+        is_next_step = (
+            line.number == last_number + 1
+            and (not notes or notes[-1].number != last_number)
+            and (last_number > 0 or len(notes) > 1)
+        )
+        if line.kind is LineKind.NOTE_HEADING or (
+            notes and not (is_aside or is_next_step or line.kind is LineKind.STEP_HEADING)
+        ):
             notes.append(line)
             continue
         notes = []
@@ -68,7 +85,9 @@ def read_numbered_steps(lines: list[Line]) -> list[str]:
     sequences: list[list[NumberedItem]] = []
     for line in lines:
         if line.number is not None:
-            if not sequences or (line.number <= 1 and sequences[-1][-1].head.marker == line.marker and sequences[-1][-1].head.number):
+            if not sequences or (
+                line.number <= 1 and sequences[-1][-1].head.marker == line.marker and sequences[-1][-1].head.number
+            ):
                 sequences.append([])
             sequences[-1].append(NumberedItem(line))
         elif sequences:
@@ -90,7 +109,9 @@ def read_item(item: NumberedItem, *, is_last: bool) -> str:
     if is_last and not is_title:
         return head
     paragraphs = split_paragraphs(item.body[wrapped_count:])
-    details = remove_closing([text for paragraph in paragraphs if (text := read_instructions(paragraph, is_strict=True))])
+    details = remove_closing(
+        [text for paragraph in paragraphs if (text := read_instructions(paragraph, is_strict=True))]
+    )
     if not is_title:
         return " ".join([head, *details])
     return f"{head.rstrip(':')}: {' '.join(details)}" if details else head if item.head.kind is LineKind.PROSE else ""
@@ -109,7 +130,12 @@ def count_wrapped_lines(item: NumberedItem, *, is_last: bool) -> int:
     previous = item.head
     for count, line in enumerate(item.body):
         is_open = not is_sentence_end(previous.text)
-        if line.kind in (LineKind.NOISE, LineKind.STEP_HEADING, LineKind.GROUP_HEADING, LineKind.INGREDIENT_HEADING) or TIP.match(line.text):
+        if line.kind in (
+            LineKind.NOISE,
+            LineKind.STEP_HEADING,
+            LineKind.GROUP_HEADING,
+            LineKind.INGREDIENT_HEADING,
+        ) or TIP.match(line.text):
             return count
         if line.starts_paragraph and not (is_open and previous.text.endswith((",", "고", "서"))):
             return count

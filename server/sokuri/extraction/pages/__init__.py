@@ -27,7 +27,9 @@ def parse_page(html: str, url: str) -> SourceDocument:
 
 
 def get_meta_content(root: HtmlElement, name: str) -> str:
-    contents = (meta.get("content", "") for meta in root.iter("meta") if name in (meta.get("property"), meta.get("name")))
+    contents = (
+        meta.get("content", "") for meta in root.iter("meta") if name in (meta.get("property"), meta.get("name"))
+    )
     return next(contents, "").strip()
 
 

@@ -53,7 +53,9 @@ CARD_LAYOUTS = (
 )
 INGREDIENT_NOTE = f".//*[{has_class('wprm-recipe-ingredient-notes')}]"
 # Checkboxes, purchase buttons and the equipment list of a step.
-CARD_CONTROLS = f".//*[{has_class('wprm-checkbox-container')} or {has_class('ingre_list_btn')} or {has_class('step_add')}]"
+CARD_CONTROLS = (
+    f".//*[{has_class('wprm-checkbox-container')} or {has_class('ingre_list_btn')} or {has_class('step_add')}]"
+)
 MAX_JSON_DEPTH = 8
 
 

@@ -25,7 +25,9 @@ NOMINAL_ENDING = re.compile(r"(?:기|끝|완성)\W*$")
 SENTENCE_PUNCTUATION = re.compile(r"[.!?…][)\"”' ]*$")
 # Kiwi tags a plain-style ending (썬다) as connective when no period follows it.
 KOREAN_ENDING = re.compile(r"(?:[요죠]|(?<![보마])다)[\W_]*$")
-PUNCTUATED_BOUNDARY = re.compile(r"(?<=[.!?])(?<!\b[a-z]\.)(?<!tsp\.)(?<!bsp\.)(?<!oz\.) (?![a-z(])|(?<=[가-힣][.!?])(?=[가-힣])")
+PUNCTUATED_BOUNDARY = re.compile(
+    r"(?<=[.!?])(?<!\b[a-z]\.)(?<!tsp\.)(?<!bsp\.)(?<!oz\.) (?![a-z(])|(?<=[가-힣][.!?])(?=[가-힣])"
+)
 
 
 def is_instruction(sentence: str) -> bool:
@@ -91,9 +93,16 @@ def split_at_endings(text: str) -> list[str]:
     start = 0
     for morpheme in split_morphemes(text):
         word_end = text[max(morpheme.end - 2, 0) : morpheme.end]
-        is_ending = morpheme.tag in ("EF", "EC", "JX") and (word_end.endswith(("요", "니다", "죠")) or morpheme.form in ("ᆫ다", "는다"))
+        is_ending = morpheme.tag in ("EF", "EC", "JX") and (
+            word_end.endswith(("요", "니다", "죠")) or morpheme.form in ("ᆫ다", "는다")
+        )
         is_open = text.count("(", start, morpheme.end) > text.count(")", start, morpheme.end) if is_ending else False
-        if is_ending and not is_open and text[morpheme.end : morpheme.end + 1] == " " and not text.startswith(" (", morpheme.end):
+        if (
+            is_ending
+            and not is_open
+            and text[morpheme.end : morpheme.end + 1] == " "
+            and not text.startswith(" (", morpheme.end)
+        ):
             sentences.append(text[start : morpheme.end].strip())
             start = morpheme.end
     return [*sentences, text[start:].strip()]

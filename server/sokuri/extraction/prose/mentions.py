@@ -22,7 +22,9 @@ KOREAN_GAP = re.compile(rf"[ (:]*(?:(?:{build_word_pattern('names.measure_modifi
 KOREAN_VAGUE_WORD = re.compile(rf" ?({KOREAN_VAGUE})(?![가-힣])")
 # A food that is replaced, absent, or only a flavour or a tool: 설탕 대신, 마늘 향, 감자 칼
 KOREAN_NON_USE = re.compile(r" ?(?:대신|없|말고|맛|향|냄새|칼로|크기|모양|생략|안 넣)")
-ENGLISH_NON_USE = re.compile(r"(?:instead of|without|no|don't have|don't use|never use|like|or) (?:\w+ )?$", re.IGNORECASE)
+ENGLISH_NON_USE = re.compile(
+    r"(?:instead of|without|no|don't have|don't use|never use|like|or) (?:\w+ )?$", re.IGNORECASE
+)
 # Rinsing and soaking water is not an ingredient: 찬물에 헹궈
 WATER_AS_LOCATION = re.compile(r"물(?:에|로|이|은)$")
 ENGLISH_QUANTITY_START = re.compile(r"(?<![\d/.])\d|\b(?:an?|one|two|three|four|half|pinch)\b", re.IGNORECASE)
@@ -39,7 +41,9 @@ def find_ingredients(sentences: Iterable[str]) -> list[ExtractedIngredient]:
     ]
 
 
-def merge_mentions(mentions: Iterable[ExtractedIngredient], *, keep_repeated_amounts: bool) -> list[ExtractedIngredient]:
+def merge_mentions(
+    mentions: Iterable[ExtractedIngredient], *, keep_repeated_amounts: bool
+) -> list[ExtractedIngredient]:
     """Return one ingredient per food, with its first stated amount, or one per amount if `keep_repeated_amounts`."""
     ingredients: list[ExtractedIngredient] = []
     indexes: dict[str, int] = {}
@@ -70,7 +74,11 @@ def find_korean_mentions(sentence: str) -> Iterator[ExtractedIngredient]:
         start = extend_over_modifiers(sentence, words, index, position, "names.modifiers_korean")
         quantity = read_korean_quantity(sentence, word_end, quantities)
         position = max(word_end, quantity.end)
-        is_excluded = KOREAN_NON_USE.match(sentence, word_end) or WATER_AS_LOCATION.search(sentence[start:word_end]) and get_food_key(sentence[word.start() : name_end]) == "water"
+        is_excluded = (
+            KOREAN_NON_USE.match(sentence, word_end)
+            or WATER_AS_LOCATION.search(sentence[start:word_end])
+            and get_food_key(sentence[word.start() : name_end]) == "water"
+        )
         if quantity.amount is not None or not is_excluded:
             yield create_mention(sentence[start:name_end], quantity, sentence[start:position])
 
@@ -82,7 +90,12 @@ def match_korean_name(sentence: str, words: list[re.Match[str]], index: int) -> 
         for particle in PARTICLES:
             name = sentence[start : last.end() - len(particle)]
             # 가지고 and 마가 are not foods, and neither is 간 or 차 in a sentence.
-            if last[0].endswith(particle) and last[0] != particle and find_exact_food(name) and name not in get_words("names.homonyms_korean"):
+            if (
+                last[0].endswith(particle)
+                and last[0] != particle
+                and find_exact_food(name)
+                and name not in get_words("names.homonyms_korean")
+            ):
                 return last.end() - len(particle), last.end()
     return None
 
@@ -91,7 +104,11 @@ def read_korean_quantity(sentence: str, position: int, quantities: dict[int, Qua
     gap = KOREAN_GAP.match(sentence, position)
     for start in range(position, (gap.end() if gap else position) + 1):
         quantity = quantities.get(start)
-        if quantity and (quantity.unit or sentence[quantity.end : quantity.end + 1] in ("", " ", ",")) and quantity.unit not in ("cm", "번"):
+        if (
+            quantity
+            and (quantity.unit or sentence[quantity.end : quantity.end + 1] in ("", " ", ","))
+            and quantity.unit not in ("cm", "번")
+        ):
             return quantity
     vague = KOREAN_VAGUE_WORD.match(sentence, position)
     return Quantity(None, None, vague[1], *vague.span()) if vague else Quantity(None)
@@ -104,7 +121,11 @@ def find_english_mentions(sentence: str) -> Iterator[ExtractedIngredient]:
     for index, word in enumerate(words):
         ends = (last.end() for last in reversed(words[index : index + MAX_NAME_WORD_COUNT]))
         end = next((end for end in ends if find_exact_food(sentence[word.start() : end])), None)
-        if word.start() < position or end is None or sentence[word.start() : end].lower() in get_words("names.homonyms_english"):
+        if (
+            word.start() < position
+            or end is None
+            or sentence[word.start() : end].lower() in get_words("names.homonyms_english")
+        ):
             continue
         start = extend_over_modifiers(sentence, words, index, position, "names.modifiers_english")
         preceding = sentence[max(start - CONTEXT_LENGTH, position) : start]
@@ -112,7 +133,12 @@ def find_english_mentions(sentence: str) -> Iterator[ExtractedIngredient]:
         position = end
         gap = ENGLISH_TRAILING_QUANTITY_GAP.match(sentence, end)
         following = quantities.get(gap.end()) if gap else None
-        if quantity.amount is None and following and following.unit and sentence[following.end : following.end + 2].strip() in ("", ",", ")", "(", ".", ")."):
+        if (
+            quantity.amount is None
+            and following
+            and following.unit
+            and sentence[following.end : following.end + 2].strip() in ("", ",", ")", "(", ".", ").")
+        ):
             quantity, position = following, following.end
         if not ENGLISH_NON_USE.search(preceding):
             yield create_mention(sentence[start:end], quantity, sentence[start:position])
@@ -128,11 +154,19 @@ def read_preceding_quantity(preceding: str) -> Quantity:
     return Quantity(None)
 
 
-def extend_over_modifiers(sentence: str, words: list[re.Match[str]], index: int, min_start: int, vocabulary_key: str) -> int:
+def extend_over_modifiers(
+    sentence: str, words: list[re.Match[str]], index: int, min_start: int, vocabulary_key: str
+) -> int:
     """Return the start of the name at `words[index]`, including the modifiers before it."""
     start = words[index].start()
     for word in reversed(words[max(index - 2, 0) : index]):
-        if word.start() < min_start or word.end() + 1 != start or word[0].lower() not in get_words(vocabulary_key) or word.start() == 0 and word[0].lower() in get_words("instructions.verbs_english"):
+        if (
+            word.start() < min_start
+            or word.end() + 1 != start
+            or word[0].lower() not in get_words(vocabulary_key)
+            or word.start() == 0
+            and word[0].lower() in get_words("instructions.verbs_english")
+        ):
             break
         start = word.start()
     return start

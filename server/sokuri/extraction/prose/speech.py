@@ -10,13 +10,19 @@ from sokuri.extraction.vocabulary import build_word_pattern
 # [음악], >>
 SOUND_LABEL = re.compile(r"\[[^\[\]]{1,40}\]|>>")
 # Unpunctuated English speech has only these words as boundaries.
-ENGLISH_BOUNDARY = re.compile(r",? (?:and )?(?=(?:then|now|next|lastly|finally|once|after that|meanwhile|for the sauce)\b)")
+ENGLISH_BOUNDARY = re.compile(
+    r",? (?:and )?(?=(?:then|now|next|lastly|finally|once|after that|meanwhile|for the sauce)\b)"
+)
 # ...볶다가 | 고기가 익으면...
-KOREAN_BOUNDARY = re.compile(r"(?:(?<=주고)|(?<=다음)|(?<=다음에)|(?<=주시고)|(?<=놓고)) | (?=그리고 |이제 |마지막으로 )")
+KOREAN_BOUNDARY = re.compile(
+    r"(?:(?<=주고)|(?<=다음)|(?<=다음에)|(?<=주시고)|(?<=놓고)) | (?=그리고 |이제 |마지막으로 )"
+)
 LEADING_FILLER = re.compile(rf"(?:{build_word_pattern('instructions.fillers')},? )+", re.IGNORECASE)
 INNER_FILLER = re.compile(r"(?<= )(?:아|어|음|으|뭐|막|이제|um|uh),? ")
 # 3분, 약불, 180도, 5 minutes
-COOKING_CONDITION = re.compile(r"\d ?(?:분|초|시간|도|min|hour|sec|degree)|[약중강센] ?불|뚜껑|오븐|\b(?:heat|oven|until|till)\b")
+COOKING_CONDITION = re.compile(
+    r"\d ?(?:분|초|시간|도|min|hour|sec|degree)|[약중강센] ?불|뚜껑|오븐|\b(?:heat|oven|until|till)\b"
+)
 MAX_SENTENCE_LENGTH = {"ko": 70, "en": 160}
 MIN_STEP_WORD_COUNT = 2
 
