@@ -1,0 +1,18 @@
+<div class="post">
+  {% if case.content.photo_key %}
+    {% url 'staff:case_photo' case.id as photo_url %}
+    <a href="{{ photo_url }}" target="_blank"><img class="photo" src="{{ photo_url }}" alt="Photo of {{ case.content.dish_name }}" loading="lazy"></a>
+  {% else %}
+    <span class="photo">No photo</span>
+  {% endif %}
+  <div>
+    {% if case.content %}
+      <strong>{{ case.content.dish_name }}</strong>
+      <p class="user-text">{{ case.content.note }}</p>
+    {% else %}
+      <strong>Deleted or made private</strong>
+      <p>Your decision applies if the cook shares it again.</p>
+    {% endif %}
+    <small>No. {{ case.id }} · by {{ case.author.display_name }} · reported {{ case.reported_at|timesince }} ago</small>
+  </div>
+</div>
