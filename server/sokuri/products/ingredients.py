@@ -16,6 +16,8 @@ class Ingredient:
     food_id: str
     # The words that select this variety of the food. Empty for the ingredient that the food means in general.
     keywords: tuple[str, ...]
+    # The words that name a different product with the same food, as 소라 does for 골뱅이.
+    excluded_keywords: tuple[str, ...]
     # The ingredients whose products also serve as this one, as 진간장 and 양조간장 serve as 간장.
     kinds: tuple[str, ...]
 
@@ -25,7 +27,11 @@ def get_ingredients() -> Mapping[str, Ingredient]:
     """Return every ingredient by name."""
     return {
         row["name"]: Ingredient(
-            row["name"], row["food_id"], tuple(split_cell(row["keywords"])), tuple(split_cell(row["kinds"]))
+            name=row["name"],
+            food_id=row["food_id"],
+            keywords=tuple(split_cell(row["keywords"])),
+            excluded_keywords=tuple(split_cell(row["excluded_keywords"])),
+            kinds=tuple(split_cell(row["kinds"])),
         )
         for row in read_product_data("ingredients.csv")
     }
@@ -39,7 +45,15 @@ def match_ingredient(name: str) -> Ingredient | None:
     food = match_food(name)
     if food is None:
         return None
-    candidates = [ingredient for ingredient in get_ingredients().values() if ingredient.food_id == food.id]
-    varieties = [candidate for candidate in candidates if any(keyword in name_key for keyword in candidate.keywords)]
+    candidates = [
+        ingredient
+        for ingredient in get_ingredients().values()
+        if ingredient.food_id == food.id and not contains_any(name_key, ingredient.excluded_keywords)
+    ]
+    varieties = [candidate for candidate in candidates if contains_any(name_key, candidate.keywords)]
     general_ingredients = [candidate for candidate in candidates if not candidate.keywords]
     return next(iter(varieties + general_ingredients), None)
+
+
+def contains_any(text: str, keywords: tuple[str, ...]) -> bool:
+    return any(keyword in text for keyword in keywords)

@@ -9,6 +9,7 @@ from sokuri.foods.data_files import split_cell
 from sokuri.foods.text import create_key
 from sokuri.products.brands import create_brand_key, get_brands, split_brand_words
 from sokuri.products.data_files import read_product_data
+from sokuri.products.ingredients import contains_any
 
 # What may follow the noun that ends a name: (500g), 1kg, 골드, 오리지널.
 NAME_SUFFIX_PATTERN = re.compile(r"(?:\(?[\d.,]{1,9}(?:kg|g|ml|l)\)?|골드|프리미엄|플러스|오리지[널날]|클래식){1,4}$")
@@ -19,15 +20,15 @@ PLANT_NAME_PATTERN = re.compile(r"(?:공장|지점|사업소)$")
 class Rule:
     ingredient: str
     categories: frozenset[str]
-    # Patterns for the end of the name, and for words anywhere in it that make it another product.
     name_ending: re.Pattern[str]
+    # Words anywhere in the name that make it a different product.
     excluded_words: tuple[str, ...]
 
     def is_match(self, name_key: str, category_key: str) -> bool:
         return (
             category_key in self.categories
             and self.name_ending.search(name_key) is not None
-            and not any(word in name_key for word in self.excluded_words)
+            and not contains_any(name_key, self.excluded_words)
         )
 
 
