@@ -117,3 +117,21 @@ export function buildDiaryEntry(overrides = {}) {
     ...overrides,
   };
 }
+
+export function buildImportJob(overrides = {}) {
+  return {
+    id: createRecordId(),
+    status: 'queued',
+    platform: 'shortVideoA',
+    sourceUrl: 'https://www.youtube.com/shorts/abcdefghijk',
+    title: '',
+    thumbnailKey: null,
+    error: null,
+    attemptCount: 1,
+    canRetry: false,
+    recipeId: null,
+    draft: null,
+    createdAt: new Date().toISOString(),
+    ...overrides,
+  };
+}

@@ -69,3 +69,8 @@ export async function renderApp({
     },
   };
 }
+
+export async function fillField(label, text) {
+  await user.paste(await screen.findByLabelText(label), text);
+  await advanceTime();
+}

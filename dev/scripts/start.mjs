@@ -43,6 +43,10 @@ if (!existsSync(path.join(serverDirectory, '.venv'))) {
 }
 mkdirSync(path.join(serverDirectory, '.data'), { recursive: true });
 runManagementCommand('prepare_services', ...(isEndToEnd ? ['--reset'] : []));
+runManagementCommand('load_catalog', '--verbosity', '0');
+if (!isEndToEnd) {
+  runManagementCommand('print_sample_links');
+}
 console.log(
   `Preview: http://127.0.0.1:${env.PREVIEW_PORT}  (sign-in codes are printed here)`,
 );

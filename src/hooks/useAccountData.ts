@@ -4,6 +4,7 @@ import { useDevice } from '../device/DeviceServices';
 import { getExportUrl, requestDeletion } from '../services/profileService';
 import { useHttpClient, useUserScope } from '../session/contexts';
 import { useImportQueue } from './useImportQueue';
+import { useQueuedPhotoCount } from './usePhotoQueue';
 import { useRecordCountByStatus } from './useRecords';
 
 /** How many records, imports and photos exist only on this device. */
@@ -11,7 +12,8 @@ export function useUnsyncedCount(): number {
   return (
     useRecordCountByStatus('pending') +
     useRecordCountByStatus('rejected') +
-    useImportQueue().queue.length
+    useImportQueue().queue.length +
+    useQueuedPhotoCount()
   );
 }
 

@@ -5,14 +5,17 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useAtom, useSetAtom } from 'jotai';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDevice } from '../device/DeviceServices';
 import {
   getErrorCode,
   isTransientError,
   type ErrorCode,
 } from '../services/errors';
 import { createImport } from '../services/importService';
+import { uploadPhoto } from '../services/mediaService';
 import type { ImportJob } from '../services/types';
 import { useHttpClient } from '../session/contexts';
 import {
@@ -23,6 +26,7 @@ import {
 import { createRecordId } from '../sync/recordIds';
 import { useIsOnline } from './useConnectivity';
 import { cacheImportJob } from './useImports';
+import { useLocalPhotos } from './useLocalPhotos';
 import { useToast } from './useToast';
 
 const RETRY_INTERVAL_MS = 20_000;
@@ -30,8 +34,10 @@ const RETRY_INTERVAL_MS = 20_000;
 function useSendImport(): (queuedImport: QueuedImport) => Promise<ImportJob> {
   const http = useHttpClient();
   const queryClient = useQueryClient();
-  return async ({ id, source }) => {
-    const job = await createImport(http, { id, ...source });
+  const { photoFiles } = useDevice();
+  return async ({ id, source: { photo, ...source } }) => {
+    const photoKey = photo && (await uploadPhoto(http, photoFiles, photo));
+    const job = await createImport(http, { id, photoKey, ...source });
     cacheImportJob(queryClient, job);
     return job;
   };
@@ -91,6 +97,13 @@ export function useImportQueueWork(): void {
   const sendImport = useSendImport();
   const { queue, removeImport, setImportError } = useImportQueue();
   const nextImport = queue.find(({ errorCode }) => !errorCode);
+
+  // Photos that were sent, refused or removed are deleted at the next launch, in this one place.
+  const { deletePhotosExcept } = useLocalPhotos('import');
+  const deleteUnqueuedPhotos = useEffectEvent(() =>
+    deletePhotosExcept(queue.flatMap(({ source }) => source.photo ?? [])),
+  );
+  useEffect(() => void deleteUnqueuedPhotos(), []);
 
   async function sendQueuedImport(queuedImport: QueuedImport): Promise<null> {
     try {

@@ -1,8 +1,13 @@
 import type { ErrorCode } from '../services/errors';
+import type { LocalPhoto } from '../services/mediaService';
 import type { Schemas } from '../services/types';
 import { atomWithUserStorage } from './userState';
 
-export type ImportSource = Omit<Schemas['CreateImportRequest'], 'id'>;
+/** `photo` is uploaded when the import is sent. */
+export type ImportSource = Omit<
+  Schemas['CreateImportRequest'],
+  'id' | 'photoKey'
+> & { photo?: LocalPhoto };
 
 /** An import that has not reached the server. `id` becomes the job's, so sending it twice creates one job. */
 export interface QueuedImport {

@@ -10,8 +10,8 @@ export class RecordStore {
   /** In push order. */
   readonly entityStores: EntityStore<Entity>[];
 
-  constructor(storage: UserStorage) {
-    this.clock = new ServerClock(storage);
+  constructor(storage: UserStorage, getDeviceTime = () => Date.now()) {
+    this.clock = new ServerClock(storage, getDeviceTime);
     this.entityStores = ENTITIES.map(
       entity => new EntityStore<Entity>(entity, storage, this.clock),
     );

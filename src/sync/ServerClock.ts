@@ -7,7 +7,10 @@ const MIN_CORRECTION_MS = 5_000;
 export class ServerClock {
   private offsetMs = 0;
 
-  constructor(private readonly storage: UserStorage) {}
+  constructor(
+    private readonly storage: UserStorage,
+    private readonly getDeviceTime: () => number,
+  ) {}
 
   async load(): Promise<void> {
     this.offsetMs =
@@ -15,7 +18,7 @@ export class ServerClock {
   }
 
   getTime(): number {
-    return Date.now() + this.offsetMs;
+    return this.getDeviceTime() + this.offsetMs;
   }
 
   async correctOffset(serverTime: string): Promise<void> {

@@ -31,6 +31,7 @@ export class FakeServer {
     this.mock.onDelete('/auth/session').reply(204);
     this.mock.onGet('/foods/lexicon').reply(200, lexiconResponse);
     this.mock.onGet('/imports').reply(200, { results: [], nextCursor: null });
+    this.mock.onGet('/auth/providers').reply(200, []);
     this.mock
       .onGet(SYNC_PATH)
       .reply(({ url, params }) => [

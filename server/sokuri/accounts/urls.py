@@ -1,7 +1,7 @@
 from django.urls import path
 
 from sokuri.accounts.views.feedback import FeedbackView
-from sokuri.accounts.views.profile import DeletionView, ProfileView
+from sokuri.accounts.views.profile import DeletionView, ExportView, ProfileView
 from sokuri.accounts.views.sign_in import SendCodeView, SessionView, VerifyCodeView
 from sokuri.accounts.views.social_sign_in import NonceView, ProviderListView, VerifyIdTokenView
 
@@ -15,4 +15,5 @@ urlpatterns = [
     path("feedback", FeedbackView.as_view()),
     path("me", ProfileView.as_view()),
     path("me/deletion", DeletionView.as_view()),
+    path("me/export", ExportView.as_view()),
 ]

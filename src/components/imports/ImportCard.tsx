@@ -14,6 +14,7 @@ import { TextField } from '../forms/TextField';
 import { layoutStyles } from '../layout/layoutStyles';
 import { Illustration } from '../ui/Illustration';
 import { Text } from '../ui/Text';
+import { PhotoImportButton } from './PhotoImportButton';
 
 /** The top of Home: the link field and the other ways to add a recipe. */
 export function ImportCard() {
@@ -35,6 +36,7 @@ export function ImportCard() {
       </View>
       <LinkField />
       <View style={styles.alternatives}>
+        <PhotoImportButton />
         <Button
           variant="surface"
           size="small"

@@ -7,6 +7,7 @@ import { useDismissImport } from '../../hooks/useImports';
 import { useDateFormat } from '../../hooks/useLanguage';
 import { useToast } from '../../hooks/useToast';
 import { useMainNavigation } from '../../navigation/types';
+import type { LocalPhoto } from '../../services/mediaService';
 import type { ImportJob } from '../../services/types';
 import { radius, sizes, spacing } from '../../theme';
 import { getImportProgress, isImportRunning } from '../../utils/importStatus';
@@ -78,6 +79,7 @@ interface ImportRowProps {
   recordId: string;
   title: string;
   mediaKey: string | null;
+  localPhoto?: LocalPhoto;
   status: string;
   statusColor: 'primaryText' | 'successText' | 'textSecondary';
   onPress?(): void;
@@ -89,6 +91,7 @@ export function ImportRow({
   recordId,
   title,
   mediaKey,
+  localPhoto,
   status,
   statusColor,
   onPress,
@@ -106,6 +109,7 @@ export function ImportRow({
           recordId={recordId}
           title={title}
           mediaKey={mediaKey}
+          localPhoto={localPhoto}
           illustrationSize={28}
           style={styles.cover}
         />

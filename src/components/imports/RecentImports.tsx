@@ -70,6 +70,7 @@ function QueuedImportRow({
         t(source.text ? 'recipes.sources.text' : 'recipes.sources.photo')
       }
       mediaKey={null}
+      localPhoto={source.photo}
       status={errorCode ? t('common.retry') : t('imports.status.queued')}
       statusColor={errorCode ? 'primaryText' : 'textSecondary'}
       onPress={errorCode && (() => setImportError(id))}

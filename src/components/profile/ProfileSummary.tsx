@@ -2,6 +2,7 @@ import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLikedPostCount } from '../../hooks/useLikes';
 import { useProfile } from '../../hooks/useProfile';
 import { useRecords } from '../../hooks/useRecords';
 import { createStyles, radius, spacing } from '../../theme';
@@ -26,6 +27,7 @@ export function ProfileSummary() {
       label: t('profile.statistics.entries'),
       count: useRecords('diary-entries').length,
     },
+    { label: t('profile.statistics.likes'), count: useLikedPostCount() },
   ];
   return (
     <>
@@ -45,7 +47,7 @@ export function ProfileSummary() {
         {statistics.map(({ label, count }) => (
           <View key={label} accessible style={layoutStyles.fill}>
             <Text variant="heading" align="center">
-              {formatInteger(count)}
+              {count === undefined ? '–' : formatInteger(count)}
             </Text>
             <Text variant="secondary" color="textSecondary" align="center">
               {label}

@@ -2,6 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ResumeShoppingBanner } from '../../components/cart/ResumeShoppingBanner';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SyncBanner } from '../../components/feedback/SyncBanner';
 import { IconButton } from '../../components/forms/IconButton';
@@ -50,6 +51,7 @@ export function HomeScreen() {
       <SyncBanner entity="recipes" />
       <ScrollBody contentContainerStyle={styles.body}>
         <ImportCard />
+        <ResumeShoppingBanner />
         <RecentImports />
         {isFirstPull && <RecipeCardSkeleton />}
         {!isFirstPull && recipes.length === 0 && (

@@ -2,10 +2,13 @@ import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ShareRecipeButton } from '../../components/cook/ShareRecipeButton';
+import { RecipeReviews } from '../../components/feed/RecipeReviews';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Button } from '../../components/forms/Button';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { Footer, Screen } from '../../components/layout/Screen';
+import { AddToPlanButton } from '../../components/plan/AddToPlanButton';
 import { HeroLayout } from '../../components/recipe/HeroLayout';
 import { IngredientList } from '../../components/recipe/IngredientList';
 import { MissingRecipe } from '../../components/recipe/MissingRecipe';
@@ -24,7 +27,7 @@ import {
 import type { Recipe } from '../../services/types';
 import { radius, spacing } from '../../theme';
 
-type Tab = 'ingredients' | 'steps' | 'nutrition';
+type Tab = 'ingredients' | 'steps' | 'nutrition' | 'reviews';
 
 export function RecipeDetailScreen({ route }: MainScreenProps<'RecipeDetail'>) {
   const recipe = useRecord('recipes', route.params.recipeId);
@@ -62,13 +65,19 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
       label: t('recipes.tabs.steps', { total: recipe.steps.length }),
     },
     { value: 'nutrition', label: t('recipes.tabs.nutrition') },
+    { value: 'reviews', label: t('recipes.tabs.reviews') },
   ];
 
   return (
     <Screen isFullBleed>
       <HeroLayout
         recipe={recipe}
-        actions={<RecipeMenu recipeId={recipe.id} />}
+        actions={
+          <>
+            <ShareRecipeButton recipe={recipe} servings={servings} />
+            <RecipeMenu recipeId={recipe.id} />
+          </>
+        }
         summary={<RecipeSummary recipe={recipe} cookedCount={cookedCount} />}
         tabs={
           <SegmentedControl
@@ -114,8 +123,10 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
           ) : (
             <NutritionPanel recipe={recipe} servings={servings} />
           ))}
+        {tab === 'reviews' && <RecipeReviews recipeId={recipe.id} />}
       </HeroLayout>
       <Footer>
+        <AddToPlanButton recipe={recipe} />
         <Button
           variant="secondary"
           label={t('recipes.cookedThis')}

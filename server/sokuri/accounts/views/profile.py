@@ -1,5 +1,7 @@
 from http import HTTPStatus
 
+from django.http import StreamingHttpResponse
+from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -7,9 +9,13 @@ from rest_framework.views import APIView
 
 from sokuri.accounts.authentication import get_user
 from sokuri.accounts.deletion import request_deletion
+from sokuri.accounts.export import stream_archive
 from sokuri.accounts.models import User
 from sokuri.accounts.serializers import ProfileSerializer
+from sokuri.core.rate_limits import enforce_rate_limit
 from sokuri.sync.events import publish_change
+
+EXPORT_RATE = "10/d"
 
 
 class ProfileView(APIView):
@@ -35,3 +41,13 @@ class DeletionView(APIView):
         """Signs out every device at once. A scheduled task then purges the user's rows and files."""
         request_deletion(get_user(request))
         return Response(status=HTTPStatus.ACCEPTED)
+
+
+class ExportView(APIView):
+    @extend_schema(operation_id="export_data", responses={(200, "application/zip"): OpenApiTypes.BINARY})
+    def get(self, request: Request) -> StreamingHttpResponse:
+        """Returns the user's records and photos, with each recipe also as schema.org JSON."""
+        user = get_user(request)
+        enforce_rate_limit(request, group="export", rate=EXPORT_RATE, key=str(user.id))
+        headers = {"Cache-Control": "no-store", "Content-Disposition": 'attachment; filename="sokuri-export.zip"'}
+        return StreamingHttpResponse(stream_archive(user), content_type="application/zip", headers=headers)
