@@ -7,18 +7,24 @@ from functools import cache, lru_cache
 from sokuri.foods.modifiers import (
     CLASS_NAMES,
     DRYING_PREFIXES,
+    FOLIAGE_SUFFIXES,
     NEUTRAL_PREFIXES,
     NEUTRAL_SUFFIXES,
     POWDER_AFFIXES,
     STATE_WORDS,
 )
+from sokuri.foods.spelling import create_phonetic_key, list_variants
 from sokuri.foods.table import Food, Role, get_foods
 from sokuri.foods.text import create_key, normalize_characters
 
 MAX_NAME_LENGTH = 100
 MAX_AFFIX_COUNT = 4
 MIN_DRY_FOOD_KCAL = 230
-MIN_BRAND_LENGTH = 2
+MAX_LEAFY_FOOD_GRAMS_PER_ML = 0.45
+# In syllables. Shorter names and prefixes form other foods: 돼지감자, 산딸기.
+MIN_MISSPELLED_NAME_LENGTH = 3
+MIN_UNKNOWN_PREFIX_LENGTH = 2
+MIN_PREFIXED_NAME_LENGTH_BY_CATEGORY = {"sauce": 2, "produce": 3, "meat": 3}
 
 # "소고기(양지)", "[냉동] 새우"
 BRACKETED_TEXT = re.compile(r"[(\[]([^()\[\]]*)[)\]]?")
@@ -35,21 +41,6 @@ PURPOSE_PREFIX = re.compile(r"^[가-힣]{1,5}?용")
 # "돼지고기찌개용", "소고기구이감": the purpose is at least two syllables long.
 PURPOSE_SUFFIX_LENGTHS = (3, 4, 5)
 PURPOSE_ENDINGS = ("용", "감", "거리")
-SYNONYM_PREFIXES = {
-    "쇠고기": "소고기",
-    "한우": "소고기",
-    "소": "소고기",
-    "돼지": "돼지고기",
-    "돼지고기": "돼지",
-    "닭고기": "닭",
-    "계란": "달걀",
-    "익힌": "삶은",
-    "찐": "삶은",
-    "말린": "건",
-    "마른": "건",
-    "건조": "건",
-}
-PLURAL_ENDINGS = {"ies": "y", "ves": "f", "es": "", "s": "", "": "s"}
 
 
 def match_food(name: str) -> Food | None:
@@ -67,7 +58,13 @@ def match_text(text: str) -> Food | None:
         qualifier_key = "".join(split_name(qualifier)).removesuffix("것")
         if food := find_alias(key + qualifier_key) or find_alias(qualifier_key + key):
             return food
-    return match_without_affixes(key) or match_final_words(words) or match_branded_name(key)
+    return (
+        match_without_affixes(key)
+        or get_phonetic_index().get(create_phonetic_key(key))
+        or match_repeated_name(key)
+        or match_final_words(words)
+        or match_prefixed_name(key)
+    )
 
 
 def split_name(name: str) -> list[str]:
@@ -84,11 +81,10 @@ def find_alias(key: str) -> Food | None:
     return index.get(key) or next((index[variant] for variant in list_variants(key) if variant in index), None)
 
 
-def list_variants(key: str) -> list[str]:
-    """Return the other grammatical number of an English name, or the synonyms of a Korean one."""
-    if not key.isascii():
-        return [new + key.removeprefix(old) for old, new in SYNONYM_PREFIXES.items() if key.startswith(old)]
-    return [key.removesuffix(old) + new for old, new in PLURAL_ENDINGS.items() if key and key.endswith(old)]
+@cache
+def get_phonetic_index() -> Mapping[str, Food]:
+    aliases = get_alias_index().items()
+    return {create_phonetic_key(key): food for key, food in aliases if len(key) >= MIN_MISSPELLED_NAME_LENGTH}
 
 
 def match_without_affixes(key: str) -> Food | None:
@@ -97,7 +93,7 @@ def match_without_affixes(key: str) -> Food | None:
     for _ in range(MAX_AFFIX_COUNT + 1):
         longest_first = sorted(keys, key=lambda candidate: (-len(candidate), candidate))
         for candidate in longest_first:
-            if food := find_alias(candidate) or match_unchanged_state(candidate):
+            if food := find_alias(candidate) or match_equivalent_form(candidate):
                 return food
         keys = {shorter for candidate in keys for shorter in remove_one_affix(candidate) if shorter}
     return None
@@ -124,19 +120,40 @@ def remove_suffixes(key: str, suffixes: tuple[str, ...]) -> list[str]:
     return [key.removesuffix(suffix) for suffix in suffixes if key.endswith(suffix)]
 
 
-def match_unchanged_state(key: str) -> Food | None:
-    """Match a dried or ground form of a food that is already dry or a spice: 건당면, ground cumin."""
-    for food in map(find_alias, remove_prefixes(key, DRYING_PREFIXES)):
-        if food and (food.role == Role.SPICE or is_dry(food)):
-            return food
-    for food in map(find_alias, remove_prefixes(key, POWDER_AFFIXES) + remove_suffixes(key, POWDER_AFFIXES)):
-        if food and food.role in (Role.SPICE, Role.POWDER):
-            return food
+def match_equivalent_form(key: str) -> Food | None:
+    """Remove a modifier that changes most foods, but not this one: 건당면, ground cumin, basil leaves."""
+    forms = (
+        (remove_prefixes(key, DRYING_PREFIXES), is_dry),
+        (remove_prefixes(key, POWDER_AFFIXES) + remove_suffixes(key, POWDER_AFFIXES), is_ground),
+        (remove_suffixes(key, FOLIAGE_SUFFIXES), is_leafy),
+    )
+    for names, is_equivalent in forms:
+        for food in map(find_alias, names):
+            if food and is_equivalent(food):
+                return food
     return None
 
 
 def is_dry(food: Food) -> bool:
-    return food.category == "other" and food.per_100_g.kcal >= MIN_DRY_FOOD_KCAL
+    return food.role == Role.SPICE or (food.category == "other" and food.per_100_g.kcal >= MIN_DRY_FOOD_KCAL)
+
+
+def is_ground(food: Food) -> bool:
+    return food.role in (Role.SPICE, Role.POWDER)
+
+
+def is_leafy(food: Food) -> bool:
+    return food.grams_per_ml <= MAX_LEAFY_FOOD_GRAMS_PER_ML
+
+
+def match_repeated_name(key: str) -> Food | None:
+    """Match two names of one food: 밀가루중력분."""
+    aliases = get_alias_index()
+    for index in range(1, len(key)):
+        food = aliases.get(key[:index])
+        if food and food is aliases.get(key[index:]):
+            return food
+    return None
 
 
 def match_final_words(words: list[str]) -> Food | None:
@@ -150,19 +167,19 @@ def match_final_words(words: list[str]) -> Food | None:
     return None
 
 
-def match_branded_name(key: str) -> Food | None:
-    """Skip an unknown prefix that is attached to a Korean condiment: 범일고추장. Other names occur inside other foods."""
+def match_prefixed_name(key: str) -> Food | None:
+    """Skip an unknown brand or variety that is attached to a Korean name: 범일고추장, 황금팽이버섯."""
     if key.isascii():
         return None
-    for index in range(MIN_BRAND_LENGTH, len(key) - 1):
+    for index in range(MIN_UNKNOWN_PREFIX_LENGTH, len(key)):
         prefix, name = key[:index], key[index:]
-        food = get_alias_index().get(name)
-        if food and food.category == "sauce" and name not in CLASS_NAMES:
+        food = None if name in CLASS_NAMES else get_alias_index().get(name)
+        if food and len(name) >= MIN_PREFIXED_NAME_LENGTH_BY_CATEGORY.get(food.category, MAX_NAME_LENGTH):
             return None if changes_food(prefix) else food
     return None
 
 
 def changes_food(word: str) -> bool:
     """Whether `word` is a state or itself a food, as in 튀긴 두부 and 딸기 우유."""
-    is_state = word in STATE_WORDS or (not word.isascii() and word.endswith(STATE_WORDS))
+    is_state = word in STATE_WORDS if word.isascii() else word.startswith(STATE_WORDS) or word.endswith(STATE_WORDS)
     return is_state or match_without_affixes(word) is not None

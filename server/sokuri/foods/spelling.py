@@ -1,0 +1,42 @@
+"""Spelling differences between names of the same food."""
+
+import re
+import unicodedata
+
+SYNONYM_PREFIXES = {
+    "쇠고기": "소고기",
+    "한우": "소고기",
+    "소": "소고기",
+    "돼지": "돼지고기",
+    "돼지고기": "돼지",
+    "닭고기": "닭",
+    "계란": "달걀",
+    "익힌": "삶은",
+    "찐": "삶은",
+    "말린": "건",
+    "마른": "건",
+    "건조": "건",
+}
+PLURAL_ENDINGS = {"ies": "y", "ves": "f", "es": "", "s": "", "": "s"}
+
+# Conjoining jamo that writers confuse: ㅐ and ㅔ, ㅙ and ㅞ, and the tense consonants of loanwords (까망베르, 카망베르).
+CONFUSED_JAMO = str.maketrans("ᅢᅨᅫᅬᄁᄄᄈᄊᄍ", "ᅦᅦᅰᅰᄏᄐᄑᄉᄌ")
+# The linking ㅅ of a compound: 닭다릿살
+LINKING_CONSONANT = re.compile("ᆺ(?=.)")
+# A glide is silent after ㅈ and ㅊ: 쥬스, 케챱
+SILENT_GLIDE = re.compile("(?<=[ᄌᄎ])[ᅣᅧᅭᅲ]")
+PLAIN_VOWELS = str.maketrans("ᅣᅧᅭᅲ", "ᅡᅥᅩᅮ")
+
+
+def list_variants(key: str) -> list[str]:
+    """Return the other grammatical number of an English name, or the synonyms of a Korean one."""
+    if not key.isascii():
+        synonyms = SYNONYM_PREFIXES.items()
+        return [new + key.removeprefix(old) for old, new in synonyms if key.startswith(old) and key != old]
+    return [key.removesuffix(old) + new for old, new in PLURAL_ENDINGS.items() if key and key.endswith(old)]
+
+
+def create_phonetic_key(key: str) -> str:
+    """Return a value that is equal for Korean spellings that sound alike: 오렌지주스 and 오랜지쥬스."""
+    jamo = LINKING_CONSONANT.sub("", unicodedata.normalize("NFD", key).translate(CONFUSED_JAMO))
+    return SILENT_GLIDE.sub(lambda match: match[0].translate(PLAIN_VOWELS), jamo)
