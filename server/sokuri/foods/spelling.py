@@ -19,7 +19,7 @@ SYNONYM_PREFIXES = {
 }
 PLURAL_ENDINGS = {"ies": "y", "ves": "f", "es": "", "s": "", "": "s"}
 
-# Conjoining jamo that writers confuse: ㅐ and ㅔ, ㅙ and ㅞ, and the tense consonants of loanwords (까망베르, 카망베르).
+# Jamo that writers confuse: ㅐ and ㅔ, ㅙ and ㅞ, and the tense consonants of loanwords (까망베르, 카망베르).
 CONFUSED_JAMO = str.maketrans("ᅢᅨᅫᅬᄁᄄᄈᄊᄍ", "ᅦᅦᅰᅰᄏᄐᄑᄉᄌ")
 # The linking ㅅ of a compound: 닭다릿살
 LINKING_CONSONANT = re.compile("ᆺ(?=.)")
