@@ -1,4 +1,4 @@
-"""Subtracts what is listed but not eaten: bones and shells, frying oil, brine and strained stock ingredients."""
+"""Subtracts what is listed but not eaten: bones, shells, frying oil, brine, soaking water and strained stock."""
 
 import re
 from collections.abc import Sequence
@@ -13,6 +13,12 @@ OIL_ABSORPTION_RATE = 0.08
 MIN_FRYING_OIL_GRAMS = 100
 # The share of a brine's or a blanching water's seasoning that stays on the food.
 BRINE_RETENTION_RATE = 0.1
+# A smaller weight of crab, clams or ribs is the meat without its shell or bone.
+MIN_UNTRIMMED_GRAMS = 100
+# The share of a soaked food's weight that is not absorbed water.
+SOAKED_DRY_SHARE = 0.5
+SOAKED_RICE_DRY_SHARE = 0.8
+RICE_FOOD_IDS = frozenset({"rice", "brown_rice", "black_rice", "glutinous_rice"})
 DRIED_STOCK_FOOD_IDS = frozenset({"dried_anchovy", "dried_shrimp", "bonito_flakes", "dried_shiitake", "jujube"})
 
 # "튀김용", "노릇하게 튀겨요", "for frying"; but not the ingredient 튀김가루, or "stir-fry"
@@ -23,6 +29,8 @@ BRINING = re.compile(
 )
 # "육수 재료", "국물용", "수육 삶을 때", "for the stock"
 STOCK_MAKING = re.compile(r"육수|채수|국물\s?(?:용|내기)|삶[을는]|stock|broth", re.IGNORECASE)
+# "불린 당면", "soaked chickpeas"
+SOAKING = re.compile(r"불린|soaked", re.IGNORECASE)
 # "멸치와 다시마로 육수를 내요", "멸치는 건져요"
 ANCHOVY_STRAINING = re.compile(r"멸치.{0,40}(?:육수|우[려린]|건[져지진])")
 
@@ -32,6 +40,11 @@ class WeighedPortion:
     portion: Portion
     food: Food
     grams: float
+
+    @property
+    def edible_grams(self) -> float:
+        is_meat_weight = self.grams < MIN_UNTRIMMED_GRAMS and self.portion.unit == "g"
+        return self.grams if is_meat_weight else self.grams * self.food.edible_share
 
     @property
     def description(self) -> str:
@@ -54,7 +67,7 @@ def detect_cooking_method(portions: Sequence[WeighedPortion], steps: Sequence[st
         has_steps=bool(steps),
         is_deep_fried=bool(DEEP_FRYING.search(text)),
         is_anchovy_strained=bool(ANCHOVY_STRAINING.search(text)),
-        solid_grams=sum(weighed.grams * weighed.food.edible_share for weighed in solids),
+        solid_grams=sum(weighed.edible_grams for weighed in solids),
     )
 
 
@@ -66,7 +79,9 @@ def compute_eaten_grams(weighed: WeighedPortion, method: CookingMethod) -> float
         return absorbed_grams if weighed.portion.amount is None else min(weighed.grams, absorbed_grams)
     if weighed.food.is_seasoning and BRINING.search(weighed.description):
         return weighed.grams * BRINE_RETENTION_RATE
-    return weighed.grams * weighed.food.edible_share
+    if SOAKING.search(normalize_characters(weighed.portion.name)) and weighed.food.is_dry:
+        return weighed.grams * (SOAKED_RICE_DRY_SHARE if weighed.food.id in RICE_FOOD_IDS else SOAKED_DRY_SHARE)
+    return weighed.edible_grams
 
 
 def is_strained(weighed: WeighedPortion, method: CookingMethod) -> bool:

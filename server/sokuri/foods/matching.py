@@ -4,6 +4,9 @@ import re
 from collections.abc import Iterator, Mapping
 from functools import cache, lru_cache
 
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
 from sokuri.foods.modifiers import (
     CLASS_NAMES,
     DRYING_PREFIXES,
@@ -19,10 +22,10 @@ from sokuri.foods.text import create_key, normalize_characters
 
 MAX_NAME_LENGTH = 100
 MAX_AFFIX_COUNT = 4
-MIN_DRY_FOOD_KCAL = 230
 MAX_LEAFY_FOOD_GRAMS_PER_ML = 0.45
 # In syllables. Shorter names and prefixes form other foods: 돼지감자, 산딸기.
 MIN_MISSPELLED_NAME_LENGTH = 3
+MIN_MISTYPED_NAME_LENGTH = 5
 MIN_UNKNOWN_PREFIX_LENGTH = 2
 MIN_PREFIXED_NAME_LENGTH_BY_CATEGORY = {"sauce": 2, "produce": 3, "meat": 3}
 
@@ -60,10 +63,10 @@ def match_text(text: str) -> Food | None:
             return food
     return (
         match_without_affixes(key)
-        or get_phonetic_index().get(create_phonetic_key(key))
         or match_repeated_name(key)
         or match_final_words(words)
         or match_prefixed_name(key)
+        or match_misspelled_name(key)
     )
 
 
@@ -122,28 +125,19 @@ def remove_suffixes(key: str, suffixes: tuple[str, ...]) -> list[str]:
 
 def match_equivalent_form(key: str) -> Food | None:
     """Remove a modifier that changes most foods, but not this one: 건당면, ground cumin, basil leaves."""
-    forms = (
-        (remove_prefixes(key, DRYING_PREFIXES), is_dry),
-        (remove_prefixes(key, POWDER_AFFIXES) + remove_suffixes(key, POWDER_AFFIXES), is_ground),
-        (remove_suffixes(key, FOLIAGE_SUFFIXES), is_leafy),
-    )
-    for names, is_equivalent in forms:
-        for food in map(find_alias, names):
-            if food and is_equivalent(food):
-                return food
-    return None
+    dried_foods = find_aliases(remove_prefixes(key, DRYING_PREFIXES))
+    ground_foods = find_aliases(remove_prefixes(key, POWDER_AFFIXES) + remove_suffixes(key, POWDER_AFFIXES))
+    plants = find_aliases(remove_suffixes(key, FOLIAGE_SUFFIXES))
+    foods = [
+        *(food for food in dried_foods if food.is_dry),
+        *(food for food in ground_foods if food.role in (Role.SPICE, Role.POWDER)),
+        *(food for food in plants if food.grams_per_ml <= MAX_LEAFY_FOOD_GRAMS_PER_ML),
+    ]
+    return foods[0] if foods else None
 
 
-def is_dry(food: Food) -> bool:
-    return food.role == Role.SPICE or (food.category == "other" and food.per_100_g.kcal >= MIN_DRY_FOOD_KCAL)
-
-
-def is_ground(food: Food) -> bool:
-    return food.role in (Role.SPICE, Role.POWDER)
-
-
-def is_leafy(food: Food) -> bool:
-    return food.grams_per_ml <= MAX_LEAFY_FOOD_GRAMS_PER_ML
+def find_aliases(keys: list[str]) -> list[Food]:
+    return [food for food in map(find_alias, keys) if food]
 
 
 def match_repeated_name(key: str) -> Food | None:
@@ -177,6 +171,17 @@ def match_prefixed_name(key: str) -> Food | None:
         if food and len(name) >= MIN_PREFIXED_NAME_LENGTH_BY_CATEGORY.get(food.category, MAX_NAME_LENGTH):
             return None if changes_food(prefix) else food
     return None
+
+
+def match_misspelled_name(key: str) -> Food | None:
+    """Match a Korean name that sounds like an alias, or a long one with one mistyped jamo: 사과쥬스, 에벤탈치즈."""
+    if key.isascii():
+        return None
+    foods = get_phonetic_index()
+    max_distance = 1 if len(key) >= MIN_MISTYPED_NAME_LENGTH else 0
+    matches = process.extract(create_phonetic_key(key), foods.keys(), scorer=OSA.distance, score_cutoff=max_distance)
+    candidates = {foods[alias].id: foods[alias] for alias, _, _ in matches}
+    return next(iter(candidates.values())) if len(candidates) == 1 else None
 
 
 def changes_food(word: str) -> bool:

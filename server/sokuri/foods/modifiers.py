@@ -35,9 +35,10 @@ NEUTRAL_PREFIXES = (
         무가당 무설탕 저지방 무지방 라이트 일반 수제 홈메이드 수입 수입산 미국산 호주산 제주 자연산 각종 여분의
         약간의 씨뺀 껍질벗긴 물기뺀 기름뺀 대패 액상 절단 토막낸 얼린 황 레드 그린 다듬은 거피 껍질째 체친 푼 풀은
         해감한 해감된
+        혼합 모둠 모듬 잔 어린이
         whole extra big thick thin hot boiling lean plain pure light dark unsalted salted unsweetened lowfat nonfat
         lowsodium reducedsodium fullfat roomtemperature homemade storebought good quality fine coarse cracked
-        squeezed uncooked lightly firmly loosely bonein skinon red green yellow white baby of
+        squeezed uncooked soaked lightly firmly loosely bonein skinon red green yellow white baby of
         """
     ),
 )
@@ -47,10 +48,9 @@ NEUTRAL_SUFFIXES = split_words(
     다진것 다진거 썬것 썬거 간것 간거 갈은것 채썬것 데친것 불린것 으깬것 다짐 채 편 슬라이스 조각 토막 필렛 필레
     과육 알갱이 살 흰부분 흰대 흰대부분 초록부분 파란부분 푸른부분 작은것 작은거 큰것 큰거 작은 중간
     중간것 중간크기 중사이즈 작은사이즈 큰사이즈 小 中 大 중 크게 듬뿍 약간 조금 적당량 소량 빨강 노랑 주황 초록
-    빨간색 노란색 생것 냉동 국용 탕용 찜용 전용
-    중간사이즈 갈아서
-    fillet fillets filet slice slices wedges pieces chunks cubes strips halves
-    florets chopped minced diced sliced grated shredded melted softened divided optional totaste asneeded
+    빨간색 노란색 생것 냉동 국용 탕용 찜용 전용 중간사이즈 갈아서 장식 고명 필요량
+    fillet fillets filet slice slices wedges pieces chunks cubes strips halves florets chopped minced diced sliced
+    grated shredded melted softened divided optional totaste asneeded
     """
 )
 

@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from collections.abc import Mapping
 
 SYNONYM_PREFIXES = {
     "쇠고기": "소고기",
@@ -9,6 +10,7 @@ SYNONYM_PREFIXES = {
     "소": "소고기",
     "돼지": "돼지고기",
     "돼지고기": "돼지",
+    "돈": "돼지",
     "닭고기": "닭",
     "계란": "달걀",
     "익힌": "삶은",
@@ -17,6 +19,7 @@ SYNONYM_PREFIXES = {
     "마른": "건",
     "건조": "건",
 }
+SYNONYM_SUFFIXES = {"분말": "가루", "파우더": "가루", "가루": "파우더", "캔": "통조림", "엑기스": "청", "오일": "유"}
 PLURAL_ENDINGS = {"ies": "y", "ves": "f", "es": "", "s": "", "": "s"}
 
 # Jamo that writers confuse: ㅐ and ㅔ, ㅙ and ㅞ, and the tense consonants of loanwords (까망베르, 카망베르).
@@ -30,10 +33,15 @@ PLAIN_VOWELS = str.maketrans("ᅣᅧᅭᅲ", "ᅡᅥᅩᅮ")
 
 def list_variants(key: str) -> list[str]:
     """Return the other grammatical number of an English name, or the synonyms of a Korean one."""
-    if not key.isascii():
-        synonyms = SYNONYM_PREFIXES.items()
-        return [new + key.removeprefix(old) for old, new in synonyms if key.startswith(old) and key != old]
-    return [key.removesuffix(old) + new for old, new in PLURAL_ENDINGS.items() if key and key.endswith(old)]
+    if key.isascii():
+        return replace_suffixes(key, PLURAL_ENDINGS)
+    prefixes = (prefix for prefix in SYNONYM_PREFIXES if key.startswith(prefix) and key != prefix)
+    variants = [SYNONYM_PREFIXES[prefix] + key.removeprefix(prefix) for prefix in prefixes]
+    return variants + replace_suffixes(key, SYNONYM_SUFFIXES)
+
+
+def replace_suffixes(key: str, replacements: Mapping[str, str]) -> list[str]:
+    return [key.removesuffix(old) + new for old, new in replacements.items() if key.endswith(old) and key != old]
 
 
 def create_phonetic_key(key: str) -> str:

@@ -27,6 +27,7 @@ class Role(StrEnum):
     INFUSION = "infusion"
 
 
+MIN_DRY_FOOD_KCAL = 230
 SPOON_MEASURED_ROLES = frozenset({Role.SEASONING, Role.SPICE, Role.POWDER, Role.OIL})
 
 
@@ -76,6 +77,11 @@ class Food:
     @property
     def unit_weights(self) -> list[UnitWeight]:
         return [UnitWeight(unit_id, grams) for unit_id, grams in self.grams_by_unit.items()]
+
+    @property
+    def is_dry(self) -> bool:
+        """Whether the food is sold dry, as spices, grains, beans, nuts and noodles are."""
+        return self.role == Role.SPICE or (self.category == "other" and self.per_100_g.kcal >= MIN_DRY_FOOD_KCAL)
 
     @property
     def is_seasoning(self) -> bool:

@@ -19,8 +19,8 @@ DEFAULT_GRAMS_BY_ROLE = {
     Role.GARNISH: 5.0,
     Role.SEASONING: 3.0,
     Role.SPICE: 0.5,
-    Role.POWDER: 10.0,
-    Role.OIL: 5.0,
+    Role.POWDER: 5.0,
+    Role.OIL: 3.0,
     Role.LIQUID: 0.0,
     Role.INFUSION: 1.0,
 }

@@ -72,3 +72,12 @@ def test_meat_in_a_stock_is_eaten():
 
 def test_shells_are_not_eaten():
     assert get_eaten_grams(Portion("홍합", 1, unit="kg")) == 300
+
+
+def test_small_weight_of_shellfish_is_its_meat():
+    assert get_eaten_grams(Portion("홍합", 50, unit="g")) == 50
+
+
+@pytest.mark.parametrize(("name", "expected_grams"), [("불린 당면", 50), ("불린 쌀", 80), ("불린 미역", 100)])
+def test_soaking_water_is_subtracted_from_a_dry_food(name, expected_grams):
+    assert get_eaten_grams(Portion(name, 100, unit="g")) == expected_grams

@@ -100,6 +100,8 @@ def test_first_alternative_is_the_food(name):
         ("쇠고기 안심", "beef_tenderloin"),
         ("닭다릿살", "chicken_thigh"),
         ("사과쥬스", "apple_juice"),
+        ("에벤탈치즈", "swiss_cheese"),
+        ("양파 파우더", "onion_powder"),
         ("밀가루 중력분", "flour"),
         ("Radishes", "red_radish"),
         ("walnut", "walnuts"),
@@ -121,7 +123,17 @@ def test_name_inside_another_name_keeps_its_own_food(name, expected_id):
 @pytest.mark.parametrize(
     "name",
     [
-        *("비법 육수", "양념장", "딸기 우유", "바나나맛우유", "고추장불고기", "간장게장", "콩잎", "식용색소"),
+        *(
+            "비법 육수",
+            "양념장",
+            "딸기 우유",
+            "바나나맛우유",
+            "고추장불고기",
+            "간장게장",
+            "콩잎",
+            "식용색소",
+            "커스터드",
+        ),
         *("mustard oil", "rose water", "coconut flour", "lime leaves", "garlic bread", "", "다진"),
     ],
 )

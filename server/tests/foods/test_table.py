@@ -11,13 +11,13 @@ from sokuri.foods.units import Dimension, get_units
 from sokuri.fridge.models import FridgeCategory
 
 ILLUSTRATION_DIRECTORY = Path(__file__).parents[3] / "assets" / "illustrations"
-# Their energy is alcohol or organic acid, which is not a macronutrient.
-ALCOHOL_AND_ACID_FOOD_IDS = {
+# Their energy is alcohol, which is not a macronutrient.
+ALCOHOLIC_FOOD_IDS = {
     *("soju", "sake", "rum", "beer", "makgeolli", "white_wine", "red_wine"),
     *("vanilla_extract", "almond_extract"),
 }
-# Their carbohydrate is mostly fiber or a sweetener, which yields little energy.
-INDIGESTIBLE_FOOD_IDS = {"allulose", "stevia"}
+# Their sources apply lower energy factors, because sweeteners, seaweed and cocoa are only partly digested.
+INDIGESTIBLE_FOOD_IDS = {"allulose", "stevia", "cocoa_powder", "dried_laver", "dried_wakame", "maesaengi"}
 
 
 @pytest.fixture(scope="module")
@@ -45,7 +45,7 @@ def test_every_alias_matches_its_own_food(foods):
 def test_kcal_does_not_exceed_the_energy_of_the_macronutrients(foods):
     inconsistent_ids = {food.id for food in foods if food.per_100_g.kcal > compute_energy(food, 4) * 1.15 + 25}
 
-    assert inconsistent_ids == ALCOHOL_AND_ACID_FOOD_IDS
+    assert inconsistent_ids == ALCOHOLIC_FOOD_IDS
 
 
 def test_kcal_is_not_below_the_energy_of_the_macronutrients(foods):
