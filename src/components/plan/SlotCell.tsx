@@ -1,6 +1,6 @@
-import React from 'react';
+import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useSlotLabel } from '../../hooks/usePlan';
 import type { Recipe } from '../../services/types';
@@ -20,6 +20,8 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const ILLUSTRATION_SIZE = 28;
+/** Fits the illustration and two lines of the title, at a font scale of 1. */
+const TWO_LINE_MIN_HEIGHT = 70;
 
 interface SlotCellProps {
   position: SlotPosition;
@@ -67,8 +69,12 @@ export function SlotCellSkeleton() {
 function RecipeTile({ recipe }: { recipe: Recipe }) {
   const styles = useStyles();
   const backgroundImage = useTheme().gradients[selectGradientName(recipe.id)];
+  const { fontScale } = useWindowDimensions();
+  const [height, setHeight] = useState(0);
   return (
-    <View style={[styles.tile, { backgroundImage }]}>
+    <View
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.tile, { backgroundImage }]}>
       {recipe.thumbnailKey ? (
         <Cover
           recordId={recipe.id}
@@ -88,7 +94,7 @@ function RecipeTile({ recipe }: { recipe: Recipe }) {
       <Text
         variant="badge"
         align="center"
-        numberOfLines={1}
+        numberOfLines={height >= TWO_LINE_MIN_HEIGHT * fontScale ? 2 : 1}
         style={styles.title}>
         {recipe.title}
       </Text>
@@ -105,7 +111,8 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surfaceVariant,
     overflow: 'hidden',
   },
-  tile: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  // Out of the flow, so that the title's line count cannot change the height that selects it.
+  tile: { position: 'absolute', inset: 0, justifyContent: 'center' },
   photo: { flex: 1 },
   illustration: { alignItems: 'center', paddingTop: spacing.xs },
   title: { padding: spacing.xs },

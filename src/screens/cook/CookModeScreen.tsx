@@ -1,6 +1,6 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AllIngredientsButton } from '../../components/cook/AllIngredientsButton';
 import { CookStep } from '../../components/cook/CookStep';
@@ -100,7 +100,9 @@ function CookMode({ recipe, servings }: { recipe: Recipe; servings: number }) {
         timers={stepTimers}
       />
       {otherTimers.length > 0 && (
-        <ChipRow>{otherTimers.map(renderTimerChip)}</ChipRow>
+        <View style={styles.otherTimers}>
+          <ChipRow>{otherTimers.map(renderTimerChip)}</ChipRow>
+        </View>
       )}
       <Footer>
         <Button
@@ -132,6 +134,7 @@ function CookMode({ recipe, servings }: { recipe: Recipe; servings: number }) {
 }
 
 const styles = StyleSheet.create({
+  otherTimers: { paddingVertical: spacing.xs },
   previousButton: { minWidth: 104 },
   nextButton: { flex: 1, paddingHorizontal: spacing.sm },
 });
