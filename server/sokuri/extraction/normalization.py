@@ -3,6 +3,8 @@
 import re
 import unicodedata
 
+# Several times the longest real post or transcript.
+MAX_TEXT_LENGTH = 60_000
 # Zero-width characters, direction marks, variation selectors and control characters other than line breaks and tabs.
 INVISIBLE = re.compile(
     "[\x00-\x08\x0e-\x1f\x7f\xad\u200b-\u200f\u202a-\u202e\u2060-\u2064\ufe00-\ufe0f\ufeff\ufffc\ud800-\udfff]"
@@ -19,7 +21,7 @@ LINE_BREAK_TAG = re.compile(r"<br ?/?>", re.IGNORECASE)
 PUNCTUATION = str.maketrans("⁄∕∼〜’‘ㆍᆞ・", "//~~''···")
 HANGUL = re.compile("[가-힣]")
 # Pictographs, dingbats, arrows, shapes and reference marks
-SYMBOLS = "\U0001f000-\U0001faff\u2190-\u21ff\u2300-\u23ff\u2500-\u2775\u2794-\u27bf\u2b00-\u2bff※‼⁉•"
+SYMBOLS = "\U0001f000-\U0001faff\u2190-\u21ff\u2300-\u23ff\u2500-\u2775\u2794-\u27bf\u2b00-\u2bff※‼⁉•™®"
 # 😋, ^^, ㅎㅎ, :)
 DECORATION = re.compile(
     f"(?:(?![→])[{SYMBOLS}])+|\\^[_.]?\\^+|[ㅋㅎㅠㅜ]+|[:;]-?[)D](?!\\w)|[>+]_+[<+]?|(?<!\\d)~+(?! ?\\d)"
@@ -27,7 +29,7 @@ DECORATION = re.compile(
 
 
 def normalize_lines(text: str) -> list[str]:
-    text = unicodedata.normalize("NFC", INVISIBLE.sub("", text))
+    text = unicodedata.normalize("NFC", INVISIBLE.sub("", text)).replace("\r\n", "\n")[:MAX_TEXT_LENGTH]
     text = COMPATIBILITY_FORMS.sub(lambda match: unicodedata.normalize("NFKC", match[0]), text)
     text = VULGAR_FRACTION.sub(expand_fraction, text).translate(PUNCTUATION)
     text = LINE_BREAK_TAG.sub("\n", KEYCAP.sub(r"\1. ", text))

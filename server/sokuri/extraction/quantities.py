@@ -39,12 +39,15 @@ KOREAN_VAGUE = build_unit_alternation(
 )
 OTHER_MEASURE = rf"(?i:{build_word_pattern('quantities.other_measures')})(?![A-Za-z])"
 
-# 1 1/2, 1과1/2, 1-1/2, 1/2, 1,200, 0.5, 0,5, .5
+# 1 1/2, 1과1/2, 1-1/2, 1/2, 1,200, 0.5, .5
 NUMBER = (
     r"(?:\d{1,2}(?: ?(?:과|와|and|&|\+) ?|[ .-])[1-7]/[2348](?!\d)|\d{1,2} ?/ ?[1-9]\d?(?!\d)"
     r"|\d{1,3}(?:,\d{3})(?!\d)|\d{1,5}(?:\.\d{1,3})?(?!\d)|\.\d{1,2})"
 )
+# 0,5t
 DECIMAL_COMMA = re.compile(rf"(?<![\d,/.])(\d),(\d\d?)(?= ?(?:{LATIN_UNIT}|{KOREAN_UNIT}))")
+# 3분의 1
+SPOKEN_FRACTION = re.compile(r"(\d) ?분의 ?(\d)")
 RANGE_SEPARATOR = r" ?(?:[~\-–—]|to|or|에서) ?"
 UNIT = rf"(?:{KOREAN_UNIT}|{LATIN_UNIT}|[”\"])"
 # 2~3개, 300g to 350g, 2컵 반
@@ -72,6 +75,10 @@ class Quantity:
     unit: str = ""
     start: int = 0
     end: int = 0
+
+
+def standardize_numbers(text: str) -> str:
+    return SPOKEN_FRACTION.sub(r"\2/\1", DECIMAL_COMMA.sub(r"\1.\2", text))
 
 
 def parse_number(text: str) -> float:

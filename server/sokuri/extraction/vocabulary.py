@@ -1,18 +1,27 @@
-"""The word lists in data/*.toml."""
+"""The word lists in data/*.toml. A key names a list as "<file>.<list>"."""
 
 import re
 import tomllib
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from functools import cache
 from importlib.resources import files
+from typing import Any
+
+
+@cache
+def read_data_file(file_name: str) -> dict[str, Any]:
+    return tomllib.loads((files("sokuri.extraction") / "data" / f"{file_name}.toml").read_text("utf-8"))
 
 
 @cache
 def get_words(key: str) -> frozenset[str]:
-    """Return the list that `key` names as "<file>.<list>"."""
     file_name, list_name = key.split(".")
-    source = (files("sokuri.extraction") / "data" / f"{file_name}.toml").read_text("utf-8")
-    return frozenset(tomllib.loads(source)[list_name])
+    return frozenset(read_data_file(file_name)[list_name])
+
+
+def get_replacements(key: str) -> Mapping[str, str]:
+    file_name, table_name = key.split(".")
+    return dict(read_data_file(file_name)[table_name])
 
 
 def build_alternation(words: Iterable[str]) -> str:

@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import replace
+from itertools import pairwise
 
 from sokuri.extraction.ingredient import ExtractedIngredient
 from sokuri.extraction.ingredients.brackets import (
@@ -27,6 +28,8 @@ from sokuri.extraction.vocabulary import build_alternation, build_word_pattern
 
 SEPARATOR = re.compile(r",(?!\d{3})(?: and\b)?|[;|•·]")
 CONJUNCTION = re.compile(r" (?:and|&|\+) |,(?: and\b)?", re.IGNORECASE)
+# 1, 4 oz box
+COUNT_COMMA = re.compile(r"^(\d), (?=\d)")
 # boneless, skinless chicken
 MODIFIER_COMMA = re.compile(rf"(?<![\w-])({build_word_pattern('names.modifiers_english')}), (?=[a-z])", re.IGNORECASE)
 # Juice of 1 lemon, about 2 cups, optional: 15g
@@ -47,10 +50,12 @@ UNIT_AFTER_SIZE = re.compile(
 )
 # 1 cup / 240 ml, 1 cup plus 2 tbsp, 1 inch piece, 14 oz can
 SECOND_QUANTITY = re.compile(
-    rf"\.?[ {MASK}]*(?:(?:[/|+=]|plus|or)? ?{NUMBER} ?{LATIN_UNIT}\.?|(?:pieces?|knob|can|tin|jar|package|pack|bag|block|box)(?= \w))",
+    rf"\.?[ {MASK}]*(?:(?:[/|+=]|plus|or)? ?{NUMBER}(?:-{NUMBER})? ?{LATIN_UNIT}\.?)?"
+    r"(?: ?\b(?:pieces?|knob|cans?|tins?|jar|package|pack|bag|block|box)(?= \w))?",
     re.IGNORECASE,
 )
 TRAILING_UNIT = re.compile(rf"(.+) ({build_word_pattern('quantities.trailing_counters_english')})", re.IGNORECASE)
+COLUMN_START = re.compile(r"(?<=[a-z])(?: [+&]| and)? (?=\d)")
 EACH = re.compile(r" ?each\b(?: of)?:? ?", re.IGNORECASE)
 NOTE_START = re.compile(r"(?:about|approx|plus|or|for|from|such as|like|cut|i|if|preferably|with)\b", re.IGNORECASE)
 # In `ginger, cut into 2 cm strips`, the number is a size.
@@ -58,6 +63,7 @@ TRAILING_NOTE_BEFORE = re.compile(r"\b(?:into|in|to|or|for|with|at)\b", re.IGNOR
 
 
 def parse_english_list(text: str) -> list[ExtractedIngredient]:
+    text = COUNT_COMMA.sub(r"\1 ", text)
     text = MODIFIER_COMMA.sub(lambda match: match[0] if is_after_food(match) else f"{match[1]} ", text)
     quantity, _, remainder = take_leading_quantity(text)
     if quantity.amount is not None and (each := EACH.match(remainder)):
@@ -73,7 +79,7 @@ def is_after_food(match: re.Match[str]) -> bool:
 
 
 def split_entries(text: str) -> list[str]:
-    segments = split_outside_parentheses(text, SEPARATOR)
+    segments = [column for segment in split_outside_parentheses(text, SEPARATOR) for column in split_columns(segment)]
     entries = segments[:1]
     for segment in segments[1:]:
         if starts_new_entry(segment, entries[-1], len(entries)):
@@ -81,6 +87,20 @@ def split_entries(text: str) -> list[str]:
         else:
             entries[-1] += f", {segment}"
     return entries
+
+
+def split_columns(segment: str) -> list[str]:
+    """Split where OCR joined two columns, or an author omitted the comma: 1/2 cup butter 2 eggs."""
+    starts = [0]
+    for match in COLUMN_START.finditer(mask_parentheses(segment)):
+        left, right = segment[starts[-1] : match.start()], segment[match.end() :]
+        if (
+            left[0].isdigit()
+            and is_food(left.rpartition(" ")[2])
+            and is_food(parse_entry(COLUMN_START.split(right)[0]).name)
+        ):
+            starts.append(match.end())
+    return [segment[start:end].strip(" +&") for start, end in pairwise([*starts, len(segment)])]
 
 
 def starts_new_entry(segment: str, previous_entry: str, entry_count: int) -> bool:

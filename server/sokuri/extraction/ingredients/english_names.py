@@ -5,7 +5,7 @@ from functools import lru_cache
 
 from sokuri.extraction.ingredients.brackets import join_notes
 from sokuri.extraction.lexicon import find_exact_food, is_food
-from sokuri.extraction.vocabulary import build_word_pattern
+from sokuri.extraction.vocabulary import build_word_pattern, get_words
 
 EDGE_PUNCTUATION = ' .,:;-–—~=*_"“”!?/+'
 SIZE = build_word_pattern("names.sizes_english")
@@ -15,12 +15,10 @@ LEADING_NOTE = re.compile(
 )
 # rice cake for topokki, butter or margarine, onion - diced, gochugaru 고춧가루
 TRAILING_NOTE = re.compile(
-    rf" (?:{build_word_pattern('names.purposes_english')}\b|or |and/or |[-–—] )| ?[,;:*/]|\. | ?[가-힣]", re.IGNORECASE
+    rf" (?:{build_word_pattern('names.purposes_english')}\b|or |and/or |[-–—+] )| ?[,;:*/]|\. | ?[가-힣]", re.IGNORECASE
 )
-# chicken or vegetable stock
-SHARED_NOUN = re.compile(
-    r"(\S+)(?: or |/)\S+ (stock|broth|oil|vinegar|wine|sugar|onions?|milk|flour|juice|rice)\b", re.IGNORECASE
-)
+# chicken or vegetable stock, fresh or dried noodles
+ALTERNATIVE_MODIFIERS = re.compile(r"([\w-]+(?: [\w-]+)?)(?: or |/)[\w-]+ ([\w -]+)", re.IGNORECASE)
 # onion finely chopped, butter at room temperature
 POSSIBLE_PREPARATION = re.compile(r" (?:\w+(?:ed|ly)|beaten|torn|ground|thin|cold|warm|room)\b", re.IGNORECASE)
 
@@ -32,11 +30,20 @@ def split_name(text: str) -> tuple[str, str]:
     prefix = leading[0] if leading else ""
     text = text.removeprefix(prefix)
     size = " ".join(re.findall(rf"\b{SIZE}\b|optional", prefix, re.IGNORECASE))
-    if shared := SHARED_NOUN.match(text):
-        return f"{shared[1]} {shared[2]}", join_notes(size, text)
+    if name := join_first_alternative(text):
+        return name, join_notes(size, text)
     trailing = TRAILING_NOTE.search(text)
     end = find_name_end(text[: trailing.start()] if trailing else text)
     return text[:end].strip(EDGE_PUNCTUATION), join_notes(size, text[end:])
+
+
+def join_first_alternative(text: str) -> str:
+    """Return `cherry tomatoes` for `cherry or grape tomatoes`, and "" if each alternative is a whole name."""
+    match = ALTERNATIVE_MODIFIERS.match(text)
+    if not match:
+        return ""
+    name = f"{match[1]} {split_name(match[2])[0]}"
+    return name if find_exact_food(name) or match[1].lower() in get_words("names.modifiers_english") else ""
 
 
 @lru_cache(maxsize=1024)
@@ -45,7 +52,7 @@ def find_name_end(phrase: str) -> int:
     if find_exact_food(phrase) or not POSSIBLE_PREPARATION.search(phrase):
         return len(phrase)
     for match in POSSIBLE_PREPARATION.finditer(phrase):
-        if is_food(phrase[: match.start()]) and not is_food(phrase[match.start() :].strip()):
+        if is_food(phrase[: match.start()]) and not (len(rest := phrase[match.start() :].split()) <= 3 and is_food(" ".join(rest))):
             return match.start()
     if is_food(phrase):
         return len(phrase)

@@ -21,9 +21,10 @@ from sokuri.extraction.vocabulary import build_word_pattern
 from sokuri.foods.units import find_unit
 
 # Not the comma of 1,200ml, the plus of 1+1/2 or the slash of 1/2.
-SEPARATOR = re.compile(r"(?<!\d),|,(?!\d{3}(?!\d))|\+(?! ?\d)|[·|&;、]|(?<!\d) / | / (?!\d)|(?<=\D)\. (?=[가-힣])")
+SEPARATOR = re.compile(r"(?<!\d),|,(?!\d{3}(?!\d))|\+(?! ?\d)|[·|&;、]|(?<!\d) / | / (?!\d)|(?<=\D)\. (?=[가-힣])|(?<=\d) ?:")
 # 간장1/설탕2, 간장 1T/설탕 2T
 SLASH = re.compile(r"/(?= ?[가-힣])")
+SHARED_NOUN = re.compile(r"청 ?[·,/.] ?홍 ?고추")
 # 소금적당량, 후추 약간씩
 VAGUE_QUANTITY = re.compile(rf"{KOREAN_VAGUE}(?:씩|만)?(?![가-힣])")
 # 각 10g, 1큰술씩
@@ -40,7 +41,7 @@ LENGTH_UNIT_IDS = frozenset(["cm", "inch"])
 
 def parse_korean_list(text: str) -> list[ExtractedIngredient]:
     ingredients: list[ExtractedIngredient] = []
-    for segment in split_segments(text):
+    for segment in split_segments(SHARED_NOUN.sub("청고추, 홍고추", text)):
         for entry in split_entries(unwrap_parentheses(segment)):
             ingredient = parse_entry(entry)
             if not ingredient.name or NOTE_ONLY.fullmatch(ingredient.name):
@@ -60,6 +61,7 @@ def split_segments(text: str) -> list[str]:
         parts = split_outside_parentheses(segment, SLASH)
         # Otherwise the slash separates alternatives: 꿀/올리고당 1큰술
         is_list = len(parts) > 2 or (parts and find_quantities(parts[0])) or SHARED_QUANTITY.search(segment)
+        is_list = is_list or (VAGUE_QUANTITY.search(segment) and not find_quantities(segment))
         segments.extend(parts if is_list else [segment])
     return segments
 
@@ -119,9 +121,14 @@ def find_entry_quantities(masked: str) -> list[Quantity]:
 
 
 def is_part_of_name(quantity: Quantity, masked: str) -> bool:
-    """A1소스, 양조간장 501 2큰술, 2배 식초"""
-    following = masked[quantity.end : quantity.end + 2]
-    return not quantity.unit and (masked[quantity.start - 1 : quantity.start].isupper() and has_hangul(following[:1]))
+    """A1소스 1큰술, 네모 어묵"""
+    if quantity.start == 0:
+        return has_hangul(masked[:1]) and quantity.end < len(masked.rstrip(f" {MASK}"))
+    return (
+        not quantity.unit
+        and masked[quantity.start - 1].isupper()
+        and has_hangul(masked[quantity.end : quantity.end + 1])
+    )
 
 
 def parse_entry(entry: str) -> ExtractedIngredient:

@@ -16,10 +16,10 @@ SHORT_ALTERNATIVE = re.compile(r"(\S+)나 (.+)")
 # 우유 milk, Milk 우유
 TRAILING_TRANSLATION = re.compile(r"(?<=[가-힣]) ?[A-Za-z][A-Za-z '&-]+$")
 LEADING_TRANSLATION = re.compile(r"^[A-Za-z][a-z][A-Za-z '&-]* (?=[가-힣])")
-# 굴소스 듬뿍, 대파 잘게 다진 것, 닭 10호
+# 굴소스 듬뿍, 대파 잘게 다진, 닭 10호
 TRAILING_NOTE = re.compile(
     rf"(?: {build_word_pattern('names.measure_modifiers', 'names.preparations_korean')}"
-    r"|(?<=[가-힣])(?:채썬|다진|썬|간|불린|삶은|데친|작은|큰) ?것| ?\d[\d.~x×*]{0,6} ?(?:호|cm|센티|센치|mm)(?: ?(?:짜리|크기|길이))?)$"
+    r"|(?<=[가-힣])(?:작은|큰) ?것| ?[大中小×]| [xX]| ?\d[\d.~x×*]{0,6} ?(?:호|cm|센티|센치|mm)(?: ?(?:짜리|크기|길이))?)$"
 )
 # 큰 양파, 색 내기용 고춧가루
 LEADING_NOTE = re.compile(
@@ -30,9 +30,10 @@ MAX_TRAILING_NOTE_COUNT = 5
 
 def split_name(text: str) -> tuple[str, str]:
     """Return the name in `text`, which has no quantity, and the remaining words as a note."""
-    name = text.strip(EDGE_PUNCTUATION)
+    name, _, remark = text.strip(EDGE_PUNCTUATION).partition(":")
+    name = name.strip()
     if find_exact_food(name):
-        return name, ""
+        return name, remark.strip()
     name, alternative = split_alternative(name)
     name = LEADING_TRANSLATION.sub("", TRAILING_TRANSLATION.sub("", name))
     prefix = suffix = ""
@@ -42,7 +43,7 @@ def split_name(text: str) -> tuple[str, str]:
         if not (trailing := TRAILING_NOTE.search(name)):
             break
         name, suffix = name[: trailing.start()].strip(EDGE_PUNCTUATION), trailing[0] + suffix
-    return name.strip(EDGE_PUNCTUATION), join_notes(prefix, suffix, alternative)
+    return name.strip(EDGE_PUNCTUATION), join_notes(prefix, suffix.removesuffix(" 각"), alternative, remark)
 
 
 def split_alternative(text: str) -> tuple[str, str]:

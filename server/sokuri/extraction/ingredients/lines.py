@@ -7,9 +7,10 @@ from sokuri.extraction.ingredient import ExtractedIngredient
 from sokuri.extraction.ingredients.brackets import mask_parentheses, remove_parentheses, unwrap_parentheses
 from sokuri.extraction.ingredients.english import parse_english_list
 from sokuri.extraction.ingredients.korean import parse_korean_list
-from sokuri.extraction.lexicon import create_name_key, find_exact_food, is_food
+from sokuri.extraction.lexicon import find_exact_food, is_food
 from sokuri.extraction.normalization import has_hangul, remove_decoration
-from sokuri.extraction.quantities import DECIMAL_COMMA, LATIN_UNIT, NUMBER, find_quantities
+from sokuri.extraction.quantities import LATIN_UNIT, NUMBER, find_quantities, standardize_numbers
+from sokuri.extraction.servings import SERVINGS
 from sokuri.extraction.vocabulary import build_word_pattern, get_words
 
 MAX_LINE_LENGTH = 1000
@@ -28,7 +29,7 @@ ENGLISH_START = re.compile(rf"{NUMBER} ?(?:{LATIN_UNIT})? ?[A-Za-z]{{3}}")
 
 def parse_ingredient_line(line: str, group: str = "") -> list[ExtractedIngredient]:
     """Return the ingredients of a normalized `line`. A label within the line replaces `group`."""
-    text = DECIMAL_COMMA.sub(r"\1.\2", remove_bullet(line[:MAX_LINE_LENGTH]))
+    text = standardize_numbers(remove_bullet(line[:MAX_LINE_LENGTH]))
     ingredients = []
     for label, entries in split_labelled_parts(unwrap_parentheses(text)):
         group = label or group
@@ -69,23 +70,24 @@ def take_leading_label(label: str, entries: str) -> tuple[str, str]:
     if match and is_group_label(entries[: match.end(1)], entries[match.end() :]):
         return entries[: match.end(1)], entries[match.end() :]
     match = BARE_LABEL.match(entries)
-    if match and starts_with_food(entries[match.end() :]) and not find_exact_food("".join(entries.split()[:2])):
+    if match and is_bare_label(match[0].strip(), entries[match.end() :]):
         return match[0].strip(), entries[match.end() :]
     return label, entries
 
 
+def is_bare_label(label: str, entries: str) -> bool:
+    """In `소스 간장 1큰술` the first word is a group, but in `소 안심 200g` and `크림 치즈 50g` it is part of the name."""
+    ingredients = parse_korean_list(entries)
+    if len(label) == 1 or not ingredients or not is_food(ingredients[0].name):
+        return False
+    is_measured = len(ingredients) > 1 or ingredients[0].amount is not None
+    return is_measured and not find_exact_food(f"{label} {ingredients[0].name}")
+
+
 def is_group_label(label: str, entries: str) -> bool:
     """In `달걀: 6개` the label is the name, and in `소스: 간장 2큰술` it is a group."""
-    if find_quantities(remove_parentheses(label)) and is_food(label.split()[0]):
+    if find_quantities(SERVINGS.sub("", remove_parentheses(label))):
         return False
     parse = parse_korean_list if has_hangul(entries) else parse_english_list
     names = [ingredient.name for ingredient in parse(entries)]
-    return (
-        any(map(is_food, names))
-        or (len(names) > 1 and not is_food(label))
-        or create_name_key(label) in get_words("headings.ingredients")
-    )
-
-
-def starts_with_food(entries: str) -> bool:
-    return any(is_food(ingredient.name) for ingredient in parse_korean_list(entries)[:1])
+    return any(map(is_food, names)) or (len(names) > 1 and not is_food(label))

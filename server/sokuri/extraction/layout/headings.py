@@ -10,6 +10,9 @@ from sokuri.extraction.servings import SERVINGS
 from sokuri.extraction.vocabulary import build_word_pattern
 
 MAX_HEADING_LENGTH = 40
+MAX_HEADING_WORD_COUNT = 4
+# 차지키소스 is a group or a bought sauce, depending on the lines around it.
+SAUCE_NAME = re.compile(r"(?:(?<! )(?:소스|시럽|크림|국물|육수|드레싱)|[소속]| (?i:sauce|broth|seasoning))$")
 PUNCTUATION = re.compile(r"[^\w'& ]|_")
 # [ 1스푼 = 10ml ], 2인분 기준, for 12
 QUALIFIER = re.compile(
@@ -27,7 +30,8 @@ INGREDIENT_HEADING = compile_heading("headings.ingredients")
 GROUP_HEADING = compile_heading("headings.groups")
 STEP_HEADING = compile_heading("headings.steps")
 NOTE_HEADING = compile_heading("headings.notes")
-FOR_THE = re.compile(r"(?:for|to) (?:the )?\w+(?: \w+){0,3}$|ingredients for ", re.IGNORECASE)
+# For the sauce, To serve
+FOR_THE = re.compile(r"for (?:the )?\w+(?: \w+){0,3}$|to (?:serve|garnish|finish)$|ingredients for ", re.IGNORECASE)
 
 
 def get_heading_text(text: str) -> str:
@@ -41,18 +45,29 @@ def classify_heading(text: str) -> LineKind | None:
         return None
     if INGREDIENT_HEADING.search(heading):
         return LineKind.INGREDIENT_HEADING
-    if NOTE_HEADING.search(heading) and len(heading.split()) <= 4:
+    if NOTE_HEADING.search(heading) and len(heading.split()) <= MAX_HEADING_WORD_COUNT:
         return LineKind.NOTE_HEADING
     if STEP_HEADING.search(heading):
         return LineKind.STEP_HEADING
-    is_group_name = GROUP_HEADING.fullmatch(heading) or FOR_THE.match(heading)
-    is_bracketed = BRACKETED.fullmatch(text) and (not text.startswith("(") or GROUP_HEADING.search(heading))
-    is_named_group = GROUP_HEADING.search(heading) and not is_food(heading) and not any(map(str.isdigit, heading))
-    return (
-        LineKind.GROUP_HEADING
-        if is_group_name or is_bracketed or (is_named_group and "," not in text and len(heading.split()) <= 4)
-        else None
-    )
+    return LineKind.GROUP_HEADING if is_group_heading(text, heading) else None
+
+
+def is_group_heading(text: str, heading: str) -> bool:
+    if GROUP_HEADING.fullmatch(heading) or FOR_THE.match(heading):
+        return True
+    if BRACKETED.fullmatch(text) and not text.startswith("("):
+        return True
+    is_short = len(heading.split()) <= MAX_HEADING_WORD_COUNT and heading.replace(" ", "").isalpha() and "," not in text
+    is_ambiguous = SAUCE_NAME.search(heading) is not None and not text.startswith("(")
+    return is_short and not is_ambiguous and GROUP_HEADING.search(heading) is not None and not is_food(heading)
+
+
+def is_field_heading(text: str) -> bool:
+    """In an ingredient field, only 재료, [양념] and `Sauce:` are headings. A bare 양념장 is an ingredient."""
+    if any(map(str.isdigit, SERVINGS.sub("", text))):
+        return False
+    is_marked = BRACKETED.fullmatch(text) or FOR_THE.match(get_heading_text(text)) and "," not in text
+    return bool(is_marked) or classify_heading(text) is LineKind.INGREDIENT_HEADING
 
 
 def is_plain_step_heading(text: str) -> bool:

@@ -6,14 +6,12 @@ from dataclasses import dataclass, replace
 
 from sokuri.extraction.ingredient import ExtractedIngredient
 from sokuri.extraction.layout.headings import GROUP_HEADING, get_group_name, is_plain_step_heading
-from sokuri.extraction.layout.line import Line, LineKind
+from sokuri.extraction.layout.line import FOOD_KINDS, HEADING_KINDS, Line, LineKind
 from sokuri.extraction.lexicon import find_exact_food, get_food_key, is_food
 from sokuri.extraction.normalization import has_hangul
 from sokuri.extraction.prose.instructions import is_instruction
 from sokuri.extraction.titles import is_dish_name
 
-FOOD_KINDS = (LineKind.MEASURED_FOOD, LineKind.FOOD)
-HEADING_KINDS = (LineKind.INGREDIENT_HEADING, LineKind.GROUP_HEADING, LineKind.STEP_HEADING)
 # Remarks and advertisements between two entries of one list
 MAX_INTERRUPTION_LINE_COUNT = 3
 MIN_UNHEADED_FOOD_COUNT = 3
@@ -150,12 +148,19 @@ def read_list(lines: list[Line], indexes: range) -> IngredientList:
 
 def is_group_label(line: Line, following: Line | None, *, is_first: bool) -> bool:
     """Return whether a name without a quantity titles the entries after it: Chutney Mayo, 간장 드레싱."""
-    if line.kind not in (LineKind.FOOD, LineKind.PHRASE) or following is None or len(line.ingredients) > 1:
+    if line.kind not in (LineKind.FOOD, LineKind.PHRASE) or len(line.ingredients) > 1:
+        return False
+    if following is None or not following.ingredients:
         return False
     ingredient = line.ingredients[0]
     if ingredient.amount is not None or ingredient.unit or (line.marker and line.marker == following.marker):
         return False
-    if line.marker != following.marker or (is_dish_name(line.text) and not find_exact_food(line.text)):
+    is_unknown = not find_exact_food(line.text)
+    if is_unknown and (
+        bool(line.marker) != bool(following.marker) or (is_dish_name(line.text) and line.starts_paragraph)
+    ):
+        return True
+    if not line.marker and following.marker and not has_hangul(line.text):
         return True
     is_paragraph_title = line.starts_paragraph and not following.starts_paragraph
     if has_hangul(line.text):

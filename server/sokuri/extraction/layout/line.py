@@ -21,6 +21,10 @@ class LineKind(Enum):
     NOISE = auto()
 
 
+FOOD_KINDS = (LineKind.MEASURED_FOOD, LineKind.FOOD)
+HEADING_KINDS = (LineKind.INGREDIENT_HEADING, LineKind.GROUP_HEADING, LineKind.STEP_HEADING)
+
+
 @dataclass(frozen=True)
 class Line:
     # Without its bullet, number and decoration.

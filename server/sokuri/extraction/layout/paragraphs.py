@@ -2,6 +2,7 @@
 
 import re
 
+from sokuri.extraction.ingredients.brackets import remove_parentheses
 from sokuri.extraction.layout.line import Line, LineKind
 from sokuri.extraction.normalization import has_hangul
 from sokuri.extraction.prose.instructions import (
@@ -15,7 +16,7 @@ from sokuri.extraction.prose.instructions import (
 TEXT_KINDS = (LineKind.PROSE, LineKind.MEASURED_FOOD, LineKind.FOOD, LineKind.PHRASE)
 TIP = re.compile(r"[\[(]?(?:tip|note|꿀?팁|참고|주의)(?![a-z가-힣])", re.IGNORECASE)
 # A Korean clause that the next paragraph continues, as around a photo: ...넣고
-OPEN_CLAUSE = re.compile(r"(?:[,고서며면에을를]|다가|[후뒤]|다음)$")
+OPEN_CLAUSE = re.compile(r"(?:(?<![요다]),|[고서며면에을를]|다가|[후뒤]|다음)$")
 # Below this, blank lines do not separate the steps, so each line that ends a sentence is one.
 MIN_PARAGRAPH_COUNT = 3
 
@@ -45,7 +46,7 @@ def split_paragraphs(lines: list[Line]) -> list[str]:
         paragraphs[-1].append(f"{separator} {line.text}")
         previous = line
     texts = ("".join(paragraph).strip() for paragraph in paragraphs)
-    return [text for text in texts if not TIP.match(text)]
+    return [text for text in texts if remove_parentheses(text) and not TIP.match(text)]
 
 
 def count_instruction_paragraphs(lines: list[Line]) -> int:

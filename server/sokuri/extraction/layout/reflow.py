@@ -1,6 +1,7 @@
 """Repairs line breaks that do not match the structure of the text."""
 
 import re
+import unicodedata
 from itertools import pairwise
 
 from sokuri.extraction.ingredients.brackets import remove_parentheses
@@ -11,14 +12,16 @@ from sokuri.extraction.vocabulary import build_word_pattern
 SECTION = build_word_pattern("headings.ingredients", "headings.steps")
 # ... 맛있어요 [재료] 두부 1모 만드는 법: 두부를 썬다
 INLINE_HEADING = re.compile(
-    rf"(?<![A-Za-z])(?<![A-Za-z가-힣] (?=[a-z가-힣]))(?:[\[<《【]{SECTION}[^\[\]<>:]{{0,12}}[\]>》】] ?:?|(?<![가-힣]){SECTION}(?: ?\([^()]{{1,24}}\))? ?:)",
+    rf"(?<![A-Za-z])(?:[\[<《【]{SECTION}[^\[\]<>:]{{0,12}}[\]>》】] ?:?|(?<![가-힣]){SECTION}(?: ?\([^()]{{1,24}}\))? ?:)",
     re.IGNORECASE,
 )
 # 1. 썬다 2. 볶는다
-INLINE_NUMBER = re.compile(r"(?<![\d/~(.\-])(\d{1,2})(?:\. ?(?!\d)|\) (?!\d))|([①-⑳]) ?(?![에의을를과와은는번])")
+INLINE_NUMBER = re.compile(r"(?<![\d/~(\-])(?<!\d\.)(\d{1,2})(?:\. ?(?!\d)|\) (?!\d))|([①-⑳]) ?(?![에의을를과와은는번])")
 VAGUE_QUANTITY = re.compile(KOREAN_VAGUE)
 # 1. or STEP 1, with the instruction on the next line
 NUMBER_ONLY = re.compile(r"\d{1,2}[.)]|[①-⑳]|(?i:step) ?\d{1,2}[.:]?")
+# Shorter text before a heading is part of it: 양념 재료:
+MAX_HEADING_PREFIX_LENGTH = 16
 MAX_NAME_LINE_LENGTH = 20
 MAX_PARENTHESIS_LENGTH = 200
 
@@ -52,18 +55,26 @@ def is_quantity(text: str) -> bool:
 
 
 def split_headings(line: str) -> list[str]:
-    boundaries = [index for match in INLINE_HEADING.finditer(line) for index in match.span()]
+    boundaries = []
+    for match in INLINE_HEADING.finditer(line):
+        if match.start() <= MAX_HEADING_PREFIX_LENGTH and not boundaries:
+            boundaries.append(match.end())
+        elif not match[0][0].islower():
+            boundaries += match.span()
     parts = split_at(line, boundaries)
     return [part for part in parts if remove_bullet(part)] if boundaries else parts
 
 
 def split_numbered_items(line: str) -> list[str]:
     """Split before each number of an ascending sequence."""
-    matches = list(INLINE_NUMBER.finditer(line))
-    numbers = [int(match[1]) if match[1] else ord(match[2]) - ord("①") + 1 for match in matches]
-    if len(numbers) < 2 or any(second != first + 1 for first, second in pairwise(numbers)):
-        return [line]
-    return split_at(line, [match.start() for match in matches])
+    starts: list[int] = []
+    expected_number = 1
+    for match in INLINE_NUMBER.finditer(line):
+        number = int(match[1] or unicodedata.numeric(match[2]))
+        if number == expected_number or match.start() == 0:
+            starts.append(match.start())
+            expected_number = number + 1
+    return split_at(line, starts) if len(starts) > 1 else [line]
 
 
 def split_at(line: str, boundaries: list[int]) -> list[str]:

@@ -5,13 +5,16 @@ from dataclasses import dataclass, field
 
 from sokuri.extraction.layout.headings import is_plain_step_heading
 from sokuri.extraction.layout.ingredient_lists import IngredientList
-from sokuri.extraction.layout.line import Line, LineKind
-from sokuri.extraction.layout.paragraphs import TIP, read_instructions, split_paragraphs
-from sokuri.extraction.prose.instructions import has_cooking_action, is_sentence_end
+from sokuri.extraction.layout.line import HEADING_KINDS, Line, LineKind
+from sokuri.extraction.layout.paragraphs import OPEN_CLAUSE, TIP, read_instructions, split_paragraphs
+from sokuri.extraction.prose.instructions import has_cooking_action, is_sentence_end, split_sentences
 
 # ...졸이면 완성!
 COMPLETION = re.compile(r"완성|끝(?:[!.입이]|$)|\benjoy\b", re.IGNORECASE)
 MAX_TITLE_LENGTH = 25
+TITLE_ENDINGS = ("기", "준비", "손질", "마무리", ":")
+# A lone paragraph above this length is split into one step per sentence.
+MAX_SINGLE_STEP_LENGTH = 180
 # With fewer steps before it, a tip is an aside rather than the closing section.
 MIN_STEP_COUNT_BEFORE_NOTES = 3
 
@@ -49,7 +52,19 @@ def read_steps(lines: list[Line]) -> list[str]:
     steps = [
         step for paragraph in paragraphs if (step := read_instructions(paragraph, is_strict=heading_index is None))
     ]
-    return remove_closing(steps)
+    return split_single_step(remove_closing(steps))
+
+
+def split_single_step(steps: list[str]) -> list[str]:
+    if len(steps) != 1 or len(steps[0]) <= MAX_SINGLE_STEP_LENGTH:
+        return steps
+    sentences: list[str] = []
+    for sentence in split_sentences(steps[0]):
+        if has_cooking_action(sentence) or not sentences:
+            sentences.append(sentence)
+        else:
+            sentences[-1] += f" {sentence}"
+    return sentences
 
 
 def remove_notes(lines: list[Line]) -> list[Line]:
@@ -120,12 +135,16 @@ def read_item(item: NumberedItem, *, is_last: bool) -> str:
 def is_item_title(item: NumberedItem) -> bool:
     """2. 양념장 만들기"""
     text = item.head.text
-    is_noun_phrase = item.head.kind is not LineKind.PROSE or text.endswith(("기", "준비", "손질", ":"))
-    return len(text) <= MAX_TITLE_LENGTH and is_noun_phrase and item.head.kind is not LineKind.MEASURED_FOOD
+    if len(text) > MAX_TITLE_LENGTH or item.head.kind is LineKind.MEASURED_FOOD:
+        return False
+    if item.head.kind in HEADING_KINDS or text.endswith(TITLE_ENDINGS):
+        return True
+    is_alone = not item.body or item.body[0].starts_paragraph or item.body[0].text[:1].isupper()
+    return is_alone and not is_sentence_end(text) and not OPEN_CLAUSE.search(text)
 
 
 def count_wrapped_lines(item: NumberedItem, *, is_last: bool) -> int:
-    if is_item_title(item) and item.head.kind is not LineKind.FOOD:
+    if is_item_title(item):
         return 0
     previous = item.head
     for count, line in enumerate(item.body):

@@ -14,7 +14,8 @@ MIN_REVIEW_WORD_COUNT = 3
 # A verb at the start of a clause: "Whisk the eggs", "In a bowl, mash", "we're going to dunk"
 ENGLISH_IMPERATIVE = re.compile(
     rf"(?:^|[,:;.!(→] ?|\b{build_word_pattern('instructions.lead_ins_english')} )"
-    rf"{build_word_pattern('instructions.verbs_english')}(?![\w'-])(?! (?:is|are|was|of|sugar|rice|cream)\b)",
+    rf"{build_word_pattern('instructions.verbs_english')}(?![\w'-])(?! (?:is|are|was|of|sugar|rice|cream)\b)"
+    r"|\b(?:start|begin) by \w+ing\b",
     re.IGNORECASE,
 )
 # 볶은 후 is an instruction; 볶은 양파 only describes the onion.

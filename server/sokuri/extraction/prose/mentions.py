@@ -9,7 +9,7 @@ from sokuri.extraction.ingredients.english import take_leading_quantity
 from sokuri.extraction.lexicon import find_exact_food, get_food_key
 from sokuri.extraction.normalization import has_hangul
 from sokuri.extraction.prose.instructions import has_cooking_action
-from sokuri.extraction.quantities import KOREAN_VAGUE, Quantity, find_quantities
+from sokuri.extraction.quantities import KOREAN_VAGUE, Quantity, find_quantities, standardize_numbers
 from sokuri.extraction.vocabulary import build_word_pattern, get_words
 
 MAX_NAME_WORD_COUNT = 4
@@ -25,6 +25,8 @@ KOREAN_NON_USE = re.compile(r" ?(?:대신|없|말고|맛|향|냄새|칼로|크�
 ENGLISH_NON_USE = re.compile(
     r"(?:instead of|without|no|don't have|don't use|never use|like|or) (?:\w+ )?$", re.IGNORECASE
 )
+# 2배, 두 배
+AFTER_NUMBER = re.compile(r"(?:\d|(?<![가-힣])[한두세] )$")
 # Rinsing and soaking water is not an ingredient: 찬물에 헹궈
 WATER_AS_LOCATION = re.compile(r"물(?:에|로|이|은)$")
 ENGLISH_QUANTITY_START = re.compile(r"(?<![\d/.])\d|\b(?:an?|one|two|three|four|half|pinch)\b", re.IGNORECASE)
@@ -48,6 +50,8 @@ def merge_mentions(
     ingredients: list[ExtractedIngredient] = []
     indexes: dict[str, int] = {}
     for mention in mentions:
+        if mention.amount is None and any(is_short_name(mention.name, item.name) for item in ingredients):
+            continue
         index = indexes.setdefault(get_food_key(mention.name), len(ingredients))
         if index == len(ingredients):
             ingredients.append(mention)
@@ -58,8 +62,16 @@ def merge_mentions(
     return ingredients
 
 
+def is_short_name(name: str, earlier_name: str) -> bool:
+    """After `ground beef` or `chicken breast`, a speaker says only `beef` or `chicken`."""
+    food = find_exact_food(name)
+    words = earlier_name.lower().split()
+    return name.lower() == words[-1] or (name.lower() in words and food is not None and food.category == "meat")
+
+
 def find_mentions(sentence: str) -> list[ExtractedIngredient]:
-    return list(find_korean_mentions(sentence) if has_hangul(sentence) else find_english_mentions(sentence))
+    find = find_korean_mentions if has_hangul(sentence) else find_english_mentions
+    return list(find(standardize_numbers(sentence)))
 
 
 def find_korean_mentions(sentence: str) -> Iterator[ExtractedIngredient]:
@@ -67,7 +79,7 @@ def find_korean_mentions(sentence: str) -> Iterator[ExtractedIngredient]:
     quantities = {quantity.start: quantity for quantity in find_quantities(sentence)}
     position = 0
     for index, word in enumerate(words):
-        is_unit = sentence[word.start() - 1 : word.start()].isdigit()
+        is_unit = AFTER_NUMBER.search(sentence, max(word.start() - 3, 0), word.start()) and word[0][0] in "배알개장모"
         if word.start() < position or is_unit or not (span := match_korean_name(sentence, words, index)):
             continue
         name_end, word_end = span

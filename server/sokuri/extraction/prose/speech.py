@@ -1,66 +1,91 @@
 """Subtitles and speech, whose line breaks are timing rather than structure."""
 
 import re
+from itertools import groupby
 
 from sokuri.extraction.normalization import collapse_spaces, has_hangul, remove_decoration
-from sokuri.extraction.prose.instructions import is_instruction, is_sentence_end, split_sentences
+from sokuri.extraction.prose.instructions import has_cooking_action, is_instruction, split_sentences
 from sokuri.extraction.prose.mentions import find_mentions
-from sokuri.extraction.vocabulary import build_word_pattern
+from sokuri.extraction.vocabulary import build_alternation, build_word_pattern, get_replacements
 
 # [음악], >>
 SOUND_LABEL = re.compile(r"\[[^\[\]]{1,40}\]|>>")
-# Unpunctuated English speech has only these words as boundaries.
+MISHEARD_WORD = re.compile(
+    rf"(?<![\w]){build_alternation(get_replacements('speech.corrections'))}(?=(?:[을를은는도]|이?랑)?(?!\w))"
+)
+# ...썰어 주고 | 팬에...
+KOREAN_BOUNDARY = re.compile(r"(?:(?<=주고)|(?<=다음)|(?<=다음에)|(?<=주시고)) | (?=그리고 |이제 |마지막으로 )")
+# ...in a pan | add the garlic... The group is a word after which the verb continues the clause.
 ENGLISH_BOUNDARY = re.compile(
-    r",? (?:and )?(?=(?:then|now|next|lastly|finally|once|after that|meanwhile|for the sauce)\b)"
+    rf"(?P<continuation>\b{build_word_pattern('speech.continuations_english')})?,? (?:and (?=then|now|once))?"
+    rf"(?={build_word_pattern('speech.boundaries_english')}\b)"
 )
-# ...볶다가 | 고기가 익으면...
-KOREAN_BOUNDARY = re.compile(
-    r"(?:(?<=주고)|(?<=다음)|(?<=다음에)|(?<=주시고)|(?<=놓고)) | (?=그리고 |이제 |마지막으로 )"
-)
-LEADING_FILLER = re.compile(rf"(?:{build_word_pattern('instructions.fillers')},? )+", re.IGNORECASE)
+LEADING_FILLER = re.compile(rf"(?:{build_word_pattern('speech.fillers')},? )+", re.IGNORECASE)
 INNER_FILLER = re.compile(r"(?<= )(?:아|어|음|으|뭐|막|이제|um|uh),? ")
 # 3분, 약불, 180도, 5 minutes
 COOKING_CONDITION = re.compile(
-    r"\d ?(?:분|초|시간|도|min|hour|sec|degree)|[약중강센] ?불|뚜껑|오븐|\b(?:heat|oven|until|till)\b"
+    r"\d ?(?:분|초|시간|도)|[약중강센] ?불|뚜껑|오븐|\b(?:minutes?|hours?|heat|oven|until|till)\b"
 )
-MAX_SENTENCE_LENGTH = {"ko": 70, "en": 160}
+# An explanation or a remark rather than a direction: ...길어져요, ...다르잖아요
+KOREAN_REMARK = re.compile(r"(?:잖아요?|거든요?|[^어]져요|어져요|[있없]어서?요|[네나까]요|죠|려고요)\W*$")
+MAX_KOREAN_SENTENCE_LENGTH = 70
+MAX_ENGLISH_SENTENCE_LENGTH = 180
+# Anything longer, even after splitting, is conversation.
+MAX_STEP_LENGTH_FACTOR = 1.4
+# A Korean direction ends with its verb, so the verb is among the last words.
+FINAL_WORD_COUNT = 4
 MIN_STEP_WORD_COUNT = 2
 
 
 def split_spoken_sentences(lines: list[str]) -> list[str]:
-    text = collapse_spaces(" ".join(map(punctuate_cue, lines, [*lines[1:], ""])))
-    is_korean = has_hangul(text)
-    boundary = KOREAN_BOUNDARY if is_korean else ENGLISH_BOUNDARY
-    max_length = MAX_SENTENCE_LENGTH["ko" if is_korean else "en"]
-    return [
-        part
-        for sentence in split_sentences(text)
-        for part in (boundary.split(sentence) if len(sentence) > max_length else [sentence])
-        if part
-    ]
+    cues = [cue for cue, _ in groupby(remove_decoration(SOUND_LABEL.sub(" ", line)) for line in lines) if cue]
+    text = " ".join(punctuate_cues(cues) if is_edited(cues) else cues)
+    text = MISHEARD_WORD.sub(lambda match: get_replacements("speech.corrections").get(match[0], match[0]), text)
+    return [part for sentence in split_sentences(collapse_spaces(text)) for part in split_run_on(sentence) if part]
 
 
-def punctuate_cue(line: str, next_line: str) -> str:
-    """End a cue with a period if the next one starts a sentence, as in edited subtitles."""
-    text = remove_decoration(SOUND_LABEL.sub(" ", line))
-    if line == next_line or not text:
-        return ""
-    if text.startswith("(") and text.count("(") >= text.count(")"):
-        text = text[1:]
-    if text.count(")") > text.count("("):
-        return f"{text.removesuffix(')')}."
-    starts_sentence = re.match(r"\(|[A-Z][a-z]", next_line) is not None and not has_hangul(text)
-    return f"{text}." if starts_sentence and not is_sentence_end(text) and not text.endswith(",") else text
+def is_edited(cues: list[str]) -> bool:
+    """Edited English subtitles capitalize each sentence, but often omit its period."""
+    return 3 * sum(cue.lstrip("(")[:1].isupper() for cue in cues) > len(cues)
+
+
+def punctuate_cues(cues: list[str]) -> list[str]:
+    punctuated = []
+    for cue, next_cue in zip(cues, [*cues[1:], ""], strict=True):
+        is_last = next_cue[:1].isupper() or next_cue.startswith("(")
+        text = cue.removeprefix("(")
+        text = text.removesuffix(")") if text.count(")") > text.count("(") else text
+        punctuated.append(f"{text}." if is_last and text[-1:] not in ".,!?" else text)
+    return punctuated
+
+
+def split_run_on(sentence: str) -> list[str]:
+    if len(sentence) <= get_max_length(sentence):
+        return [sentence]
+    if has_hangul(sentence):
+        return KOREAN_BOUNDARY.split(sentence)
+    return ENGLISH_BOUNDARY.sub(lambda match: match[0] if match["continuation"] else "\n", sentence).split("\n")
+
+
+def get_max_length(sentence: str) -> int:
+    return MAX_KOREAN_SENTENCE_LENGTH if has_hangul(sentence) else MAX_ENGLISH_SENTENCE_LENGTH
 
 
 def select_spoken_steps(sentences: list[str]) -> list[str]:
-    """Return the instructions that name a food, a time or a heat level, without fillers and repetitions."""
-    steps = (
-        remove_fillers(sentence)
-        for sentence in sentences
-        if is_instruction(sentence) and (find_mentions(sentence) or COOKING_CONDITION.search(sentence))
-    )
+    """Return the directions that name a food, a time or a heat level, without fillers and repetitions."""
+    steps = (remove_fillers(sentence) for sentence in sentences if is_direction(sentence))
     return list(dict.fromkeys(step for step in steps if len(step.split()) >= MIN_STEP_WORD_COUNT))
+
+
+def is_direction(sentence: str) -> bool:
+    if len(sentence) > MAX_STEP_LENGTH_FACTOR * get_max_length(sentence) or not is_instruction(sentence):
+        return False
+    if COOKING_CONDITION.search(sentence):
+        return not KOREAN_REMARK.search(sentence)
+    ending = " ".join(sentence.split()[-FINAL_WORD_COUNT:])
+    if has_hangul(sentence) and (KOREAN_REMARK.search(sentence) or not has_cooking_action(ending)):
+        return False
+    return bool(find_mentions(sentence)) or sentence.endswith("주세요")
 
 
 def remove_fillers(sentence: str) -> str:

@@ -1,0 +1,84 @@
+"""Decides whether what the line parser read is a list of ingredients or a misread sentence."""
+
+import re
+
+from sokuri.extraction.ingredient import ExtractedIngredient
+from sokuri.extraction.ingredients.brackets import remove_parentheses, unwrap_parentheses
+from sokuri.extraction.layout.line import LineKind
+from sokuri.extraction.lexicon import find_exact_food, is_food
+from sokuri.extraction.morphology import is_clause
+from sokuri.extraction.normalization import has_hangul
+from sokuri.extraction.prose.instructions import ENGLISH_IMPERATIVE, has_cooking_action
+from sokuri.extraction.quantities import KOREAN_VAGUE
+from sokuri.extraction.vocabulary import build_word_pattern
+from sokuri.foods.units import find_unit
+
+MAX_KOREAN_NAME_LENGTH = 24
+MAX_ENGLISH_NAME_WORD_COUNT = 7
+# A remark after an asterisk or a dash can be a sentence: 설탕 1큰술 - 생략해도 돼요
+REMARK = re.compile(r"(?:[*※→]| - ).*")
+# Words after a name that have a verb's grammar but belong to a list: 있으면 적당량, 1개 채썰기
+LIST_WORDS = re.compile(
+    rf"{KOREAN_VAGUE}|(?<!\S){build_word_pattern('names.measure_modifiers', 'names.preparations_korean', 'names.modifiers_korean')}(?!\S)"
+    r"|(?:썰기|썰어서|다지기|다져서|갈기|갈아서)(?: 준비)?$"
+)
+# 넣고, 볶기, 투하
+ACTION_ENDING = re.compile(r"(?:[기고서다요죠음후뒤어아며을를에끝]|투하|추가|준비|완성|마무리)\W*$")
+ENGLISH_CLAUSE = re.compile(r"\b(?:i|you|we|it|is|are|was|this|these|my|that|so|ingredients?)\b|[!?]", re.IGNORECASE)
+# In a line with this many measured foods, only the first and the last entry can reveal a sentence.
+MIN_TRUSTED_ENTRY_COUNT = 3
+
+
+def classify_entries(text: str, ingredients: list[ExtractedIngredient]) -> LineKind:
+    if not ingredients or is_english_instruction(text, ingredients[0]):
+        return LineKind.PROSE
+    measured_count = sum(map(is_measured, ingredients))
+    tested = [ingredients[0], ingredients[-1]] if measured_count >= MIN_TRUSTED_ENTRY_COUNT else ingredients
+    if not all(map(is_list_entry, tested)):
+        return LineKind.PROSE
+    if measured_count:
+        return LineKind.MEASURED_FOOD
+    food_count = sum(is_food(ingredient.name) for ingredient in ingredients)
+    return LineKind.FOOD if 2 * food_count >= len(ingredients) else LineKind.PHRASE
+
+
+def is_measured(ingredient: ExtractedIngredient) -> bool:
+    if is_food(ingredient.name):
+        return ingredient.amount is not None or bool(ingredient.unit)
+    return find_unit(ingredient.unit) is not None and ingredient.amount is not None
+
+
+def is_list_entry(ingredient: ExtractedIngredient) -> bool:
+    name = ingredient.name
+    if not has_hangul(name):
+        return len(name.split()) <= MAX_ENGLISH_NAME_WORD_COUNT and not ENGLISH_CLAUSE.search(name)
+    if len(name) > MAX_KOREAN_NAME_LENGTH or (name[0].isdigit() and not is_food(name)):
+        return False
+    entry = REMARK.sub("", remove_parentheses(unwrap_parentheses(ingredient.original_text)))
+    tail = entry.partition(name)[2] if ingredient.note else ""
+    is_name = find_exact_food(name) or not (is_sentence_part(name) or ends_with_particle(name))
+    return bool(is_name) and not is_sentence_part(tail)
+
+
+def is_sentence_part(text: str) -> bool:
+    words = LIST_WORDS.sub("", text).strip()
+    if ACTION_ENDING.search(words):
+        return is_clause(words) or has_cooking_action(words)
+    return " " in words and is_clause(words)
+
+
+def ends_with_particle(name: str) -> bool:
+    """The "name" of 무는 1kg"""
+    last_word = name.rpartition(" ")[2]
+    return last_word.endswith(tuple("은는을를도에")) and not is_food(last_word) and is_food(last_word[:-1])
+
+
+def is_english_instruction(text: str, first: ExtractedIngredient) -> bool:
+    """`Brown the beef` is an instruction, and `Brown sugar 2 tbsp` is not."""
+    if has_hangul(text) or text[0].isdigit() or find_exact_food(first.name):
+        return False
+    outside = remove_parentheses(text)
+    is_sentence = len(outside.split()) > MAX_ENGLISH_NAME_WORD_COUNT and outside.endswith(".")
+    if first.unit and not ENGLISH_IMPERATIVE.match(outside) and is_food(first.name):
+        return False
+    return is_sentence or ENGLISH_IMPERATIVE.search(outside.partition(" to serve")[0]) is not None
