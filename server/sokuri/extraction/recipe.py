@@ -3,13 +3,13 @@
 from dataclasses import dataclass
 
 from sokuri.extraction.document import Origin, SourceDocument
+from sokuri.extraction.fields import read_fields
 from sokuri.extraction.ingredient import ExtractedIngredient
 from sokuri.extraction.ingredients.english_names import find_preparation
 from sokuri.extraction.merging import merge_ingredients, select_steps
 from sokuri.extraction.morphology import split_morphemes
 from sokuri.extraction.normalization import normalize_lines
 from sokuri.extraction.readers import PartialRecipe, read_text
-from sokuri.extraction.fields import read_fields
 from sokuri.extraction.servings import find_servings
 from sokuri.extraction.titles import clean_title, find_title
 

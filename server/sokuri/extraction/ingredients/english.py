@@ -114,8 +114,8 @@ def split_pair(ingredient: ExtractedIngredient) -> list[ExtractedIngredient]:
     names = CONJUNCTION.split(ingredient.name)
     if (
         ingredient.amount is not None
-        or find_exact_food(ingredient.name)
-        and len(set(names)) == 1
+        or (find_exact_food(ingredient.name)
+        and len(set(names)) == 1)
         or not all(map(is_food, names))
     ):
         return [ingredient]

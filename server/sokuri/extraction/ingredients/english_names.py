@@ -52,7 +52,9 @@ def find_name_end(phrase: str) -> int:
     if find_exact_food(phrase) or not POSSIBLE_PREPARATION.search(phrase):
         return len(phrase)
     for match in POSSIBLE_PREPARATION.finditer(phrase):
-        if is_food(phrase[: match.start()]) and not (len(rest := phrase[match.start() :].split()) <= 3 and is_food(" ".join(rest))):
+        if is_food(phrase[: match.start()]) and not (
+            len(rest := phrase[match.start() :].split()) <= 3 and is_food(" ".join(rest))
+        ):
             return match.start()
     if is_food(phrase):
         return len(phrase)

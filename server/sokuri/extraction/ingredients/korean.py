@@ -21,7 +21,9 @@ from sokuri.extraction.vocabulary import build_word_pattern
 from sokuri.foods.units import find_unit
 
 # Not the comma of 1,200ml, the plus of 1+1/2 or the slash of 1/2.
-SEPARATOR = re.compile(r"(?<!\d),|,(?!\d{3}(?!\d))|\+(?! ?\d)|[·|&;、]|(?<!\d) / | / (?!\d)|(?<=\D)\. (?=[가-힣])|(?<=\d) ?:")
+SEPARATOR = re.compile(
+    r"(?<!\d),|,(?!\d{3}(?!\d))|\+(?! ?\d)|[·|&;、]|(?<!\d) / | / (?!\d)|(?<=\D)\. (?=[가-힣])|(?<=\d) ?:"
+)
 # 간장1/설탕2, 간장 1T/설탕 2T
 SLASH = re.compile(r"/(?= ?[가-힣])")
 SHARED_NOUN = re.compile(r"청 ?[·,/.] ?홍 ?고추")

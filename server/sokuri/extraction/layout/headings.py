@@ -66,7 +66,7 @@ def is_field_heading(text: str) -> bool:
     """In an ingredient field, only 재료, [양념] and `Sauce:` are headings. A bare 양념장 is an ingredient."""
     if any(map(str.isdigit, SERVINGS.sub("", text))):
         return False
-    is_marked = BRACKETED.fullmatch(text) or FOR_THE.match(get_heading_text(text)) and "," not in text
+    is_marked = BRACKETED.fullmatch(text) or (FOR_THE.match(get_heading_text(text)) and "," not in text)
     return bool(is_marked) or classify_heading(text) is LineKind.INGREDIENT_HEADING
 
 

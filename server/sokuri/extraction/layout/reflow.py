@@ -16,7 +16,9 @@ INLINE_HEADING = re.compile(
     re.IGNORECASE,
 )
 # 1. 썬다 2. 볶는다
-INLINE_NUMBER = re.compile(r"(?<![\d/~(\-])(?<!\d\.)(\d{1,2})(?:\. ?(?!\d)|\) (?!\d))|([①-⑳]) ?(?![에의을를과와은는번])")
+INLINE_NUMBER = re.compile(
+    r"(?<![\d/~(\-])(?<!\d\.)(\d{1,2})(?:\. ?(?!\d)|\) (?!\d))|([①-⑳]) ?(?![에의을를과와은는번])"
+)
 VAGUE_QUANTITY = re.compile(KOREAN_VAGUE)
 # 1. or STEP 1, with the instruction on the next line
 NUMBER_ONLY = re.compile(r"\d{1,2}[.)]|[①-⑳]|(?i:step) ?\d{1,2}[.:]?")

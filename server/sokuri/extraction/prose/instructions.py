@@ -47,7 +47,7 @@ def has_cooking_action(text: str) -> bool:
 def is_action(morpheme: Morpheme, following: Sequence[Morpheme]) -> bool:
     if morpheme.tag == "NNG" and morpheme.form in get_words("instructions.nouns_korean"):
         following = [item for item in following if item.tag not in ("JKO", "JX")]
-        if not following or following[0].tag[0] == "S" and following[0].tag != "SN":
+        if not following or (following[0].tag[0] == "S" and following[0].tag != "SN"):
             return morpheme.form not in ("간", "양념", "반죽", "토핑")
         return following[0].form in ("하", "시키") and is_predicate(following[1:])
     if morpheme.tag == "NNG":

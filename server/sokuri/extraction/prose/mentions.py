@@ -88,8 +88,8 @@ def find_korean_mentions(sentence: str) -> Iterator[ExtractedIngredient]:
         position = max(word_end, quantity.end)
         is_excluded = (
             KOREAN_NON_USE.match(sentence, word_end)
-            or WATER_AS_LOCATION.search(sentence[start:word_end])
-            and get_food_key(sentence[word.start() : name_end]) == "water"
+            or (WATER_AS_LOCATION.search(sentence[start:word_end])
+            and get_food_key(sentence[word.start() : name_end]) == "water")
         )
         if quantity.amount is not None or not is_excluded:
             yield create_mention(sentence[start:name_end], quantity, sentence[start:position])
@@ -176,8 +176,8 @@ def extend_over_modifiers(
             word.start() < min_start
             or word.end() + 1 != start
             or word[0].lower() not in get_words(vocabulary_key)
-            or word.start() == 0
-            and word[0].lower() in get_words("instructions.verbs_english")
+            or (word.start() == 0
+            and word[0].lower() in get_words("instructions.verbs_english"))
         ):
             break
         start = word.start()
