@@ -1,11 +1,11 @@
 """The products that can be bought for an ingredient, ranked for a preferred brand."""
 
+from collections import Counter
 from collections.abc import Mapping
 from dataclasses import dataclass
-from enum import StrEnum
+from enum import IntEnum, StrEnum, auto
 
-from django.db.models import Case, Count, F, Min, OrderBy, QuerySet, When, Window
-from django.db.models.functions import Abs, RowNumber
+from django.db.models import Count, Min, QuerySet
 
 from sokuri.products.brand_matching import match_brand
 from sokuri.products.brands import Brand, get_brand
@@ -13,11 +13,9 @@ from sokuri.products.ingredients import match_ingredient
 from sokuri.products.models import Product
 
 MAX_SUGGESTED_BRANDS = 8
-MAX_RELATED_PRODUCTS = 10
+MAX_PRODUCTS_PER_RELATION = 12
 MAX_OTHER_BRANDS = 6
 MAX_PRODUCTS_PER_OTHER_BRAND = 2
-
-Ordering = list[OrderBy]
 
 
 class Relation(StrEnum):
@@ -26,6 +24,14 @@ class Relation(StrEnum):
     BRAND = "brand"
     COMPANY = "company"
     OTHER = "other"
+
+
+class Coverage(IntEnum):
+    """Whether one package holds the quantity needed. Members are in rank order."""
+
+    SUFFICIENT = auto()
+    UNKNOWN = auto()
+    TOO_SMALL = auto()
 
 
 @dataclass(frozen=True)
@@ -48,7 +54,7 @@ def find_alternatives(*, name: str, brand: str, grams: float) -> Alternatives:
     products = Product.objects.filter(ingredient__in=[ingredient.name, *ingredient.kinds] if ingredient else [])
     brand_names = list_brand_names(products)
     named_brand = match_brand(brand, brand_names)
-    relation_by_brand = {brand_name: get_relation(get_brand(brand_name), named_brand) for brand_name in brand_names}
+    relation_by_brand = {brand_name: get_relation(brand_name, named_brand) for brand_name in brand_names}
     is_unavailable = bool(brand) and set(relation_by_brand.values()) <= {Relation.OTHER}
     return Alternatives(
         brand=named_brand.name if named_brand else None,
@@ -63,7 +69,8 @@ def list_brand_names(products: QuerySet[Product]) -> list[str]:
     return list(brands.order_by("first_index", "-product_count", "brand").values_list("brand", flat=True))
 
 
-def get_relation(brand: Brand, named_brand: Brand | None) -> Relation:
+def get_relation(brand_name: str, named_brand: Brand | None) -> Relation:
+    brand = get_brand(brand_name)
     if named_brand is None or brand.company != named_brand.company:
         return Relation.OTHER
     return Relation.BRAND if named_brand.name in (brand.name, brand.parent_brand) else Relation.COMPANY
@@ -72,43 +79,28 @@ def get_relation(brand: Brand, named_brand: Brand | None) -> Relation:
 def rank_products(
     products: QuerySet[Product], relation_by_brand: Mapping[str, Relation], grams: float
 ) -> list[Alternative]:
-    alternatives = []
-    for relation in Relation:
-        brand_names = [name for name, brand_relation in relation_by_brand.items() if brand_relation == relation]
-        select_products = select_leading_products if relation == Relation.OTHER else select_best_products
-        alternatives += [
-            Alternative(product, relation, covers_need=product.package_grams is None or product.package_grams >= grams)
-            for product in select_products(products, brand_names, create_ordering(grams))
-        ]
-    return alternatives
+    """Return the best products of the related brands, then a few from each of the best known other brands."""
+    related_brands = [name for name, relation in relation_by_brand.items() if relation != Relation.OTHER]
+    other_brands = [name for name, relation in relation_by_brand.items() if relation == Relation.OTHER]
+    candidates = products.filter(brand__in=related_brands + other_brands[:MAX_OTHER_BRANDS])
+    groups: dict[Relation, list[Alternative]] = {relation: [] for relation in Relation}
+    count_by_brand: Counter[str] = Counter()
+    for product in sorted(candidates, key=lambda candidate: create_sort_key(candidate, grams)):
+        relation = relation_by_brand[product.brand]
+        count_by_brand[product.brand] += 1
+        if relation != Relation.OTHER or count_by_brand[product.brand] <= MAX_PRODUCTS_PER_OTHER_BRAND:
+            groups[relation].append(Alternative(product, relation, get_coverage(product, grams) != Coverage.TOO_SMALL))
+    return [alternative for group in groups.values() for alternative in group[:MAX_PRODUCTS_PER_RELATION]]
 
 
-def select_best_products(products: QuerySet[Product], brand_names: list[str], ordering: Ordering) -> QuerySet[Product]:
-    return products.filter(brand__in=brand_names).order_by(*ordering)[:MAX_RELATED_PRODUCTS]
+def create_sort_key(product: Product, grams: float) -> tuple[Coverage, bool, float, int, str]:
+    """Order by coverage, then curated before imported (which may not be on sale), then by closeness to the need."""
+    size_difference = abs(product.package_grams - grams) if product.package_grams and grams else 0
+    is_imported = product.catalog_index is None
+    return get_coverage(product, grams), is_imported, size_difference, product.catalog_index or 0, product.id
 
 
-def select_leading_products(
-    products: QuerySet[Product], brand_names: list[str], ordering: Ordering
-) -> QuerySet[Product]:
-    """Return a few products from each of the best known brands, so that no brand fills the list."""
-    return (
-        products.filter(brand__in=brand_names[:MAX_OTHER_BRANDS])
-        .annotate(rank_in_brand=Window(RowNumber(), partition_by="brand", order_by=ordering))
-        .filter(rank_in_brand__lte=MAX_PRODUCTS_PER_OTHER_BRAND)
-        .order_by(*ordering)
-    )
-
-
-def create_ordering(grams: float) -> Ordering:
-    """Return the order of the products of one relation, for a need of `grams`.
-
-    Packages that cover the need come first, from the smallest; then those of unknown size; then those that are too
-    small, from the largest. Within each of the three, curated products precede imported ones, which may not be on sale.
-    """
-    catalog_order = [F("catalog_index").asc(), F("id").asc()]
-    if grams == 0:
-        return catalog_order
-    coverage = Case(When(package_grams__gte=grams, then=0), When(package_grams__isnull=True, then=1), default=2)
-    is_imported = Case(When(catalog_index__isnull=True, then=1), default=0)
-    size_difference = Abs(F("package_grams") - grams)
-    return [coverage.asc(), is_imported.asc(), size_difference.asc(), *catalog_order]
+def get_coverage(product: Product, grams: float) -> Coverage:
+    if product.package_grams is None:
+        return Coverage.UNKNOWN if grams else Coverage.SUFFICIENT
+    return Coverage.SUFFICIENT if product.package_grams >= grams else Coverage.TOO_SMALL

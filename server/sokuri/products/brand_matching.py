@@ -8,13 +8,12 @@ from functools import lru_cache
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
-from sokuri.products.brands import Brand, create_brand_key, get_brand, get_brands, split_brand_words
+from sokuri.products.brands import BRAND_CACHE_SIZE, Brand, create_brand_key, get_brand, get_brands, split_brand_words
 
 # Lengths count keystrokes: Latin letters, or the jamo of Hangul syllables.
 MIN_PARTIAL_LENGTH = 3
 MIN_ONE_TYPO_LENGTH = 5
 MIN_TWO_TYPO_LENGTH = 10
-KEYSTROKE_CACHE_SIZE = 50_000
 
 # A consonant is one key whether it begins or ends a syllable: 오뚝 is what the keyboard shows on the way to 오뚜기.
 INITIAL_BY_FINAL_CONSONANT = str.maketrans("ᆨᆩᆫᆮᆯᆷᆸᆺᆻᆼᆽᆾᆿᇀᇁᇂ", "ᄀᄁᄂᄃᄅᄆᄇᄉᄊᄋᄌᄎᄏᄐᄑᄒ")
@@ -38,7 +37,7 @@ def match_brand(text: str, preferred_names: Iterable[str] = ()) -> Brand | None:
     )
 
 
-@lru_cache(maxsize=KEYSTROKE_CACHE_SIZE)
+@lru_cache(maxsize=BRAND_CACHE_SIZE)
 def convert_to_keystrokes(text: str) -> str:
     return unicodedata.normalize("NFD", create_brand_key(text)).translate(INITIAL_BY_FINAL_CONSONANT)
 

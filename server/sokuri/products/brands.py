@@ -3,12 +3,13 @@
 import re
 from collections.abc import Mapping
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, lru_cache
 
 from sokuri.foods.data_files import split_cell
 from sokuri.foods.text import normalize_characters
 from sokuri.products.data_files import read_product_data
 
+BRAND_CACHE_SIZE = 50_000
 LEGAL_FORM_PATTERN = re.compile(
     r"\([주유사합]\)|주식회사|유한회사|농업회사법인|영[농어]조합법인|\b(?:co|corp|corporation|inc|ltd)\b\.?",
     re.IGNORECASE,
@@ -39,6 +40,7 @@ def get_brands() -> Mapping[str, Brand]:
     }
 
 
+@lru_cache(maxsize=BRAND_CACHE_SIZE)
 def get_brand(name: str) -> Brand:
     """Return the brand called `name`. An unlisted one, such as an imported manufacturer, is its own company."""
     return get_brands().get(name) or Brand(name, company=name)

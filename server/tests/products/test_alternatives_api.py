@@ -84,5 +84,5 @@ def test_query_count_is_constant(owner_client, django_assert_num_queries, produc
     for brand in ["해찬들", "백설", "샘표"]:
         ProductFactory.create_batch(products_per_brand, brand=brand)
 
-    with django_assert_num_queries(5):
+    with django_assert_num_queries(3):
         owner_client.get(URL, {"name": "고추장", "brand": "해찬들", "grams": 30})

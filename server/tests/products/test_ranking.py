@@ -1,6 +1,6 @@
 import pytest
 
-from sokuri.products.alternatives import MAX_OTHER_BRANDS, MAX_RELATED_PRODUCTS, find_alternatives
+from sokuri.products.alternatives import MAX_OTHER_BRANDS, MAX_PRODUCTS_PER_RELATION, find_alternatives
 from tests.products.factories import ProductFactory
 
 pytestmark = pytest.mark.django_db
@@ -125,10 +125,10 @@ def test_suggestions_list_curated_brands_before_imported_ones():
 
 
 def test_named_brand_is_limited_to_its_best_products():
-    ProductFactory.create_batch(MAX_RELATED_PRODUCTS, package_grams=1000)
+    ProductFactory.create_batch(MAX_PRODUCTS_PER_RELATION, package_grams=1000)
     ProductFactory(package_grams=200)
 
-    assert list_package_grams(find_gochujang(grams=30)) == [200] + [1000] * (MAX_RELATED_PRODUCTS - 1)
+    assert list_package_grams(find_gochujang(grams=30)) == [200] + [1000] * (MAX_PRODUCTS_PER_RELATION - 1)
 
 
 def test_one_other_brand_does_not_fill_the_list():

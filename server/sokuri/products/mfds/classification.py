@@ -13,7 +13,8 @@ from sokuri.products.ingredients import contains_any
 
 # What may follow the noun that ends a name: (500g), 1kg, 골드, 오리지널.
 NAME_SUFFIX_PATTERN = re.compile(r"(?:\(?[\d.,]{1,9}(?:kg|g|ml|l)\)?|골드|프리미엄|플러스|오리지[널날]|클래식){1,4}$")
-PLANT_NAME_PATTERN = re.compile(r"(?:공장|지점|사업소)$")
+# A plant's name as a word of its own (가나식품 논산공장), or its number after the business's name (가나식품제2공장).
+PLANT_NAME_PATTERN = re.compile(r"(?: \S*|제?\d*)(?:공장|지점|사업소)$")
 
 
 @dataclass(frozen=True)
@@ -57,10 +58,10 @@ def identify_brand(name: str, business_name: str) -> tuple[str, str]:
     The file has no brand column. The brand is the listed company's brand that begins `name`, else that company, else
     the business itself.
     """
-    words = split_brand_words(business_name)
-    company = find_company(words)
+    business_name = PLANT_NAME_PATTERN.sub("", " ".join(split_brand_words(business_name)))
+    company = find_company(business_name.split())
     if company is None:
-        return " ".join(words[:1] + [word for word in words[1:] if not PLANT_NAME_PATTERN.search(word)]), name
+        return business_name, name
     brand_names = [brand.name for brand in get_brands().values() if brand.company == company]
     brand_name = max(filter(name.startswith, brand_names), key=len, default=company)
     return brand_name, name.removeprefix(brand_name).strip() or name
