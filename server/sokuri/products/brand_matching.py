@@ -17,6 +17,8 @@ MIN_TWO_TYPO_LENGTH = 10
 
 # A consonant is one key whether it begins or ends a syllable: 오뚝 is what the keyboard shows on the way to 오뚜기.
 INITIAL_BY_FINAL_CONSONANT = str.maketrans("ᆨᆩᆫᆮᆯᆷᆸᆺᆻᆼᆽᆾᆿᇀᇁᇂ", "ᄀᄁᄂᄃᄅᄆᄇᄉᄊᄋᄌᄎᄏᄐᄑᄒ")
+# People romanize a Korean vowel in several ways: Soonchang and Sunchang, Cheongjeong and Chungjung.
+VOWEL_BY_DIGRAPH = {"oo": "u", "eo": "u", "ee": "i", "ae": "e"}
 # A Latin word or one syllable: Hangul words are often typed without spaces between them.
 TOKEN_PATTERN = re.compile(r"[A-Za-z]+|\w")
 
@@ -39,7 +41,10 @@ def match_brand(text: str, preferred_names: Iterable[str] = ()) -> Brand | None:
 
 @lru_cache(maxsize=BRAND_CACHE_SIZE)
 def convert_to_keystrokes(text: str) -> str:
-    return unicodedata.normalize("NFD", create_brand_key(text)).translate(INITIAL_BY_FINAL_CONSONANT)
+    keystrokes = unicodedata.normalize("NFD", create_brand_key(text)).translate(INITIAL_BY_FINAL_CONSONANT)
+    for digraph, vowel in VOWEL_BY_DIGRAPH.items():
+        keystrokes = keystrokes.replace(digraph, vowel)
+    return keystrokes
 
 
 def create_index(brands: Iterable[Brand]) -> BrandIndex:

@@ -48,6 +48,11 @@ def test_partly_typed_name_is_completed(text, expected_name):
     assert match_brand(text).name == expected_name
 
 
+@pytest.mark.parametrize(("text", "expected_name"), [("ottoogee", "오뚜기"), ("meonsarang", "면사랑")])
+def test_romanization_of_vowels_may_vary(text, expected_name):
+    assert match_brand(text).name == expected_name
+
+
 @pytest.mark.parametrize("preferred_name", ["삼호어묵", "삼양"])
 def test_ambiguous_prefix_prefers_a_brand_that_makes_the_ingredient(preferred_name):
     assert match_brand("삼", [preferred_name]).name == preferred_name
