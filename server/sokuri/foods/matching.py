@@ -86,8 +86,14 @@ def find_alias(key: str) -> Food | None:
 
 @cache
 def get_phonetic_index() -> Mapping[str, Food]:
-    aliases = get_alias_index().items()
-    return {create_phonetic_key(key): food for key, food in aliases if len(key) >= MIN_MISSPELLED_NAME_LENGTH}
+    aliases = {key: food for key, food in get_alias_index().items() if not key.isascii()}
+    return {create_phonetic_key(key): food for key, food in aliases.items() if len(key) >= MIN_MISSPELLED_NAME_LENGTH}
+
+
+@cache
+def list_phonetic_keys(length: int) -> list[str]:
+    """Return the keys that can be one edit away from a key of `length` jamo."""
+    return [key for key in get_phonetic_index() if abs(len(key) - length) <= 1]
 
 
 def match_without_affixes(key: str) -> Food | None:
@@ -175,11 +181,10 @@ def match_prefixed_name(key: str) -> Food | None:
 
 def match_misspelled_name(key: str) -> Food | None:
     """Match a Korean name that sounds like an alias, or a long one with one mistyped jamo: 사과쥬스, 에벤탈치즈."""
-    if key.isascii():
-        return None
-    foods = get_phonetic_index()
+    foods, phonetic_key = get_phonetic_index(), create_phonetic_key(key)
+    choices = list_phonetic_keys(len(phonetic_key))
     max_distance = 1 if len(key) >= MIN_MISTYPED_NAME_LENGTH else 0
-    matches = process.extract(create_phonetic_key(key), foods.keys(), scorer=OSA.distance, score_cutoff=max_distance)
+    matches = process.extract(phonetic_key, choices, scorer=OSA.distance, score_cutoff=max_distance)
     candidates = {foods[alias].id: foods[alias] for alias, _, _ in matches}
     return next(iter(candidates.values())) if len(candidates) == 1 else None
 

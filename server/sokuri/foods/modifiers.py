@@ -35,7 +35,7 @@ NEUTRAL_PREFIXES = (
         무가당 무설탕 저지방 무지방 라이트 일반 수제 홈메이드 수입 수입산 미국산 호주산 제주 자연산 각종 여분의
         약간의 씨뺀 껍질벗긴 물기뺀 기름뺀 대패 액상 절단 토막낸 얼린 황 레드 그린 다듬은 거피 껍질째 체친 푼 풀은
         해감한 해감된
-        혼합 모둠 모듬 잔 어린이
+        썰은 혼합 모둠 모듬 잔 어린이
         whole extra big thick thin hot boiling lean plain pure light dark unsalted salted unsweetened lowfat nonfat
         lowsodium reducedsodium fullfat roomtemperature homemade storebought good quality fine coarse cracked
         squeezed uncooked soaked lightly firmly loosely bonein skinon red green yellow white baby of
@@ -48,7 +48,7 @@ NEUTRAL_SUFFIXES = split_words(
     다진것 다진거 썬것 썬거 간것 간거 갈은것 채썬것 데친것 불린것 으깬것 다짐 채 편 슬라이스 조각 토막 필렛 필레
     과육 알갱이 살 흰부분 흰대 흰대부분 초록부분 파란부분 푸른부분 작은것 작은거 큰것 큰거 작은 중간
     중간것 중간크기 중사이즈 작은사이즈 큰사이즈 小 中 大 중 크게 듬뿍 약간 조금 적당량 소량 빨강 노랑 주황 초록
-    빨간색 노란색 생것 냉동 국용 탕용 찜용 전용 중간사이즈 갈아서 장식 고명 필요량
+    빨간색 노란색 생것 냉동 국용 탕용 찜용 전용 중간사이즈 갈아서 장식 고명 필요량 불린거
     fillet fillets filet slice slices wedges pieces chunks cubes strips halves florets chopped minced diced sliced
     grated shredded melted softened divided optional totaste asneeded
     """
@@ -80,9 +80,9 @@ CLASS_NAMES = frozenset(
     split_words(
         """
         육수 물 기름 오일 밥 떡 빵 국수 크림 시럽 잼 묵 술 콩 콘 샐러드 채소 야채 과일 과자 쿠키 허브 생선 치킨 갈비
-        카레 조미료 송이버섯 해물 와인 소다 불고기 김밥 라면 우동 파스타 스파게티 토스트 떡볶이
+        카레 조미료 송이버섯 치즈 해물 와인 소다 불고기 김밥 라면 우동 파스타 스파게티 토스트 떡볶이
         stock broth water oil cream noodles beans nuts fish fruit herbs vegetables pepper flour starch milk butter
-        wrap tea wine steak jelly curd clove cloves rice berries cookies
+        cheese wrap tea wine steak jelly curd clove cloves rice berries cookies
         """
     )
 )

@@ -13,6 +13,7 @@ PINCH_GRAMS = 0.5
 US_CUP_ML = 240.0
 BOWL_ML = 300.0
 HANDFUL_ML = 100.0
+MAX_BARE_AMOUNT_BY_UNIT = {"tbsp": 12, "piece": 40}
 
 # The weight of 약간, 적당량 or a missing amount.
 DEFAULT_GRAMS_BY_ROLE = {
@@ -82,10 +83,14 @@ def get_midpoint(portion: Portion) -> float | None:
 
 
 def infer_unit(portion: Portion, food: Food) -> Unit:
-    """Return the unit of a bare number: spoons for `간장 2` and `다진 마늘 1`, pieces for `양파 2`."""
+    """Return the unit of a bare number: spoons for `간장 2` and `다진 마늘 1`, pieces for `양파 2`.
+
+    A number too large for those is in grams, as in `설탕 80`.
+    """
     is_minced = food.role == Role.GARNISH and MINCED_NAME.search(normalize_characters(portion.name))
     is_spooned = food.is_seasoning or food.role == Role.LIQUID or is_minced
-    return get_units()["tbsp" if is_spooned else "piece"]
+    unit_id = "tbsp" if is_spooned else "piece"
+    return get_units()[unit_id if (portion.amount or 0) <= MAX_BARE_AMOUNT_BY_UNIT[unit_id] else "g"]
 
 
 def find_stated_grams(portion: Portion, food: Food) -> float | None:

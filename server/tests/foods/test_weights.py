@@ -61,6 +61,11 @@ def test_bare_number_is_spoons_of_a_seasoning_and_otherwise_pieces(name, expecte
     assert weigh(name, 2) == expected_grams
 
 
+@pytest.mark.parametrize("name", ["설탕", "우유", "돼지고기"])
+def test_large_bare_number_is_grams(name):
+    assert weigh(name, 200) == 200
+
+
 @pytest.mark.parametrize("unit", ["", "약간", "적당량"])
 def test_seasoning_without_an_amount_has_a_small_default(unit):
     assert weigh("후추", unit=unit) == 0.5
