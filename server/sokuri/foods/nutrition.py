@@ -38,7 +38,7 @@ class Nutrition:
 
 def compute_nutrition(portions: Sequence[Portion], *, steps: Sequence[str] = ()) -> Nutrition:
     """Return the nutrition of each portion, in order, and the totals. A portion without a food is not counted."""
-    foods = [match_food(portion.name) for portion in portions]
+    foods = [match_portion(portion) for portion in portions]
     weights = compute_eaten_weights(portions, foods, steps)
     results = [create_portion_nutrition(food, grams) for food, grams in zip(foods, weights, strict=True)]
     counted = [(food.per_100_g, grams / 100) for food, grams in zip(foods, weights, strict=True) if food and grams]
@@ -57,6 +57,12 @@ def estimate_servings(nutrition: Nutrition) -> int:
     total_grams = sum(portion.grams or 0 for portion in nutrition.portions if portion.kcal)
     servings = max(nutrition.kcal_total / KCAL_PER_SERVING, total_grams / GRAMS_PER_SERVING)
     return min(max(round(servings), 1), MAX_ESTIMATED_SERVINGS)
+
+
+def match_portion(portion: Portion) -> Food | None:
+    """The note is the bracketed text of the ingredient line, so it can name a part: 닭고기 150g(가슴살)."""
+    qualified_food = match_food(f"{portion.name}({portion.note})") if portion.note else None
+    return qualified_food or match_food(portion.name)
 
 
 def compute_eaten_weights(

@@ -21,6 +21,15 @@ def test_food_from_a_korean_source_has_no_fdc_id():
     assert compute_nutrition([TOFU]).portions[0].fdc_id is None
 
 
+@pytest.mark.parametrize(
+    ("note", "expected_food_id"), [("가슴살", "chicken_breast"), ("껍질 제거", "chicken"), ("긴 설명 " * 30, "chicken")]
+)
+def test_note_can_select_a_part_of_the_food(note, expected_food_id):
+    portion = Portion("닭고기", 150, unit="g", note=note)
+
+    assert compute_nutrition([portion]).portions[0].food_id == expected_food_id
+
+
 def test_totals_are_the_sums_of_the_portions():
     butter, tofu, both = (compute_nutrition(portions) for portions in ([BUTTER], [TOFU], [BUTTER, TOFU]))
 
