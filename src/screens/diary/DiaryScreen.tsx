@@ -1,12 +1,86 @@
-import React from 'react';
+import React, { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { Cookbook } from '../../components/diary/Cookbook';
+import { DiaryCalendar } from '../../components/diary/DiaryCalendar';
+import { PhotoGrid } from '../../components/diary/PhotoGrid';
+import { Skeleton, SkeletonBlock } from '../../components/feedback/Skeleton';
+import { SyncBanner } from '../../components/feedback/SyncBanner';
+import { FloatingButton } from '../../components/forms/FloatingButton';
+import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { TabHeader } from '../../components/layout/Header';
-import { Screen } from '../../components/layout/Screen';
+import { Screen, ScrollBody } from '../../components/layout/Screen';
+import { useDiaryEntries } from '../../hooks/useDiary';
+import { usePullState } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
+import { useMainNavigation } from '../../navigation/types';
+import { radius, spacing } from '../../theme';
+import type { CalendarDate } from '../../utils/dates';
+
+const VIEWS = ['calendar', 'photos', 'cookbook'] as const;
 
 export function DiaryScreen() {
+  const { t } = useTranslation();
+  const navigation = useMainNavigation();
+  const entries = useDiaryEntries();
+  const { isFirstPull } = usePullState('diary-entries');
+  const today = useToday();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('calendar');
+  // Null follows `today` across midnight.
+  const [chosenDate, setChosenDate] = useState<CalendarDate | null>(null);
+  const selectedDate = chosenDate ?? today;
+  const cookedOn =
+    view === 'calendar' && selectedDate < today ? selectedDate : today;
+
+  const contentByView = {
+    calendar: (
+      <DiaryCalendar
+        entries={entries}
+        selectedDate={selectedDate}
+        onSelectDate={date => setChosenDate(date === today ? null : date)}
+      />
+    ),
+    photos: <PhotoGrid entries={entries} />,
+    cookbook: <Cookbook />,
+  };
+
   return (
     <Screen>
-      <TabHeader title="Diary" />
+      <TabHeader title={t('diary.title')} />
+      <SyncBanner entity="diary-entries" />
+      <View style={styles.views}>
+        <SegmentedControl
+          options={VIEWS.map(value => ({
+            value,
+            label: t(`diary.views.${value}`),
+          }))}
+          value={view}
+          onChange={setView}
+        />
+      </View>
+      {isFirstPull ? <DiarySkeleton /> : contentByView[view]}
+      <FloatingButton
+        label={t('diary.add')}
+        onPress={() => navigation.navigate('DiaryEntry', { cookedOn })}
+      />
     </Screen>
   );
 }
+
+function DiarySkeleton() {
+  return (
+    <ScrollBody contentContainerStyle={styles.skeleton}>
+      <Skeleton>
+        <SkeletonBlock height={24} width="40%" />
+        <SkeletonBlock height={300} borderRadius={radius.card} />
+        <SkeletonBlock height={96} borderRadius={radius.card} />
+      </Skeleton>
+    </ScrollBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  views: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  skeleton: { paddingTop: spacing.sm },
+});
