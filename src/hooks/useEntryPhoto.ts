@@ -20,7 +20,8 @@ export function useEntryPhoto(entry: DiaryEntry) {
   const [change, setChange] = useState<PhotoChange>();
   const source = usePhotoSource('diary', setChange);
 
-  useQueries({ queries: change ? [createUploadOptions(change)] : [] });
+  const newPhotos = change ? [change] : [];
+  useQueries({ queries: newPhotos.map(createUploadOptions) });
   useEffect(
     () => () => {
       const queue = store.get(photoQueueAtom);

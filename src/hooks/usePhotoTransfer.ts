@@ -27,13 +27,15 @@ const UPLOAD_STALE_TIME_MS = 60 * 60_000;
 export type TransferStatus =
   'waiting' | 'uploading' | 'uploaded' | 'failed' | 'refused';
 
-
-
 function isRefusal(error: unknown): boolean {
   return /^image_|^request_too_large$/.test(getErrorCode(error));
 }
 
-function getRetryInterval({ state }: { state: { error: unknown } }): number | false {
+function getRetryInterval({
+  state,
+}: {
+  state: { error: unknown };
+}): number | false {
   return state.error ? RETRY_INTERVAL_MS : false;
 }
 

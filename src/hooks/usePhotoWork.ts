@@ -43,7 +43,9 @@ function useDeletedEntryCleanup(): void {
       store
         .get(photoQueueAtom)
         .filter(({ entryId }) => !entryStore.getRecord(entryId))
-        .filter(({ entryId }) => previousEntries.some(({ id }) => id === entryId))
+        .filter(({ entryId }) =>
+          previousEntries.some(({ id }) => id === entryId),
+        )
         .forEach(discardPhoto);
       previousEntries = entryStore.getRecords();
     });

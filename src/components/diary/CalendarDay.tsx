@@ -48,7 +48,10 @@ export function CalendarDay({
       onPress={onPress}
       style={styles.day}>
       {coverEntry ? (
-        <EntryCover entry={coverEntry} illustrationSize={26} style={styles.cover}>
+        <EntryCover
+          entry={coverEntry}
+          illustrationSize={26}
+          style={styles.cover}>
           <Text maxFontSizeMultiplier={1} style={[styles.tag, styles.dayTag]}>
             {dayLabel}
           </Text>

@@ -101,7 +101,12 @@ const styles = StyleSheet.create({
     paddingBottom: FLOATING_BUTTON_CLEARANCE,
   },
   card: { flexDirection: 'row', marginTop: spacing.md },
-  details: { flex: 1, gap: spacing.xs, padding: spacing.lg, paddingRight: spacing.sm },
+  details: {
+    flex: 1,
+    gap: spacing.xs,
+    padding: spacing.lg,
+    paddingRight: spacing.sm,
+  },
   facts: { marginTop: spacing.xs, rowGap: spacing.xs },
   cover: { width: '34%' },
 });

@@ -76,7 +76,10 @@ export function DiaryCalendar({
         action={
           selectedDate === today
             ? undefined
-            : { label: t('diary.goToToday'), onPress: () => onSelectDate(today) }
+            : {
+                label: t('diary.goToToday'),
+                onPress: () => onSelectDate(today),
+              }
         }
       />
     </View>

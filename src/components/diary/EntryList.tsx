@@ -33,7 +33,10 @@ export function EntryList({
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}
+      contentContainerStyle={{
+        paddingHorizontal: spacing.gutter,
+        paddingBottom,
+      }}
     />
   );
 }

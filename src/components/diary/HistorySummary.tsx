@@ -14,7 +14,10 @@ export function HistorySummary({ entries }: { entries: EntryGroup }) {
   const figures = [
     [t('diary.history.count'), String(entries.length)],
     [t('diary.history.averageRating'), getAverageRating(entries).toFixed(1)],
-    [t('diary.history.lastCooked'), formatDate(entries[0].cookedOn, 'monthDay')],
+    [
+      t('diary.history.lastCooked'),
+      formatDate(entries[0].cookedOn, 'monthDay'),
+    ],
   ];
   return (
     <View style={styles.summary}>

@@ -28,9 +28,9 @@ export function PhotoGrid({ entries }: { entries: readonly DiaryEntry[] }) {
   // A string item is the heading of a month.
   const items = useMemo(
     () =>
-      [...groupEntries(entries, entry => getMonthStart(entry.cookedOn))].flatMap(
-        ([month, monthEntries]) => [month, ...monthEntries],
-      ),
+      [
+        ...groupEntries(entries, entry => getMonthStart(entry.cookedOn)),
+      ].flatMap(([month, monthEntries]) => [month, ...monthEntries]),
     [entries],
   );
 
@@ -69,7 +69,11 @@ export function PhotoGrid({ entries }: { entries: readonly DiaryEntry[] }) {
   );
 }
 
-const PhotoTile = memo(function PhotoTileView({ entry }: { entry: DiaryEntry }) {
+const PhotoTile = memo(function PhotoTileView({
+  entry,
+}: {
+  entry: DiaryEntry;
+}) {
   const formatDate = useDateFormat();
   const navigation = useMainNavigation();
   const queuedPhoto = useQueuedPhoto(entry.id);

@@ -63,7 +63,9 @@ export function VisibilityField({ control }: FieldProps) {
   return (
     <SwitchRow
       label={t('diary.form.share')}
-      description={t(`diary.form.${field.value ? publicHintKey : 'privateHint'}`)}
+      description={t(
+        `diary.form.${field.value ? publicHintKey : 'privateHint'}`,
+      )}
       isOn={field.value}
       onChange={field.onChange}
     />

@@ -19,7 +19,7 @@ export const diary: Korean<typeof source> = {
     photosTitle: '아직 기록한 요리가 없어요',
     photosMessage: '사진과 함께 기록하면 여기에 모여요.',
     cookbookTitle: '나만의 요리책을 시작해 보세요',
-    cookbookMessage: '레시피를 보고 만든 요리를 기록하면 여기에 모여요.',
+    cookbookMessage: '레시피에서 ‘만들었어요’를 누르면 여기에 모여요.',
     browseRecipes: '내 레시피 보기',
     history: '아직 이 레시피로 남긴 기록이 없어요',
   },
@@ -51,7 +51,8 @@ export const diary: Korean<typeof source> = {
     privateHint: '끄면 나만 볼 수 있어요',
     publicHint: '사진, 별점, 메모를 누구나 볼 수 있어요',
     publicWithRecipeHint: '사진, 별점, 메모와 레시피를 누구나 볼 수 있어요',
-    hiddenNotice: '신고가 접수되어 피드에서 숨겨졌어요. 나는 계속 볼 수 있어요.',
+    hiddenNotice:
+      '신고가 접수되어 피드에서 숨겨졌어요. 나는 계속 볼 수 있어요.',
     deleteTitle: '이 기록을 삭제할까요?',
     deleteMessage: '사진과 메모도 함께 삭제되고 되돌릴 수 없어요.',
     deleteConfirm: '기록 삭제',
