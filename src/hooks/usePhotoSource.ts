@@ -48,6 +48,9 @@ export function usePhotoSource(
 
   // An open sheet stays open meanwhile: iOS cannot present the picker from a modal that is closing.
   async function launchPicker(): Promise<void> {
+    if (isBusy) {
+      return;
+    }
     setIsBusy(true);
     const result = await photoPicker
       .pickPhoto(DOWNSCALE_OPTIONS)

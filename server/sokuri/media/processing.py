@@ -1,5 +1,7 @@
 """Turns an untrusted image file into upright sRGB JPEGs without metadata."""
 
+import struct
+from contextlib import suppress
 from io import BytesIO
 from typing import IO
 
@@ -16,10 +18,12 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 MAX_BYTE_COUNT = 30_000_000
 MAX_PIXEL_COUNT = 70_000_000
 LONG_SIDE_BY_SIZE = {ImageSize.DISPLAY: 2048, ImageSize.THUMBNAIL: 640}
+# The JPEG decoder halves a 12-megapixel photo to about this size, several times faster than resampling it.
+MIN_DRAFT_SIDE = 2000
 JPEG_QUALITY = 85
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
 # Pillow's decoders report malformed data with any of these.
-DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError)
+DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError, LookupError, TypeError, struct.error)
 
 
 def render_sizes(file: IO[bytes]) -> dict[ImageSize, bytes]:
@@ -48,10 +52,13 @@ def decode_image(file: IO[bytes]) -> Image.Image:
     if source.width * source.height > MAX_PIXEL_COUNT:
         raise Image.DecompressionBombError
     long_side = LONG_SIDE_BY_SIZE[ImageSize.DISPLAY]
+    source.draft(None, (MIN_DRAFT_SIDE, 1) if source.width > source.height else (1, MIN_DRAFT_SIDE))
+    source.load()
     image = expand_pixel_format(source)
-    # With reducing_gap=1, the JPEG decoder skips the detail that the display size cannot hold.
-    image.thumbnail((long_side, long_side), reducing_gap=1)
-    ImageOps.exif_transpose(image, in_place=True)
+    image.thumbnail((long_side, long_side))
+    # A malformed EXIF block is no reason to refuse intact pixels.
+    with suppress(*DECODING_ERRORS):
+        ImageOps.exif_transpose(image, in_place=True)
     return convert_to_srgb(remove_transparency(image), source.info.get("icc_profile"))
 
 

@@ -1,5 +1,6 @@
 from io import BytesIO
 
+from django.core.files.storage import default_storage
 from django.core.files.uploadedfile import SimpleUploadedFile
 from PIL import Image
 
@@ -22,3 +23,11 @@ def upload_file(client, content, name="photo.jpg", **fields):
 
 def download_image(client, key, size="display"):
     return Image.open(BytesIO(client.get(f"/media/{key}", {"size": size}).content))
+
+
+def list_stored_files():
+    try:
+        directories, _ = default_storage.listdir("")
+    except FileNotFoundError:
+        return []
+    return [name for directory in directories for name in default_storage.listdir(directory)[1]]

@@ -44,7 +44,7 @@ export function DiaryEntryCard({ entry, isDateHidden }: DiaryEntryCardProps) {
         <View style={layoutStyles.row}>
           <Text
             variant="bodyStrong"
-            numberOfLines={1}
+            numberOfLines={2}
             style={layoutStyles.fill}>
             {entry.dishName}
           </Text>

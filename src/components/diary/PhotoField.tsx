@@ -1,7 +1,6 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import type { EntryPhoto } from '../../hooks/useEntryPhoto';
 import type { DiaryEntry } from '../../services/types';
@@ -35,11 +34,7 @@ export function PhotoField({ entry, photo }: PhotoFieldProps) {
           disabled={source.isBusy}
           onPress={source.openLibrary}
           style={styles.invitation}>
-          {source.isBusy ? (
-            <ActivityIndicator size={56} />
-          ) : (
-            <Illustration name="camera" size={56} />
-          )}
+          <Illustration name="camera" size={56} />
           <Text variant="label" color="primaryText" align="center">
             {t('diary.form.addPhoto')}
           </Text>
@@ -51,7 +46,7 @@ export function PhotoField({ entry, photo }: PhotoFieldProps) {
           size="small"
           icon="image-outline"
           label={t(hasPhoto ? 'diary.form.replace' : 'diary.form.library')}
-          isDisabled={source.isBusy}
+          isLoading={source.isBusy}
           onPress={source.openLibrary}
           style={layoutStyles.fill}
         />

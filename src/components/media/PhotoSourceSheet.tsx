@@ -1,6 +1,7 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { useDevice } from '../../device/DeviceServices';
 import type { PhotoObstacle, PhotoSource } from '../../hooks/usePhotoSource';
@@ -61,6 +62,7 @@ function SourceMenu({ source }: { source: PhotoSource }) {
       <ListRow
         icon="image-outline"
         label={t('photos.chooseFromLibrary')}
+        trailing={source.isBusy ? <ActivityIndicator size={20} /> : undefined}
         onPress={source.openLibrary}
         style={styles.row}
       />

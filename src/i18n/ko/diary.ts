@@ -19,7 +19,7 @@ export const diary: Korean<typeof source> = {
     photosTitle: '아직 기록한 요리가 없어요',
     photosMessage: '사진과 함께 기록하면 여기에 모여요.',
     cookbookTitle: '나만의 요리책을 시작해 보세요',
-    cookbookMessage: '레시피에서 ‘만들었어요’를 누르면 여기에 모여요.',
+    cookbookMessage: '레시피에서 ‘만들었어요’를 눌러 보세요.',
     browseRecipes: '내 레시피 보기',
     history: '아직 이 레시피로 남긴 기록이 없어요',
   },
