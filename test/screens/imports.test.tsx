@@ -1,0 +1,205 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildImportJob, buildIngredient, buildRecipe } from '../factories';
+import { FakeServer } from '../fakes/FakeServer';
+import { advanceTime, fillField, pressButton, renderApp } from '../renderApp';
+
+const LINK = 'https://youtu.be/abcdefghijk';
+const SHARE_URL = `sokuri://import?text=${encodeURIComponent(`Watch this ${LINK}`)}`;
+
+/** Every import is answered with `job`, which a test changes to advance it. */
+function createServer(job = buildImportJob()) {
+  const server = new FakeServer();
+  server.mock.onPost('/imports').reply(() => [201, job]);
+  server.mock.onGet(`/imports/${job.id}`).reply(() => [200, job]);
+  return server;
+}
+
+function getImportRequests(server) {
+  return server.mock.history.post
+    .filter(({ url }) => url === '/imports')
+    .map(({ data }) => JSON.parse(data));
+}
+
+async function submitLink() {
+  await fillField('Recipe link', LINK);
+  await pressButton('Import');
+}
+
+async function importLink(server) {
+  const app = await renderApp({ server });
+  await submitLink();
+  return app;
+}
+
+const importFailure = overrides =>
+  importLink(
+    createServer(
+      buildImportJob({
+        status: 'failed',
+        error: 'no_recipe',
+        canRetry: true,
+        ...overrides,
+      }),
+    ),
+  );
+
+test('the paste button fills the field', async () => {
+  const { device } = await renderApp();
+  device.clipboard.readText.mockResolvedValue(`${LINK}\n`);
+
+  await pressButton('Paste');
+
+  expect(screen.getByDisplayValue(LINK)).toBeOnTheScreen();
+});
+
+test.each([
+  ['source_unsupported', 400, 'This source isn’t supported yet'],
+  ['import_limit_reached', 429, /limit of 30 imports a day/],
+])(
+  'the refusal %s is explained beside the link',
+  async (code, status, expectedMessage) => {
+    const server = createServer();
+    server.mock.onPost('/imports').reply(status, { code });
+
+    await importLink(server);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue(LINK)).toBeOnTheScreen();
+  },
+);
+
+test('a server event advances the stages', async () => {
+  const job = buildImportJob();
+  const { device } = await importLink(createServer(job));
+
+  job.status = 'transcribing';
+  await act(() => device.network.announceTopic('imports'));
+  await advanceTime(100);
+
+  expect(screen.getByLabelText('Listen to and read the video')).toBeBusy();
+});
+
+test('without a socket, polling finds the finished import and opens its recipe', async () => {
+  const [job, recipe] = [buildImportJob(), buildRecipe()];
+  const { server } = await importLink(createServer(job));
+
+  server.saveRecord('recipes', recipe);
+  Object.assign(job, { status: 'done', recipeId: recipe.id });
+  await advanceTime(2_000);
+  await advanceTime(2_000);
+
+  expect(screen.getByText('200 g')).toBeOnTheScreen();
+});
+
+test.each([
+  ['no_recipe', 'Couldn’t find a recipe here'],
+  ['source_private', 'This post is private'],
+  ['source_removed', 'This post is gone'],
+  ['source_blocked', 'The site blocked our request'],
+  ['timeout', 'That took too long'],
+])('the failure %s has its own message', async (error, expectedMessage) => {
+  await importFailure({ error });
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('a partial result prefills the editor', async () => {
+  await importFailure({
+    draft: {
+      title: '비빔국수',
+      servings: 1,
+      ingredients: [buildIngredient('소면', 100, 'g')],
+      steps: [],
+    },
+  });
+
+  await pressButton('Enter manually');
+
+  expect(screen.getByDisplayValue('비빔국수')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('소면')).toBeOnTheScreen();
+});
+
+test('pasted text rescues a blocked source', async () => {
+  const job = buildImportJob({ status: 'failed', error: 'source_blocked' });
+  const { server } = await importLink(createServer(job));
+
+  await pressButton('Paste the text');
+  await fillField('Recipe text', '달걀 2개');
+  await pressButton('Make it a recipe');
+
+  expect(getImportRequests(server)[1]).toMatchObject({
+    text: '달걀 2개',
+    failedJobId: job.id,
+  });
+});
+
+test('an offline import waits visibly across a restart, and is sent once', async () => {
+  const { server, setOnline, restartApp } = await renderApp({
+    server: createServer(),
+  });
+  await setOnline(false);
+  await submitLink();
+
+  await restartApp();
+  expect(screen.getByText('Waiting for a connection')).toBeOnTheScreen();
+  await setOnline(true);
+  await advanceTime(60_000);
+
+  expect(getImportRequests(server)).toMatchObject([{ url: LINK }]);
+});
+
+test('an import that timed out is sent again with the same id', async () => {
+  const server = createServer();
+  server.mock.onPost('/imports').timeout();
+
+  await importLink(server);
+
+  const [firstRequest, secondRequest] = getImportRequests(server);
+  expect(secondRequest.id).toBe(firstRequest.id);
+});
+
+test('a queued import that is refused stays listed with the reason', async () => {
+  const { server, setOnline } = await renderApp();
+  server.mock.onPost('/imports').reply(400, { code: 'source_unsupported' });
+  await setOnline(false);
+  await submitLink();
+
+  await setOnline(true);
+
+  expect(screen.getByText('This source isn’t supported yet')).toBeOnTheScreen();
+});
+
+test('a shared link opens its progress', async () => {
+  const { device } = await renderApp({ server: createServer() });
+
+  await act(() => device.links.receiveUrl(SHARE_URL));
+  await advanceTime();
+
+  expect(screen.getByText('Importing')).toBeOnTheScreen();
+});
+
+test('a link shared while signed out is imported after sign-in', async () => {
+  const { device } = await renderApp({ isSignedIn: false });
+  await act(() => device.links.receiveUrl(SHARE_URL));
+  await advanceTime();
+  await screen.unmount();
+
+  const { server } = await renderApp({ device, server: createServer() });
+
+  expect(getImportRequests(server)).toMatchObject([
+    { url: `Watch this ${LINK}` },
+  ]);
+});
+
+test('a library photo is uploaded and imported', async () => {
+  const { server } = await renderApp({
+    server: createServer(buildImportJob({ platform: 'photo' })),
+  });
+  server.mock.onPost('/media').reply(201, { key: 'photo-key' });
+
+  await pressButton('From photo');
+  await pressButton('Choose from library');
+
+  expect(getImportRequests(server)).toMatchObject([{ photoKey: 'photo-key' }]);
+});
