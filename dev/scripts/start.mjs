@@ -44,6 +44,7 @@ if (!existsSync(path.join(serverDirectory, '.venv'))) {
 mkdirSync(path.join(serverDirectory, '.data'), { recursive: true });
 runManagementCommand('prepare_services', ...(isEndToEnd ? ['--reset'] : []));
 runManagementCommand('load_catalog', '--verbosity', '0');
+runManagementCommand('create_dev_moderator');
 if (!isEndToEnd) {
   runManagementCommand('print_sample_links');
 }
