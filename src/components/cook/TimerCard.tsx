@@ -18,6 +18,8 @@ import { Illustration } from '../ui/Illustration';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+/** A time with an hours field fits a narrow phone only in the smaller type. */
+const MAX_LARGE_TIME_MS = 3_599_000;
 const ICON_BY_COMMAND = {
   start: 'play',
   pause: 'pause',
@@ -70,7 +72,10 @@ export function TimerCard({ preset, clock }: TimerCardProps) {
             variant="display"
             color={isFinished ? 'primaryText' : 'text'}
             maxFontSizeMultiplier={1}
-            style={styles.time}>
+            style={[
+              styles.time,
+              remainingMs <= MAX_LARGE_TIME_MS && styles.largeTime,
+            ]}>
             {formatRemainingTime(remainingMs)}
           </Text>
           <Text
@@ -123,7 +128,8 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.primaryContainer,
   },
   main: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  time: { fontSize: 34, lineHeight: 40, fontVariant: ['tabular-nums'] },
+  time: { lineHeight: 40, fontVariant: ['tabular-nums'] },
+  largeTime: { fontSize: 34 },
   command: {
     width: sizes.control,
     height: sizes.control,

@@ -115,7 +115,7 @@ const useStyles = createStyles(({ colors }) => ({
   tile: { position: 'absolute', inset: 0, justifyContent: 'center' },
   photo: { flex: 1 },
   illustration: { alignItems: 'center', paddingTop: spacing.xs },
-  title: { padding: spacing.xs },
+  title: { margin: spacing.xs },
   reminder: {
     position: 'absolute',
     top: spacing.xs,

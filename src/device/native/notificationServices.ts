@@ -2,6 +2,7 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
+import { Platform } from 'react-native';
 import notifee, {
   AndroidImportance,
   AndroidNotificationSetting,
@@ -29,6 +30,13 @@ const STATUS_BY_AUTHORIZATION: Record<AuthorizationStatus, PermissionStatus> = {
 
 const toPermissionStatus = (settings: NotificationSettings) =>
   STATUS_BY_AUTHORIZATION[settings.authorizationStatus];
+
+/** On Android, the library renders a title and a body as HTML. */
+function escapeText(text: string): string {
+  return Platform.OS === 'android'
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;')
+    : text;
+}
 
 let openListener: ((target: NotificationTarget) => void) | undefined;
 let lastOpenedId: string | undefined;
@@ -77,8 +85,8 @@ const notifications: Notifications = {
     await notifee.createTriggerNotification(
       {
         id,
-        title,
-        body,
+        title: escapeText(title),
+        body: escapeText(body),
         data: { target: JSON.stringify(target) },
         android: {
           channelId: channel.id,
