@@ -87,7 +87,7 @@ test('the feed stays readable in airplane mode, also after a restart', async ({
   await phone.pressTab('Feed');
 
   await expect(
-    phone.getByText('You’re offline. This is what you last saw.'),
+    phone.getByText('You’re offline. Showing earlier results.'),
   ).toBeVisible();
   await expect(phone.getByRole('article').first()).toBeVisible();
 });

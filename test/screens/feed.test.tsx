@@ -89,7 +89,7 @@ test('shows the cached page with a banner after an offline restart', async () =>
 
   expect(screen.getByText('파전')).toBeOnTheScreen();
   expect(
-    screen.getByText('You’re offline. This is what you last saw.'),
+    screen.getByText('You’re offline. Showing earlier results.'),
   ).toBeOnTheScreen();
 });
 

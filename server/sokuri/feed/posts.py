@@ -69,13 +69,18 @@ def sort_newest_ids(posts: QuerySet[Post]) -> list[int]:
 
 
 def load_posts(viewer: User, fetched_ids: list[int]) -> list[Post]:
-    """Load the first PAGE_SIZE of `fetched_ids`, without a post that stopped being visible since they were selected."""
+    """Load the first PAGE_SIZE of `fetched_ids`, without a post that became private since they were selected."""
     post_ids = fetched_ids[:PAGE_SIZE]
     likes = select_counted_likes().filter(post=OuterRef("id"))
     post_by_id = (
-        select_visible_posts(viewer)
+        Post.objects.filter(is_listed=True)
         .select_related("author", "entry__recipe")
-        .defer("search_text", "search_keys", "entry__recipe__steps")
+        .only(
+            "published_at",
+            "author__display_name",
+            *(f"entry__{name}" for name in ["dish_name", "photo", "rating", "note"]),
+            *(f"entry__recipe__{name}" for name in ["title", "servings", "kcal_total", "ingredients"]),
+        )
         .annotate(
             like_count=Subquery(likes.values(count=Func("id", function="COUNT"))),
             is_liked=Exists(Like.objects.filter(post=OuterRef("id"), user=viewer)),

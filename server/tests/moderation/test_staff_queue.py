@@ -97,7 +97,7 @@ def test_decision_is_logged_with_its_moderator(entry, moderator, staff_client):
 
     response = staff_client.get("/staff/admin/logentry/")
 
-    assertContains(response, '<td class="field-get_action">Hid the post.</td>')
+    assertContains(response, '<td class="field-get_message">Hid the post.</td>')
     assertContains(response, f'<td class="field-get_moderator_email">{moderator.email}</td>')
 
 

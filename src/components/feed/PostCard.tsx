@@ -93,20 +93,23 @@ function PhotoDish({ post }: { post: Post }) {
 }
 
 function IllustratedDish({ post }: { post: Post }) {
-  const { gradients } = useTheme();
+  const { colors, gradients } = useTheme();
   const backgroundImage = gradients[selectGradientName(post.id)];
   return (
     <View style={[styles.panel, { backgroundImage }]}>
-      <Illustration name={selectDishIllustration(post.dishName)} size={64} />
-      <View style={styles.panelText}>
+      <Illustration name={selectDishIllustration(post.dishName)} size={72} />
+      <View style={layoutStyles.fill}>
         <Text role="heading" variant="section">
           {post.dishName}
         </Text>
-        <View style={styles.panelRating}>
-          <StarRating rating={post.rating} size={14} />
+        <View style={styles.panelFooter}>
+          <View
+            style={[styles.panelRating, { backgroundColor: colors.surface }]}>
+            <StarRating rating={post.rating} />
+          </View>
+          <LikeButton post={post} />
         </View>
       </View>
-      <LikeButton post={post} />
     </View>
   );
 }
@@ -135,11 +138,20 @@ const styles = StyleSheet.create({
   panel: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.lg,
     padding: spacing.lg,
     borderRadius: radius.card,
   },
-  panelText: { flex: 1, gap: 6 },
+  panelFooter: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginBottom: -10,
+  },
+  panelRating: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 5,
+    borderRadius: radius.pill,
+  },
   excerpt: { minHeight: sizes.touchTarget },
-  panelRating: { alignSelf: 'flex-start' },
 });

@@ -19,7 +19,7 @@ import { RecipeSummary } from '../recipe/RecipeSummary';
 import { ServingsStepper } from '../recipe/ServingsStepper';
 import { StepList } from '../recipe/StepList';
 
-const TABS = ['ingredients', 'steps', 'nutrition'] as const;
+type Tab = 'ingredients' | 'steps' | 'nutrition';
 
 interface SharedRecipeProps {
   entryId: string;
@@ -28,8 +28,15 @@ interface SharedRecipeProps {
 
 export function SharedRecipePreview({ entryId, recipe }: SharedRecipeProps) {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('ingredients');
+  const [tab, setTab] = useState<Tab>('ingredients');
   const [servings, setServings] = useState(recipe.servings);
+  const tabOptions: { value: Tab; label: string }[] = [
+    ...(['ingredients', 'steps'] as const).map(value => ({
+      value,
+      label: t(`recipes.tabs.${value}`, { total: recipe[value].length }),
+    })),
+    { value: 'nutrition', label: t('recipes.tabs.nutrition') },
+  ];
   return (
     <Screen isFullBleed>
       <HeroLayout
@@ -38,10 +45,7 @@ export function SharedRecipePreview({ entryId, recipe }: SharedRecipeProps) {
         tabs={
           <SegmentedControl
             variant="underline"
-            options={TABS.map(value => ({
-              value,
-              label: t(`recipes.tabs.${value}`),
-            }))}
+            options={tabOptions}
             value={tab}
             onChange={setTab}
           />

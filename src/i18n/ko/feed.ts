@@ -10,7 +10,7 @@ export const feed: Korean<typeof source> = {
   noMatchMessage: '다른 요리나 더 짧은 단어로 찾아보세요.',
   showAll: '전체 피드 보기',
   showMore: '더 보기',
-  readMore: '더 보기',
+  readMore: '더\u00A0보기',
   offline: '오프라인이에요. 마지막으로 본 내용을 보여드려요.',
   refreshFailed: '새로 고치지 못해 마지막으로 본 내용을 보여드려요.',
   postOptions: '게시물 메뉴',

@@ -99,11 +99,11 @@ class ActionLogAdmin(ListOnlyAdmin):
     description = "Every decision on a reported post, newest first. Times are UTC."
     empty_message = "No decisions yet."
 
-    list_display = ["get_action", "get_subject", "get_moderator_email", "action_time"]
+    list_display = ["get_message", "get_subject", "get_moderator_email", "action_time"]
     list_select_related = ["user"]
 
     @admin.display(description="Action")
-    def get_action(self, log_entry: LogEntry) -> str:
+    def get_message(self, log_entry: LogEntry) -> str:
         return log_entry.get_change_message()
 
     @admin.display(description="Subject")

@@ -109,6 +109,7 @@ ul.messagelist li:is(.success, .warning) {
   border-radius: 14px;
   font-size: 16px;
   font-weight: 600;
+  text-transform: none;
 }
 .login input[type='submit'] {
   width: 100%;

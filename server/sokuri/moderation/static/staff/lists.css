@@ -28,7 +28,7 @@
   width: 100%;
 }
 #result_list thead .text span {
-  padding: 12px 16px;
+  padding: 4px 6px;
   font-size: 13px;
   text-transform: none;
 }
@@ -97,7 +97,6 @@
 .post {
   display: flex;
   gap: 16px;
-  min-width: 320px;
   overflow-wrap: anywhere;
 }
 .post strong {
@@ -139,4 +138,22 @@
 }
 .decision:hover {
   opacity: 0.8;
+}
+
+@media (max-width: 767px) {
+  #result_list thead {
+    display: none;
+  }
+  #result_list tbody tr {
+    display: grid;
+    gap: 12px;
+    padding: 16px;
+  }
+  #result_list tbody tr + tr {
+    border-top: 1px solid var(--hairline-color);
+  }
+  #result_list tbody td {
+    padding: 0;
+    border: 0;
+  }
 }

@@ -1,4 +1,17 @@
-/* The app's colours, and the Django admin variables that take them. basket.webp is Microsoft's Fluent Emoji (MIT). */
+/* The app's typeface and colours, and the Django admin variables that take them. */
+@font-face {
+  font-family: Pretendard;
+  font-weight: 500;
+  font-display: swap;
+  src: url('fonts/Pretendard-Medium.otf');
+}
+@font-face {
+  font-family: Pretendard;
+  font-weight: 700;
+  font-display: swap;
+  src: url('fonts/Pretendard-Bold.otf');
+}
+
 :root {
   color-scheme: light dark;
 

@@ -10,13 +10,13 @@
   <link rel="stylesheet" href="{% static 'staff/theme.css' %}">
   <link rel="stylesheet" href="{% static 'staff/layout.css' %}">
   <link rel="stylesheet" href="{% static 'staff/lists.css' %}">
-  <link rel="icon" href="{% static 'staff/basket.webp' %}">
+  <link rel="icon" href="{% static 'staff/images/basket.webp' %}">
 {% endblock %}
 
 {% block header %}
   <header class="staff-header">
     <a class="brand" href="{% url 'staff:index' %}">
-      <img src="{% static 'staff/basket.webp' %}" alt="">{{ site_header }}
+      <img src="{% static 'staff/images/basket.webp' %}" alt="">{{ site_header }}
     </a>
     {% if has_permission %}
       <nav aria-label="Sections">

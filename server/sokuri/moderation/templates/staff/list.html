@@ -12,7 +12,7 @@
     {% if cl.multi_page %}{% pagination cl %}{% endif %}
   {% else %}
     <div class="empty-state">
-      <img src="{% static 'staff/basket.webp' %}" alt="">
+      <img src="{% static 'staff/images/basket.webp' %}" alt="">
       {{ cl.model_admin.empty_message }}
     </div>
   {% endif %}

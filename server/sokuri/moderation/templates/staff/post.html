@@ -13,6 +13,6 @@
       <strong>Deleted or made private</strong>
       <p>Your decision applies if the cook shares it again.</p>
     {% endif %}
-    <small>No. {{ case.id }} · by {{ case.author.display_name }} · reported {{ case.reported_at|timesince }} ago</small>
+    <small>No. {{ case.id }} · by {{ case.author.display_name }} · reported {{ case.reported_at|date:"M j, H:i e" }}</small>
   </div>
 </div>
