@@ -74,9 +74,12 @@ function buildRow(
     .map(({ quantity, unit }) => ({ amount: quantity, unit }));
   const isInFridge = stockQuantities.length > 0;
   const need = sumQuantities(lines, lexicon);
-  const shortfall = isInFridge
-    ? findShortfall(lines, stockQuantities, food, lexicon)
-    : [];
+  const isAdded = lines.some(({ recipeTitle }) => recipeTitle === null);
+  // The user asked to buy an added item, whatever the fridge holds.
+  const shortfall =
+    isInFridge && !isAdded
+      ? findShortfall(lines, stockQuantities, food, lexicon)
+      : [];
   const recipeTitles = lines.flatMap(({ recipeTitle }) => recipeTitle ?? []);
   return {
     key,
@@ -88,7 +91,7 @@ function buildRow(
     shortfall,
     purchase: shortfall.length > 0 ? shortfall : need,
     isInFridge,
-    isAdded: lines.some(({ recipeTitle }) => recipeTitle === null),
+    isAdded,
     recipeTitles: [...new Set(recipeTitles)],
   };
 }

@@ -59,6 +59,14 @@ export function FridgeItemSheet({
     navigation.navigate('MyRecipes', { fridgeItemIds: [id] });
   }
 
+  const mainAction =
+    addedCount > 0 && form.values.name === ''
+      ? { label: t('common.done'), onPress: onClose }
+      : {
+          label: t(item ? 'common.save' : 'fridge.form.add'),
+          onPress: () => saveThen(onClose),
+        };
+
   const titleTrailing = item ? (
     <IconButton
       icon="trash-can-outline"
@@ -92,11 +100,7 @@ export function FridgeItemSheet({
             label={t(item ? 'fridge.useInRecipe' : 'fridge.form.addAnother')}
             onPress={() => saveThen(item ? showRecipes : startNextItem)}
           />
-          <Button
-            label={t(item ? 'common.save' : 'fridge.form.add')}
-            onPress={() => saveThen(onClose)}
-            style={layoutStyles.fill}
-          />
+          <Button {...mainAction} style={layoutStyles.fill} />
         </>
       }>
       <FieldError message={error} />
