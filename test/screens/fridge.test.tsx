@@ -44,12 +44,12 @@ describe('adding', () => {
     const { getSavedItems } = await openFridge();
     await pressButton('Add an item');
 
-    await fillField('Name', 'mi');
-    await pressButton('milk');
+    await fillField('Name', 'so');
+    await pressButton('soy sauce');
     await pressButton('Add');
 
     expect(await getSavedItems()).toMatchObject([
-      { name: 'milk', category: 'dairy', quantity: 500, unit: 'ml' },
+      { name: 'soy sauce', category: 'sauce', quantity: 500, unit: 'ml' },
     ]);
   });
 
