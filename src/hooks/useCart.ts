@@ -4,8 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import type { RecipeSelection } from '../navigation/types';
 import { cartAtom } from '../store/shopping';
-import { isRowChecked, selectRecipes, type Cart } from '../utils/cart';
+import {
+  isCheckedByDefault,
+  isRowChecked,
+  selectRecipes,
+  type Cart,
+} from '../utils/cart';
 import { buildCartRows } from '../utils/cartRows';
+import { sortByKey } from '../utils/sortByKey';
 import { useFridgeStock } from './useFridgeStock';
 import { useLexicon } from './useLexicon';
 import { useProfile } from './useProfile';
@@ -43,7 +49,11 @@ export function useCart(selections: RecipeSelection[] | undefined) {
     cart,
     portions,
     rows,
-    checkedRows: rows.filter(row => isRowChecked(cart, row)),
+    /** In the order shown: what the fridge holds comes last. */
+    checkedRows: sortByKey(
+      rows.filter(row => isRowChecked(cart, row)),
+      row => Number(!isCheckedByDefault(row)),
+    ),
     retailer: cart.retailer ?? preferredRetailer,
     saveCart(changedCart: Cart): void {
       setStoredCart(changedCart).catch(() =>

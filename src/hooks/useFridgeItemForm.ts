@@ -14,6 +14,7 @@ import {
 } from '../utils/fridgeItems';
 import { formatInteger, parseNumber, toAmountInput } from '../utils/quantities';
 import { normalizeText } from '../utils/text';
+import { createTextSchema } from '../utils/textSchema';
 import { useLanguage } from './useLanguage';
 import { useLexicon } from './useLexicon';
 
@@ -25,11 +26,8 @@ export type FridgeItemForm = ReturnType<typeof useFridgeItemForm>;
 
 /** The rules for the name of a food that the user types. */
 export function createFoodNameSchema(t: TFunction) {
-  const max = nameLimit.maxLength;
-  return string()
-    .defined()
+  return createTextSchema(t, nameLimit.maxLength)
     .transform(name => name.normalize('NFC').trim())
-    .max(max, t('common.tooLong', { max }))
     .test(
       'visible',
       t('fridge.form.nameMissing'),

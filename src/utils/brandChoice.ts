@@ -15,7 +15,10 @@ export function chooseProduct(product: Schemas['Product']): BrandChoice {
   return { brand, productName: name, packageSize };
 }
 
-export function isSameChoice(first: BrandChoice, second: BrandChoice): boolean {
+export function isSameChoice(
+  first: BrandChoice | undefined,
+  second: BrandChoice,
+): boolean {
   return describeProduct('', first) === describeProduct('', second);
 }
 

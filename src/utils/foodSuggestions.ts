@@ -5,6 +5,8 @@ import { sortByKey } from './sortByKey';
 import { createTextMatcher, normalizeText } from './text';
 
 const MAX_SUGGESTION_COUNT = 12;
+/** Among equal matches, a food's own name precedes a synonym. */
+const SYNONYM_PENALTY = 0.5;
 
 export interface FoodSuggestion {
   food: Food;
@@ -41,12 +43,19 @@ export function suggestFoods(
   }
 
   const suggestions = lexicon.foods.flatMap(food => {
-    const names = [getLocalName(food, language), ...food.aliases];
-    const [name] = sortByKey(names.filter(matchesQuery), rankName);
-    return name && food.isPurchasable ? [{ food, name }] : [];
+    const localName = getLocalName(food, language);
+    const names = [localName, ...food.aliases].filter(matchesQuery);
+    const [name] = sortByKey(names, rankName);
+    if (!name || !food.isPurchasable) {
+      return [];
+    }
+    const rank = rankName(name) + (name === localName ? 0 : SYNONYM_PENALTY);
+    return [{ food, name, rank }];
   });
-  return sortByKey(suggestions, ({ name }) => rankName(name)).slice(
-    0,
-    MAX_SUGGESTION_COUNT,
-  );
+  return sortByKey(suggestions, ({ rank }) => rank)
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map(({ food, name }) => ({
+      food,
+      name: name.charAt(0).toUpperCase() + name.slice(1),
+    }));
 }

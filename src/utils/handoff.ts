@@ -54,6 +54,12 @@ export function getOpenedItems({ items }: Handoff): HandoffItem[] {
   return items.filter(({ isOpened }) => isOpened);
 }
 
+/** Going back from the summary leads to the first item that is not opened, or else to the last item. */
+export function findReturnIndex({ items }: Handoff): number {
+  const index = items.findIndex(({ isOpened }) => !isOpened);
+  return index >= 0 ? index : items.length - 1;
+}
+
 /** Whether `handoff` opens exactly these `items` at this `retailer`. */
 export function isHandoffOf(
   handoff: Handoff,

@@ -45,11 +45,11 @@ describe('adding', () => {
     await pressButton('Add an item');
 
     await fillField('Name', 'so');
-    await pressButton('soy sauce');
+    await pressButton('Soy sauce');
     await pressButton('Add');
 
     expect(await getSavedItems()).toMatchObject([
-      { name: 'soy sauce', category: 'sauce', quantity: 500, unit: 'ml' },
+      { name: 'Soy sauce', category: 'sauce', quantity: 500, unit: 'ml' },
     ]);
   });
 
@@ -80,7 +80,7 @@ describe('adding', () => {
     const { getSavedItems } = await openFridge();
     await pressButton('egg');
 
-    await pressChip('Pick a date');
+    await pressButton('Pick a date');
     await pressChip('Friday, Jan 22');
     await pressButton('Add');
 

@@ -6,7 +6,7 @@ const lexicon = new Lexicon(lexiconResponse);
 
 test.each([
   ['an equal name first', '파', ['파', '양파']],
-  ['a prefix before a substring', 'on', ['onion', 'green onion']],
+  ['a prefix before a substring', 'on', ['Onion', 'Green onion']],
   ['the synonym that was typed', '계', ['계란']],
   ['names by initial consonants', 'ㄱㅊㅈ', ['고추장']],
   ['no water', '물', []],
@@ -19,5 +19,5 @@ test.each([
 test('suggests the most frequent foods, in the app language, before any typing', () => {
   const names = suggestFoods('', lexicon, 'en').map(({ name }) => name);
 
-  expect(names.slice(0, 3)).toEqual(['onion', 'green onion', 'egg']);
+  expect(names.slice(0, 3)).toEqual(['Onion', 'Green onion', 'Egg']);
 });

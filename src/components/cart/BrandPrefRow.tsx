@@ -1,13 +1,15 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useBrandPrefActions } from '../../hooks/useBrandPrefs';
 import { useLexicon } from '../../hooks/useLexicon';
 import type { BrandPref } from '../../services/types';
+import { spacing } from '../../theme';
 import { describeProduct } from '../../utils/brandChoice';
 import { IconButton } from '../forms/IconButton';
 import { FoodSummary } from '../fridge/FoodSummary';
+import { Card } from '../layout/Card';
 import { layoutStyles } from '../layout/layoutStyles';
 import { Badge } from '../ui/Badge';
 import { Touchable } from '../ui/Touchable';
@@ -26,7 +28,7 @@ export function BrandPrefRow({ pref, onChange }: BrandPrefRowProps) {
   const shopName = food?.nameKo ?? name;
   const product = describeProduct(shopName, pref);
   return (
-    <View style={layoutStyles.row}>
+    <Card style={styles.card}>
       <Touchable
         aria-label={`${t('cart.brand.changeFor', { name })}, ${product}`}
         onPress={() => onChange({ key, name, shopName, food, purchase: [] })}
@@ -41,6 +43,15 @@ export function BrandPrefRow({ pref, onChange }: BrandPrefRowProps) {
         label={t('cart.preferences.clearFor', { name })}
         onPress={() => clearBrandPref(pref)}
       />
-    </View>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+});

@@ -32,7 +32,7 @@ export function BrandResults({ search }: { search: BrandSearch }) {
       </Skeleton>
     );
   }
-  if (!choice) {
+  if (products.length === 0 && brand === '') {
     return (
       <EmptyState
         isCompact

@@ -19,6 +19,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const CHECKBOX_COLUMN_WIDTH = 36;
+const NO_BREAK_SPACE = '\u00A0';
 
 interface CartRowViewProps {
   row: CartRow;
@@ -88,13 +89,16 @@ function RowSummary({ row, isChecked, showsRecipes }: CartRowViewProps) {
   const comparison = [
     need && t('cart.need', { quantity: need }),
     t('cart.stock', { quantity: stock }),
-  ];
+  ]
+    .filter(Boolean)
+    .map(phrase => phrase.replace(/ /g, NO_BREAK_SPACE))
+    .join(' · ');
   return (
     <FoodSummary
       food={row.food}
       name={row.name}
       isMuted={!isChecked}
-      caption={row.isInFridge ? comparison.filter(Boolean).join(' · ') : need}>
+      caption={row.isInFridge ? comparison : need}>
       {showsRecipes && row.recipeTitles.length > 0 && (
         <Text variant="secondary" color="textSecondary" numberOfLines={1}>
           {row.recipeTitles.join(', ')}
@@ -127,7 +131,7 @@ function BrandLine({ row, brandPref, onChooseBrand }: CartRowViewProps) {
       style={styles.brandLine}>
       <Icon name="tag-outline" size={16} color="primaryText" />
       <Text variant="secondary" numberOfLines={2} style={layoutStyles.fill}>
-        {product ?? t('cart.brand.choose')}
+        {product ?? t('cart.brand.chooseFor', { name })}
       </Text>
       {product && (
         <Text variant="secondary" color="textSecondary">

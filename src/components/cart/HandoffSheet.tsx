@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useConnectivity';
 import { useFridgeActions } from '../../hooks/useFridgeActions';
 import type { HandoffControls } from '../../hooks/useHandoff';
-import { getOpenedItems, type Handoff } from '../../utils/handoff';
+import {
+  findReturnIndex,
+  getOpenedItems,
+  type Handoff,
+} from '../../utils/handoff';
 import { Button } from '../forms/Button';
 import { FieldError } from '../forms/FieldError';
 import { IconButton } from '../forms/IconButton';
@@ -127,7 +131,7 @@ export function HandoffSheet({
           icon="undo"
           color="textSecondary"
           label={t('common.back')}
-          onPress={() => moveToIndex(index - 1)}
+          onPress={() => moveToIndex(findReturnIndex(handoff))}
         />
       }
       footer={footer}>

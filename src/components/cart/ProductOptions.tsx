@@ -16,11 +16,12 @@ import { ProductOption } from './ProductOption';
 type Product = Schemas['Product'];
 
 interface ProductOptionsProps {
+  /** Empty until the user names one. */
   brand: string;
   /** In rank order. */
   products: Product[];
   hasKnownNeed: boolean;
-  choice: BrandChoice;
+  choice: BrandChoice | undefined;
   onChange(choice: BrandChoice): void;
 }
 
@@ -38,7 +39,7 @@ export function ProductOptions({
     .pop();
 
   function getCaption({ packageSize, coversNeed }: Product, index: number) {
-    const isBestFit = index === 0 && hasKnownNeed && packageSize !== '';
+    const isBestFit = index === 0 && brand && hasKnownNeed && packageSize;
     const remark = coversNeed
       ? isBestFit && t('cart.brand.bestFit')
       : t('cart.brand.tooSmall');
@@ -53,7 +54,9 @@ export function ProductOptions({
           variant="secondary"
           color="textSecondary"
           style={styles.heading}>
-          {t(`cart.brand.groups.${product.relation}`, { brand })}
+          {brand
+            ? t(`cart.brand.groups.${product.relation}`, { brand })
+            : t('cart.brand.groups.all')}
         </Text>
       )}
       <ProductOption

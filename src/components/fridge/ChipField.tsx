@@ -1,20 +1,36 @@
-import React, { type PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import React, { type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../theme';
+import { ChipRow } from '../forms/Chip';
 import { layoutStyles } from '../layout/layoutStyles';
 import { Text } from '../ui/Text';
 
-/** A labelled choice among the Chips in `children`. They wrap, so that the selected one is always visible. */
+interface ChipFieldProps {
+  label: string;
+  /** Shows the current value, whose chip may be scrolled out of view. */
+  trailing: ReactNode;
+}
+
+/** A labelled choice among the Chips in `children`. */
 export function ChipField({
   label,
+  trailing,
   children,
-}: PropsWithChildren<{ label: string }>) {
+}: PropsWithChildren<ChipFieldProps>) {
   return (
     <View>
-      <Text variant="label" color="textSecondary">
-        {label}
-      </Text>
-      <View style={layoutStyles.wrappingRow}>{children}</View>
+      <View style={[layoutStyles.row, styles.header]}>
+        <Text variant="label" color="textSecondary" style={layoutStyles.fill}>
+          {label}
+        </Text>
+        {trailing}
+      </View>
+      <View style={layoutStyles.fullBleed}>
+        <ChipRow>{children}</ChipRow>
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ header: { minHeight: spacing.xxl } });

@@ -1,10 +1,11 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { useDateFormat } from '../../hooks/useLanguage';
 import { useToday } from '../../hooks/useToday';
 import { addCalendarDays, type CalendarDate } from '../../utils/dates';
+import { Button } from '../forms/Button';
 import { Chip } from '../forms/Chip';
 import { DatePicker } from '../forms/DatePicker';
 import { Sheet } from '../modals/Sheet';
@@ -28,31 +29,36 @@ export function ExpiryField({ value, onChange }: ExpiryFieldProps) {
   const formatDate = useDateFormat();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const presets = PRESETS.map(({ name, dayCount }) => ({
-    name,
-    date: dayCount === null ? null : addCalendarDays(today, dayCount),
-  }));
+
+  const dateButton = (
+    <Button
+      variant="text"
+      size="small"
+      icon="calendar-blank-outline"
+      label={value ? formatDate(value, 'fullDate') : t('fridge.form.pickDate')}
+      onPress={() => {
+        Keyboard.dismiss();
+        setIsPickerOpen(true);
+      }}
+      style={styles.dateButton}
+    />
+  );
   return (
-    <ChipField label={t('fridge.form.expiry')}>
-      {presets.map(({ name, date }) => (
-        <Chip
-          key={name}
-          label={t(`fridge.form.presets.${name}`)}
-          isSelected={date === value}
-          onPress={() => onChange(date)}
-        />
-      ))}
-      <Chip
-        label={
-          value ? formatDate(value, 'fullDate') : t('fridge.form.pickDate')
-        }
-        trailingIcon="calendar-blank-outline"
-        isSelected={presets.every(({ date }) => date !== value)}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsPickerOpen(true);
-        }}
-      />
+    <>
+      <ChipField label={t('fridge.form.expiry')} trailing={dateButton}>
+        {PRESETS.map(({ name, dayCount }) => {
+          const date =
+            dayCount === null ? null : addCalendarDays(today, dayCount);
+          return (
+            <Chip
+              key={name}
+              label={t(`fridge.form.presets.${name}`)}
+              isSelected={date === value}
+              onPress={() => onChange(date)}
+            />
+          );
+        })}
+      </ChipField>
       <Sheet
         isVisible={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
@@ -65,6 +71,8 @@ export function ExpiryField({ value, onChange }: ExpiryFieldProps) {
           }}
         />
       </Sheet>
-    </ChipField>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ dateButton: { paddingHorizontal: 0 } });

@@ -16,10 +16,11 @@ import {
 } from '../../theme';
 import { getLocalName } from '../../utils/foodSuggestions';
 import { getUnitName } from '../../utils/fridgeItems';
-import { Chip } from '../forms/Chip';
+import { Chip, ChipRow } from '../forms/Chip';
 import { FormTextField } from '../forms/FormTextField';
 import { IconButton } from '../forms/IconButton';
 import { layoutStyles } from '../layout/layoutStyles';
+import { Text } from '../ui/Text';
 
 const COMMON_UNIT_IDS = ['piece', 'g', 'ml'];
 
@@ -47,6 +48,9 @@ export function QuantityField({ form }: { form: FridgeItemForm }) {
         onChangeText={text => form.changeField('quantity', text)}
         trailing={
           <>
+            <Text color="textSecondary" numberOfLines={1} style={styles.unit}>
+              {unit}
+            </Text>
             <IconButton
               icon="minus"
               label={t('fridge.form.less')}
@@ -60,20 +64,22 @@ export function QuantityField({ form }: { form: FridgeItemForm }) {
           </>
         }
       />
-      <View style={layoutStyles.wrappingRow}>
-        {[...new Set([...unitNames, unit])].filter(Boolean).map(unitName => (
+      <View style={layoutStyles.fullBleed}>
+        <ChipRow>
+          {[...new Set([...unitNames, unit])].filter(Boolean).map(unitName => (
+            <Chip
+              key={unitName}
+              label={unitName}
+              isSelected={unitName === unit}
+              onPress={() => form.changeUnit(unitName)}
+            />
+          ))}
           <Chip
-            key={unitName}
-            label={unitName}
-            isSelected={unitName === unit}
-            onPress={() => form.changeUnit(unitName)}
+            label={t('fridge.form.otherUnits')}
+            trailingIcon={isPickerOpen ? 'chevron-up' : 'chevron-down'}
+            onPress={() => setIsPickerOpen(!isPickerOpen)}
           />
-        ))}
-        <Chip
-          label={t('fridge.form.otherUnits')}
-          trailingIcon={isPickerOpen ? 'chevron-up' : 'chevron-down'}
-          onPress={() => setIsPickerOpen(!isPickerOpen)}
-        />
+        </ChipRow>
       </View>
       {isPickerOpen && <UnitPicker value={unit} onChange={form.changeUnit} />}
     </View>
@@ -119,6 +125,7 @@ function UnitPicker({
 
 const useStyles = createStyles(({ colors }) => ({
   field: { gap: spacing.xs },
+  unit: { maxWidth: '35%', marginRight: spacing.sm },
   pickerBox: {
     paddingHorizontal: spacing.sm,
     borderRadius: radius.control,

@@ -35,9 +35,10 @@ export const cart = {
     changeFor: 'Change the brand for {{name}}',
     title: 'Which brand of {{name}}?',
     search: 'Brand or company',
-    promptTitle: 'Pick or type a brand',
-    promptMessage: 'We’ll show its products and remember your choice.',
+    promptTitle: 'Type a brand you like',
+    promptMessage: 'We’ll search for it every time you shop.',
     groups: {
+      all: 'From well-known brands',
       brand: 'From {{brand}}',
       company: 'From the same company',
       other: 'Other brands',
@@ -60,7 +61,7 @@ export const cart = {
     title: 'Shopping at {{retailer}}',
     progress: 'Shopping progress',
     need: 'You need {{quantity}}',
-    hint: 'Add it to your cart there, then come back.',
+    hint: 'Add to cart, then come back.',
     open: 'Open in {{retailer}}',
     skip: 'Skip',
     previous: 'Back to {{name}}',
@@ -82,7 +83,6 @@ export const cart = {
   },
   preferences: {
     title: 'Preferred brands',
-    message: 'Every shopping list uses these.',
     clearFor: 'Clear the brand for {{name}}',
     emptyTitle: 'No preferred brands yet',
     emptyMessage:

@@ -40,7 +40,7 @@ export const fridge = {
     less: 'Less',
     more: 'More',
     unit: 'Unit',
-    otherUnits: 'Other unit',
+    otherUnits: 'More units',
     noUnit: 'No unit',
     category: 'Category',
     expiry: 'Use by',

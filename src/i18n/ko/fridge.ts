@@ -7,7 +7,7 @@ export const fridge: Korean<typeof source> = {
   search: '냉장고에서 찾기',
   closeSearch: '검색 닫기',
   emptyTitle: '냉장고가 비어 있어요\n있는 재료를 넣어 보세요',
-  emptyMessage: '레시피에 표시해 주고, 장보기 목록에서는 빼 드려요.',
+  emptyMessage: '레시피에 표시해 두고,\n장보기 목록에서는 빼 드려요.',
   noMatchTitle: '냉장고에 없는 재료예요',
   noMatchMessage: '다른 이름으로 찾거나 지금 추가해 보세요.',
   expiringTitle_other: '곧 먹어야 할 재료가 {{count}}개 있어요',

@@ -1,7 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BrandPrefRow } from '../../components/cart/BrandPrefRow';
 import {
@@ -11,20 +9,18 @@ import {
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { SyncBanner } from '../../components/feedback/SyncBanner';
+import { CardList } from '../../components/layout/CardList';
 import { StackHeader } from '../../components/layout/Header';
-import { Screen, ScrollBody } from '../../components/layout/Screen';
-import { Text } from '../../components/ui/Text';
+import { Screen } from '../../components/layout/Screen';
 import { useProfile } from '../../hooks/useProfile';
 import { usePullState, useRecords } from '../../hooks/useRecords';
 import type { MainScreenProps } from '../../navigation/types';
-import { spacing } from '../../theme';
 import { sortByKey } from '../../utils/sortByKey';
 
 export function BrandPreferencesScreen({
   navigation,
 }: MainScreenProps<'BrandPreferences'>) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const { preferredRetailer } = useProfile();
   const { isFirstPull } = usePullState('brand-prefs');
   const prefs = sortByKey(useRecords('brand-prefs'), ({ ingredientName }) =>
@@ -48,30 +44,11 @@ export function BrandPreferencesScreen({
     <Screen>
       <StackHeader title={t('cart.preferences.title')} />
       <SyncBanner entity="brand-prefs" />
-      {prefs.length > 0 ? (
-        <FlashList
-          data={prefs}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <BrandPrefRow pref={item} onChange={setSubject} />
-          )}
-          ListHeaderComponent={
-            <Text variant="secondary" color="textSecondary">
-              {t('cart.preferences.message')}
-            </Text>
-          }
-          ListHeaderComponentStyle={{ paddingBottom: spacing.sm }}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{
-            paddingHorizontal: spacing.gutter,
-            paddingBottom: insets.bottom + spacing.md,
-          }}
-        />
-      ) : (
-        <ScrollBody>
-          {isFirstPull ? <Skeleton count={4} /> : emptyState}
-        </ScrollBody>
-      )}
+      <CardList
+        items={prefs}
+        renderCard={pref => <BrandPrefRow pref={pref} onChange={setSubject} />}
+        emptyState={isFirstPull ? <Skeleton count={4} /> : emptyState}
+      />
       {subject && (
         <BrandSheet
           subject={subject}

@@ -7,11 +7,11 @@ import { BrandSheet } from '../../components/cart/BrandSheet';
 import { CartList } from '../../components/cart/CartList';
 import { HandoffSheet } from '../../components/cart/HandoffSheet';
 import { ResumeShoppingBanner } from '../../components/cart/ResumeShoppingBanner';
+import { RetailerChips } from '../../components/cart/RetailerChips';
 import { ShareListButton } from '../../components/cart/ShareListButton';
 import { ShopButton } from '../../components/cart/ShopButton';
 import { Banner } from '../../components/feedback/Banner';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { Chip, ChipRow } from '../../components/forms/Chip';
 import { StackHeader } from '../../components/layout/Header';
 import { Footer, Screen, ScrollBody } from '../../components/layout/Screen';
 import { useBrandPrefs } from '../../hooks/useBrandPrefs';
@@ -29,7 +29,6 @@ import {
   toHandoffItem,
   type Handoff,
 } from '../../utils/handoff';
-import { RETAILERS } from '../../utils/retailers';
 
 export function CartBuilderScreen({ route }: MainScreenProps<'CartBuilder'>) {
   const { t } = useTranslation();
@@ -82,16 +81,10 @@ export function CartBuilderScreen({ route }: MainScreenProps<'CartBuilder'>) {
       )}
       {rows.length > 0 ? (
         <>
-          <ChipRow>
-            {RETAILERS.map(option => (
-              <Chip
-                key={option}
-                label={t(`common.retailers.${option}`)}
-                isSelected={option === retailer}
-                onPress={() => saveCart({ ...cart, retailer: option })}
-              />
-            ))}
-          </ChipRow>
+          <RetailerChips
+            value={retailer}
+            onChange={choice => saveCart({ ...cart, retailer: choice })}
+          />
           <CartList
             cartState={cartState}
             onChooseBrand={setBrandRow}
