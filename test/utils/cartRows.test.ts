@@ -1,3 +1,4 @@
+import { isCheckedByDefault } from '../../src/utils/cart';
 import { buildCartRows } from '../../src/utils/cartRows';
 import { createFridgeStock } from '../../src/utils/fridgeStock';
 import { Lexicon } from '../../src/utils/Lexicon';
@@ -135,4 +136,27 @@ describe('stock', () => {
 
     expect(format(row.purchase)).toBe('5개');
   });
+});
+
+test('checks as many rows as a recipe card counts as missing', () => {
+  const portion = buildPortion([
+    ['양파'],
+    ['onion'],
+    ['간장'],
+    ['soy sauce'],
+    ['물'],
+    ['트러플'],
+  ]);
+  const stock = createFridgeStock([buildFridgeItem()], lexicon, TODAY);
+
+  const rows = buildCartRows(
+    { portions: [portion], addedItems: [] },
+    stock,
+    lexicon,
+  );
+
+  const { totalCount, atHandCount } = stock.countAtHand(portion.recipe);
+  expect(rows.filter(isCheckedByDefault)).toHaveLength(
+    totalCount - atHandCount,
+  );
 });
