@@ -22,7 +22,8 @@ test('cooks a recipe step by step at the chosen servings', async ({
   await phone.pressButton('Next');
   await phone.pressButton('Next');
   await phone.pressButton('I cooked this');
-  await expect.poll(() => phone.readPreviewState('isKeptAwake')).toBe(false);
+  await expect(phone.getByRole('button', 'Save')).toBeVisible();
+  expect(await phone.readPreviewState('isKeptAwake')).toBe(false);
 });
 
 test('a timer keeps counting while the app is closed', async ({
