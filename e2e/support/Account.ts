@@ -41,7 +41,8 @@ export class Account {
       ...options,
     });
     await expect(response).toBeOK();
-    return response.status() === 204 ? undefined : response.json();
+    const body = await response.text();
+    return body ? JSON.parse(body) : undefined;
   }
 
   /** Returns the stored record. */

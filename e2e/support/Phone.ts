@@ -1,3 +1,5 @@
+import { createEmailAddress, readSignInCode } from './Account';
+
 /** One simulated phone: a browser context with its own storage. Locators match only what is visible. */
 export class Phone {
   private isAirplaneMode = false;
@@ -30,6 +32,13 @@ export class Phone {
       );
     }
     await this.page.goto('/');
+  }
+
+  async signIn(email = createEmailAddress()) {
+    await this.fillField('E-mail address', email);
+    await this.pressButton('Send me a code');
+    await this.getByText('Check your e-mail').waitFor();
+    await this.fillField('Sign-in code', await readSignInCode(email));
   }
 
   async restart() {

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useDevice } from '../device/DeviceServices';
+import { revokeSession } from '../services/authService';
 import { getExportUrl, requestDeletion } from '../services/profileService';
 import { useHttpClient, useUserScope } from '../session/contexts';
 import { useImportQueue } from './useImportQueue';
@@ -40,4 +41,14 @@ export function useDeleteData() {
     mutationFn: () => requestDeletion(http),
     onSuccess: () => signOut('requested'),
   });
+}
+
+export function useSignOut(): () => Promise<void> {
+  const http = useHttpClient();
+  const { session, signOut } = useUserScope();
+  return () => {
+    // Signing out must work offline. An unrevoked token is held by nobody, and expires.
+    revokeSession(http, session.token).catch(() => undefined);
+    return signOut('requested');
+  };
 }

@@ -10,7 +10,6 @@ import React, {
 import { useErrorBoundary } from 'react-error-boundary';
 
 import { useDevice } from '../device/DeviceServices';
-import { revokeSession } from '../services/authService';
 import {
   useAuth,
   useHttpClient,
@@ -51,15 +50,11 @@ export function UserScopeProvider({
         userId,
         session,
         async signOut(reason) {
-          if (reason === 'requested') {
-            // Signing out must work offline. An unrevoked token is held by nobody, and expires.
-            revokeSession(http, session.token).catch(() => undefined);
-          }
           await data.close(reason);
           await clearSession();
         },
       },
-    [clearSession, data, http, session, userId],
+    [clearSession, data, session, userId],
   );
 
   if (!data || !scope) {

@@ -36,7 +36,9 @@ export async function openUserData(
     },
   });
 
-  async function close(reason: SignOutReason): Promise<void> {
+  let closing: Promise<void> | undefined;
+
+  async function clearUserData(reason: SignOutReason): Promise<void> {
     await Promise.allSettled(
       [...signOutListeners].map(listener => listener(reason)),
     );
@@ -55,6 +57,7 @@ export async function openUserData(
     queryClient,
     queryPersister,
     signOutListeners,
-    close,
+    /** Only the first call has an effect: several refused requests each sign out. */
+    close: (reason: SignOutReason) => (closing ??= clearUserData(reason)),
   };
 }

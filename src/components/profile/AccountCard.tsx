@@ -5,11 +5,11 @@ import { ActivityIndicator } from 'react-native-paper';
 import {
   useDeleteData,
   useExportData,
+  useSignOut,
   useUnsyncedCount,
 } from '../../hooks/useAccountData';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useToast } from '../../hooks/useToast';
-import { useUserScope } from '../../session/contexts';
 import { Card } from '../layout/Card';
 import { ListRow } from '../layout/ListRow';
 import { ConfirmDialog } from '../modals/ConfirmDialog';
@@ -19,7 +19,7 @@ export function AccountCard() {
   const { t } = useTranslation();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
-  const { signOut } = useUserScope();
+  const signOut = useSignOut();
   const unsyncedCount = useUnsyncedCount();
   const exportData = useExportData();
   const deleteData = useDeleteData();
@@ -70,7 +70,7 @@ export function AccountCard() {
             : t('profile.signOutMessage')
         }
         confirmLabel={t('profile.signOut')}
-        onConfirm={() => signOut('requested')}
+        onConfirm={signOut}
         onCancel={closeDialog}
       />
       <ConfirmDialog

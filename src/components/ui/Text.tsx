@@ -28,6 +28,7 @@ export function Text({
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
+      wordBreak="auto-phrase"
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

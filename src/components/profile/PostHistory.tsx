@@ -1,0 +1,38 @@
+import React, { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRecords } from '../../hooks/useRecords';
+import { useMainNavigation } from '../../navigation/types';
+import { sortNewestFirst } from '../../utils/sortByKey';
+import { DiaryEntryCard } from '../diary/DiaryEntryCard';
+import { EmptyState } from '../feedback/EmptyState';
+import { CardList } from '../layout/CardList';
+
+/** The user's public diary entries. */
+export function PostHistory() {
+  const { t } = useTranslation();
+  const navigation = useMainNavigation();
+  const entries = useRecords('diary-entries');
+  const posts = useMemo(
+    () => sortNewestFirst(entries.filter(({ isPublic }) => isPublic)),
+    [entries],
+  );
+  return (
+    <CardList
+      items={posts}
+      renderCard={entry => <DiaryEntryCard entry={entry} />}
+      emptyState={
+        <EmptyState
+          illustration="camera"
+          gradient="butter"
+          title={t('profile.activity.noPostsTitle')}
+          message={t('profile.activity.noPostsMessage')}
+          action={{
+            label: t('profile.activity.writeEntry'),
+            onPress: () => navigation.navigate('DiaryEntry'),
+          }}
+        />
+      }
+    />
+  );
+}
