@@ -1,5 +1,6 @@
 """One spelling for text that phones and editors encode in different ways."""
 
+import html
 import re
 import unicodedata
 
@@ -17,8 +18,10 @@ COMPATIBILITY_FORMS = re.compile("[\uff01-\uff5e\u3380-\u33df\u2113\U0001d400-\U
 VULGAR_FRACTION = re.compile(r"(\d ?)?([¼-¾⅐-⅞])")
 # 1️⃣
 KEYCAP = re.compile("(\\d)\u20e3")
+# Markup that a platform left in its text: &amp;, <br>
+HTML_ENTITY = re.compile(r"&(?:amp|nbsp|quot|lt|gt|#39);")
 LINE_BREAK_TAG = re.compile(r"<br ?/?>", re.IGNORECASE)
-PUNCTUATION = str.maketrans("⁄∕∼〜’‘ㆍᆞ・", "//~~''···")
+PUNCTUATION = str.maketrans("⁄∕∼〜’‘ㆍᆞ・👉➡➔⇒", "//~~''···→→→→")
 HANGUL = re.compile("[가-힣]")
 # Pictographs, dingbats, arrows, shapes and reference marks
 SYMBOLS = "\U0001f000-\U0001faff\u2190-\u21ff\u2300-\u23ff\u2500-\u2775\u2794-\u27bf\u2b00-\u2bff※‼⁉•™®"
@@ -30,6 +33,7 @@ DECORATION = re.compile(
 
 def normalize_lines(text: str) -> list[str]:
     text = unicodedata.normalize("NFC", INVISIBLE.sub("", text)).replace("\r\n", "\n")[:MAX_TEXT_LENGTH]
+    text = HTML_ENTITY.sub(lambda match: html.unescape(match[0]), text)
     text = COMPATIBILITY_FORMS.sub(lambda match: unicodedata.normalize("NFKC", match[0]), text)
     text = VULGAR_FRACTION.sub(expand_fraction, text).translate(PUNCTUATION)
     text = LINE_BREAK_TAG.sub("\n", KEYCAP.sub(r"\1. ", text))

@@ -48,6 +48,8 @@ NUMBER = (
 DECIMAL_COMMA = re.compile(rf"(?<![\d,/.])(\d),(\d\d?)(?= ?(?:{LATIN_UNIT}|{KOREAN_UNIT}))")
 # 3분의 1
 SPOKEN_FRACTION = re.compile(r"(\d) ?분의 ?(\d)")
+# 1 Ib, with a capital i
+MISSPELLED_POUND = re.compile(r"(?<=[\d ])I(?=bs?\b)")
 RANGE_SEPARATOR = r" ?(?:[~\-–—]|to|or|에서) ?"
 UNIT = rf"(?:{KOREAN_UNIT}|{LATIN_UNIT}|[”\"])"
 # 2~3개, 300g to 350g, 2컵 반
@@ -78,7 +80,7 @@ class Quantity:
 
 
 def standardize_numbers(text: str) -> str:
-    return SPOKEN_FRACTION.sub(r"\2/\1", DECIMAL_COMMA.sub(r"\1.\2", text))
+    return MISSPELLED_POUND.sub("l", SPOKEN_FRACTION.sub(r"\2/\1", DECIMAL_COMMA.sub(r"\1.\2", text)))
 
 
 def parse_number(text: str) -> float:

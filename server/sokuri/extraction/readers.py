@@ -7,17 +7,17 @@ from sokuri.extraction.document import Origin
 from sokuri.extraction.ingredient import ExtractedIngredient
 from sokuri.extraction.layout.classification import classify_lines
 from sokuri.extraction.layout.ingredient_lists import IngredientList, find_ingredient_lists
-from sokuri.extraction.layout.line import FOOD_KINDS, Line, LineKind
+from sokuri.extraction.layout.line import FOOD_KINDS, HEADING_KINDS, Line, LineKind
 from sokuri.extraction.layout.paragraphs import split_paragraphs
 from sokuri.extraction.layout.steps import find_steps
 from sokuri.extraction.lexicon import get_food_key
-from sokuri.extraction.normalization import normalize_lines
+from sokuri.extraction.normalization import has_hangul, normalize_lines
 from sokuri.extraction.ocr import review_ingredients
 from sokuri.extraction.prose.instructions import is_review, split_sentences
 from sokuri.extraction.prose.mentions import find_ingredients, find_mentions, merge_mentions
-from sokuri.extraction.prose.speech import select_spoken_steps, split_spoken_sentences
+from sokuri.extraction.prose.speech import COOKING_CONDITION, select_spoken_steps, split_spoken_sentences
 from sokuri.extraction.servings import find_servings
-from sokuri.extraction.titles import HASHTAG
+from sokuri.extraction.titles import HASHTAG, is_dish_name
 
 MAX_INTRODUCTION_LINE_COUNT = 40
 MIN_MENTIONED_FOOD_COUNT = 3
@@ -73,12 +73,23 @@ def read_written_text(texts: list[str]) -> PartialRecipe:
         recipe = select_unheaded_recipe(recipe, read_prose_recipe(lines))
         if is_review(" ".join(texts)) and count_amounts(recipe.ingredients) < MIN_AMOUNT_COUNT_IN_REVIEW:
             recipe = PartialRecipe(Reliability.PROSE)
-    first_entry = next((item.indexes.start + 1 for item in ingredient_lists), len(lines))
-    opening = [line.text for line in lines[:first_entry] if line.kind is not LineKind.MEASURED_FOOD]
-    introduction = (
-        opening[:MAX_INTRODUCTION_LINE_COUNT] + HASHTAG.findall(" ".join(texts))[:MAX_INTRODUCTION_LINE_COUNT]
-    )
+    # A Korean last step often names the dish: ...뿌리면 감자볶음 완성
+    introduction = [*find_introduction(texts, lines, ingredient_lists), *filter(has_hangul, recipe.steps[-1:])]
     return replace(recipe, servings=find_written_servings(lines), introduction=introduction)
+
+
+def find_introduction(texts: list[str], lines: list[Line], ingredient_lists: list[IngredientList]) -> list[str]:
+    """Return the text above the list, the headings that name a dish, and the hashtags."""
+    list_start = ingredient_lists[0].indexes.start if ingredient_lists else len(lines)
+    opening = [text for text in texts if any(map(str.isalnum, text))][:list_start]
+    listed = {ingredient.original_text for item in ingredient_lists for ingredient in item.ingredients}
+    headings = [
+        line.text
+        for line in lines[list_start:]
+        if line.kind in HEADING_KINDS or (line.ingredients and line.text not in listed and is_dish_name(line.text))
+    ]
+    parts = (opening, [*filter(has_hangul, headings)], HASHTAG.findall(" ".join(texts)))
+    return [text for part in parts for text in part[:MAX_INTRODUCTION_LINE_COUNT]]
 
 
 def read_listed_recipe(lines: list[Line], ingredient_lists: list[IngredientList]) -> PartialRecipe:
@@ -91,7 +102,12 @@ def read_prose_recipe(lines: list[Line]) -> PartialRecipe:
     """Read a text whose amounts are inside its sentences."""
     steps = find_steps(lines, [])
     has_marked_steps = len(steps) > 1 and any(line.number or line.kind is LineKind.STEP_HEADING for line in lines)
-    mentions = find_ingredients(split_all(steps))
+    sentences = split_all(steps)
+    mentions = (
+        [item for text in sentences for item in find_mentions(text)]
+        if has_marked_steps
+        else find_ingredients(sentences)
+    )
     mentions = [*(mention for mention in find_enumerations(lines) if mention not in mentions), *mentions]
     ingredients = merge_mentions(mentions, keep_repeated_amounts=True)
     if describes_recipe(ingredients, steps):
@@ -110,7 +126,7 @@ def select_unheaded_recipe(listed: PartialRecipe, prose: PartialRecipe) -> Parti
     """Lines of foods without a heading are either the whole list, or only the sauce of one step."""
     listed_keys = {get_food_key(ingredient.name) for ingredient in listed.ingredients}
     unlisted = [ingredient for ingredient in prose.ingredients if get_food_key(ingredient.name) not in listed_keys]
-    is_larger = len(prose.ingredients) > len(listed.ingredients) and len(prose.steps) > len(listed.steps)
+    is_larger = len(prose.ingredients) > len(listed.ingredients) and len(prose.steps) >= len(listed.steps)
     is_partial = is_larger and count_amounts(unlisted) >= MIN_MENTIONED_AMOUNT_COUNT
     return prose if is_partial or not listed.ingredients else listed
 
@@ -154,7 +170,8 @@ def read_speech(texts: list[str]) -> PartialRecipe:
 def describes_recipe(ingredients: list[ExtractedIngredient], steps: list[str]) -> bool:
     """Without a list, a few foods and one cooking verb also occur in a teaser or a diary."""
     is_measured = count_amounts(ingredients) >= MIN_MENTIONED_AMOUNT_COUNT
-    return len(ingredients) >= MIN_MENTIONED_FOOD_COUNT and (is_measured or len(steps) >= MIN_UNMEASURED_STEP_COUNT)
+    is_detailed = len(steps) >= MIN_UNMEASURED_STEP_COUNT or len(COOKING_CONDITION.findall(" ".join(steps))) > 1
+    return len(ingredients) >= MIN_MENTIONED_FOOD_COUNT and (is_measured or is_detailed)
 
 
 def count_amounts(ingredients: list[ExtractedIngredient]) -> int:

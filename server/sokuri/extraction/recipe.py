@@ -9,9 +9,10 @@ from sokuri.extraction.ingredients.english_names import find_preparation
 from sokuri.extraction.merging import merge_ingredients, select_steps
 from sokuri.extraction.morphology import split_morphemes
 from sokuri.extraction.normalization import normalize_lines
+from sokuri.extraction.prose.instructions import CRAFT_WORD
 from sokuri.extraction.readers import PartialRecipe, read_text
 from sokuri.extraction.servings import find_servings
-from sokuri.extraction.titles import clean_title, find_title
+from sokuri.extraction.titles import clean_title, find_title, is_dish_name
 
 MAX_SOURCE_TITLE_LENGTH = 300
 
@@ -34,8 +35,15 @@ def extract_recipe(document: SourceDocument) -> ExtractedRecipe:
     source_title = " ".join(normalize_lines(document.title))[:MAX_SOURCE_TITLE_LENGTH]
     introduction = [line for part in parts for line in part.introduction]
     is_named_by_markup = bool(parts[0].ingredients and parts[0].steps)
+    title = clean_title(source_title) if is_named_by_markup else find_title(source_title, introduction)
+    if (
+        not is_dish_name(title)
+        and not is_named_by_markup
+        and CRAFT_WORD.search(" ".join([source_title, *introduction[:1]]))
+    ):
+        return ExtractedRecipe(title, None, [], [])
     return ExtractedRecipe(
-        title=clean_title(source_title) if is_named_by_markup else find_title(source_title, introduction),
+        title=title,
         servings=next(filter(None, (part.servings for part in parts)), find_servings([source_title])),
         ingredients=merge_ingredients(parts),
         steps=select_steps(parts),

@@ -84,7 +84,10 @@ def find_korean_dish(texts: list[str]) -> str:
 
 def is_component(dish: str) -> bool:
     """An ingredient (김치, 간장 소스) is the dish only if nothing else is."""
-    return dish.endswith(("소스", "드레싱", "양념장")) or (len(dish) <= 2 and find_exact_food(dish) is not None)
+    food = find_exact_food(dish)
+    return dish.endswith(("소스", "드레싱", "양념장")) or (
+        food is not None and (len(dish) <= 2 or food.category == "produce")
+    )
 
 
 def find_korean_dishes(segment: str) -> Iterator[tuple[str, bool]]:
@@ -99,7 +102,8 @@ def find_korean_dishes(segment: str) -> Iterator[tuple[str, bool]]:
         while start > max(index - MAX_MODIFIER_COUNT, 0) and is_modifier(words[start - 1]):
             start -= 1
         modifiers = [modifier for modifier in words[start:index] if modifier not in dish]
-        if len(dish) > 1 or (modifiers and dish != "밥"):
+        is_generic = len(dish) == 1 or dish in get_words("headings.groups")
+        if not is_generic or (modifiers and dish != "밥"):
             yield " ".join([*modifiers, dish]), following == FILLER_PLACEHOLDER
 
 

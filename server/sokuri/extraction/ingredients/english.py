@@ -55,7 +55,7 @@ SECOND_QUANTITY = re.compile(
     re.IGNORECASE,
 )
 TRAILING_UNIT = re.compile(rf"(.+) ({build_word_pattern('quantities.trailing_counters_english')})", re.IGNORECASE)
-COLUMN_START = re.compile(r"(?<=[a-z])(?: [+&]| and)? (?=\d)")
+COLUMN_START = re.compile(r"(?<=[a-z]{2})(?: [+&]| and)? ?(?=\d)")
 EACH = re.compile(r" ?each\b(?: of)?:? ?", re.IGNORECASE)
 NOTE_START = re.compile(r"(?:about|approx|plus|or|for|from|such as|like|cut|i|if|preferably|with)\b", re.IGNORECASE)
 # In `ginger, cut into 2 cm strips`, the number is a size.
@@ -114,8 +114,7 @@ def split_pair(ingredient: ExtractedIngredient) -> list[ExtractedIngredient]:
     names = CONJUNCTION.split(ingredient.name)
     if (
         ingredient.amount is not None
-        or (find_exact_food(ingredient.name)
-        and len(set(names)) == 1)
+        or (find_exact_food(ingredient.name) and len(set(names)) == 1)
         or not all(map(is_food, names))
     ):
         return [ingredient]

@@ -46,7 +46,7 @@ def remove_bullet(line: str) -> str:
 
 
 def is_ingredient_name(name: str) -> bool:
-    return any(map(str.isalpha, name)) and name.lower() not in get_words("names.tools")
+    return any(map(str.isalpha, name)) and not {name.lower(), name.rpartition(" ")[2]} & get_words("names.tools")
 
 
 def split_labelled_parts(text: str) -> list[tuple[str, str]]:

@@ -1,18 +1,19 @@
 """Assigns each line a kind, mostly from its own text."""
 
 import re
+from collections import Counter
 from dataclasses import replace
 
 from sokuri.extraction.ingredients.brackets import remove_parentheses
 from sokuri.extraction.ingredients.lines import MAX_LINE_LENGTH, parse_ingredient_line
 from sokuri.extraction.layout.entries import classify_entries
 from sokuri.extraction.layout.headings import classify_heading
-from sokuri.extraction.layout.line import Line, LineKind
+from sokuri.extraction.layout.line import FOOD_KINDS, Line, LineKind
 from sokuri.extraction.layout.markers import take_marker
 from sokuri.extraction.layout.reflow import reflow_lines
-from sokuri.extraction.lexicon import is_food
+from sokuri.extraction.lexicon import find_exact_food, is_food
 from sokuri.extraction.normalization import collapse_spaces, has_hangul
-from sokuri.extraction.prose.instructions import NOISE
+from sokuri.extraction.prose.instructions import NOISE, has_cooking_action
 from sokuri.extraction.servings import SERVINGS
 from sokuri.extraction.vocabulary import get_words
 
@@ -38,6 +39,7 @@ MAX_LEGEND_LENGTH = 70
 MAX_SERVINGS_CONTEXT_LENGTH = 22
 # A longer line is filtered by sentence instead.
 MAX_NOISE_LINE_LENGTH = 200
+MIN_REPEATED_LINE_COUNT = 3
 MIN_TRANSLATED_LINE_COUNT = 3
 
 
@@ -53,7 +55,32 @@ def classify_lines(texts: list[str]) -> list[Line]:
             mark_link_card(lines)
         lines.append(replace(classify_line(text), starts_paragraph=starts_paragraph))
         starts_paragraph = False
-    return remove_translation(lines)
+    return remove_translation(mark_repeated_lines(mark_annotated_entries(lines)))
+
+
+def mark_annotated_entries(lines: list[Line]) -> list[Line]:
+    """Between other entries, a measured food with a remark (대파 2대 깨끗이 씻어서) is an entry too."""
+    marked = list(lines)
+    for index, line in enumerate(lines[1:], start=1):
+        is_after_entry = marked[index - 1].kind is LineKind.MEASURED_FOOD and not line.starts_paragraph
+        if line.kind is not LineKind.PROSE or line.number is not None or not is_after_entry or "넣" in line.text:
+            continue
+        is_before_entry = any(
+            item.kind in (*FOOD_KINDS, LineKind.GROUP_HEADING, LineKind.LEGEND) for item in lines[index + 1 : index + 3]
+        )
+        first = parse_ingredient_line(line.text)[:1]
+        if is_before_entry and first and find_exact_food(first[0].name) and first[0].unit:
+            marked[index] = replace(line, kind=LineKind.MEASURED_FOOD, ingredients=first)
+    return marked
+
+
+def mark_repeated_lines(lines: list[Line]) -> list[Line]:
+    """A phrase that fills several lines is a search keyword, a photo caption or a player's label."""
+    counts = Counter(line.text for line in lines if line.kind in (LineKind.PROSE, LineKind.PHRASE))
+    repeated = {
+        text for text, count in counts.items() if count >= MIN_REPEATED_LINE_COUNT and not has_cooking_action(text)
+    }
+    return [Line(line.text, LineKind.NOISE, line.starts_paragraph) if line.text in repeated else line for line in lines]
 
 
 def mark_link_card(lines: list[Line]) -> None:

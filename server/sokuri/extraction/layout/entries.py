@@ -6,7 +6,7 @@ from sokuri.extraction.ingredient import ExtractedIngredient
 from sokuri.extraction.ingredients.brackets import remove_parentheses, unwrap_parentheses
 from sokuri.extraction.layout.line import LineKind
 from sokuri.extraction.lexicon import find_exact_food, is_food
-from sokuri.extraction.morphology import is_clause
+from sokuri.extraction.morphology import get_last_morpheme, is_clause
 from sokuri.extraction.normalization import has_hangul
 from sokuri.extraction.prose.instructions import ENGLISH_IMPERATIVE, has_cooking_action
 from sokuri.extraction.quantities import KOREAN_VAGUE
@@ -63,8 +63,9 @@ def is_list_entry(ingredient: ExtractedIngredient) -> bool:
 def is_sentence_part(text: str) -> bool:
     words = LIST_WORDS.sub("", text).strip()
     if ACTION_ENDING.search(words):
-        return is_clause(words) or has_cooking_action(words)
-    return " " in words and is_clause(words)
+        return words.endswith(("고요", "어요", "니다")) or is_clause(words) or has_cooking_action(words)
+    last = get_last_morpheme(words) if words.count(" ") > 1 else None
+    return (last is not None and last.tag[0] == "E") or (" " in words and is_clause(words))
 
 
 def ends_with_particle(name: str) -> bool:

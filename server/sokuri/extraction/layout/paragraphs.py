@@ -1,9 +1,10 @@
 """Joins wrapped lines into paragraphs, and keeps the sentences that instruct."""
 
 import re
+from itertools import pairwise
 
 from sokuri.extraction.ingredients.brackets import remove_parentheses
-from sokuri.extraction.layout.line import Line, LineKind
+from sokuri.extraction.layout.line import FOOD_KINDS, Line, LineKind
 from sokuri.extraction.normalization import has_hangul
 from sokuri.extraction.prose.instructions import (
     NOISE,
@@ -13,40 +14,59 @@ from sokuri.extraction.prose.instructions import (
     split_sentences,
 )
 
-TEXT_KINDS = (LineKind.PROSE, LineKind.MEASURED_FOOD, LineKind.FOOD, LineKind.PHRASE)
+TEXT_KINDS = (*FOOD_KINDS, LineKind.PROSE, LineKind.PHRASE)
 TIP = re.compile(r"[\[(]?(?:tip|note|꿀?팁|참고|주의)(?![a-z가-힣])", re.IGNORECASE)
 # A Korean clause that the next paragraph continues, as around a photo: ...넣고
 OPEN_CLAUSE = re.compile(r"(?:(?<![요다]),|[고서며면에을를]|다가|[후뒤]|다음)$")
-# Below this, blank lines do not separate the steps, so each line that ends a sentence is one.
+# ...졸이면 완성! But not 양념장 완성 or 완성된 반죽.
+COMPLETION = re.compile(
+    r"(?<!념장 )(?<!소스 )(?<!육수 )(?<!반죽 )완성(?![된한])|끝(?:[!.입이]|$)|\benjoy\b", re.IGNORECASE
+)
+# With fewer, blank lines do not separate the steps, so each line that ends a sentence is one.
 MIN_PARAGRAPH_COUNT = 3
+
+
+def read_paragraph_steps(lines: list[Line], *, is_strict: bool = True) -> list[str]:
+    """Return one step for each paragraph that has an instruction.
+
+    Unless `is_strict`, as under a steps heading, advice that names a cooking action also counts.
+    """
+    is_step = is_instruction if is_strict else has_cooking_action
+    steps = []
+    for paragraph in split_paragraphs(lines):
+        sentences = [sentence for sentence in split_sentences(paragraph) if not NOISE.search(sentence)]
+        if any(map(is_step, sentences)):
+            steps.append(" ".join(filter(is_relevant, sentences)))
+    return remove_closing(steps)
+
+
+def is_relevant(sentence: str) -> bool:
+    """Within a step, keep actions, times and amounts. English verbs are too varied to list, so keep any statement."""
+    is_english_statement = not has_hangul(sentence) and not sentence.endswith(("?", "!"))
+    return is_english_statement or has_cooking_action(sentence) or any(map(str.isdigit, sentence))
+
+
+def remove_closing(steps: list[str]) -> list[str]:
+    """Drop the remarks after the step that completes the dish."""
+    completed = [count for count, step in enumerate(steps, 1) if COMPLETION.search(step) and 2 * count >= len(steps)]
+    return steps[: completed[-1]] if completed else steps
 
 
 def split_paragraphs(lines: list[Line]) -> list[str]:
     has_paragraphs = count_instruction_paragraphs(lines) >= MIN_PARAGRAPH_COUNT
-    paragraphs: list[list[str]] = []
+    paragraphs: list[list[Line]] = []
     previous: Line | None = None
     for line in lines:
-        # A keyword phrase inside a sentence can look like a heading.
+        # A search phrase inside a sentence can look like a heading.
         is_wrapped = previous is not None and not line.starts_paragraph and not is_sentence_end(previous.text)
-        if line.kind not in TEXT_KINDS and not (is_wrapped and line.kind is not LineKind.NOISE):
+        if line.kind is LineKind.NOISE or not (line.kind in TEXT_KINDS or is_wrapped):
             previous = None
             continue
         if previous is None or starts_step(previous, line, has_paragraphs=has_paragraphs):
             paragraphs.append([])
-        separator = (
-            ","
-            if paragraphs[-1]
-            and line.ingredients
-            and previous
-            and previous.ingredients
-            and not previous.text.endswith(",")
-            and previous.kind is LineKind.MEASURED_FOOD
-            else ""
-        )
-        paragraphs[-1].append(f"{separator} {line.text}")
+        paragraphs[-1].append(line)
         previous = line
-    texts = ("".join(paragraph).strip() for paragraph in paragraphs)
-    return [text for text in texts if remove_parentheses(text) and not TIP.match(text)]
+    return [text for text in map(join_lines, paragraphs) if remove_parentheses(text) and not TIP.match(text)]
 
 
 def count_instruction_paragraphs(lines: list[Line]) -> int:
@@ -63,25 +83,20 @@ def starts_step(previous: Line, line: Line, *, has_paragraphs: bool) -> bool:
     if line.marker or TIP.match(line.text):
         return True
     if line.starts_paragraph:
-        return not (OPEN_CLAUSE.search(previous.text) or previous.kind is LineKind.MEASURED_FOOD)
+        return not (is_open_clause(previous.text) or previous.kind is LineKind.MEASURED_FOOD)
     if has_paragraphs or line.text.startswith("("):
         return False
     return is_sentence_end(previous.text) or (not has_hangul(line.text) and line.text[0].isupper())
 
 
-def read_instructions(paragraph: str, *, is_strict: bool) -> str:
-    """Return the sentences of `paragraph` that belong in a step, or "" if it has no instruction.
+def is_open_clause(text: str) -> bool:
+    return OPEN_CLAUSE.search(text[-3:]) is not None
 
-    Unless `is_strict`, as under a steps heading, advice that names a cooking action is enough.
-    """
-    sentences = [sentence for sentence in split_sentences(paragraph) if not NOISE.search(sentence)]
-    if not any(map(is_instruction if is_strict else has_cooking_action, sentences)):
-        return ""
-    is_korean = has_hangul(paragraph)
-    return " ".join(
-        sentence
-        for sentence in sentences
-        if has_cooking_action(sentence)
-        or any(map(str.isdigit, sentence))
-        or not (is_korean or sentence.endswith(("?", "!")))
-    )
+
+def join_lines(lines: list[Line]) -> str:
+    """Join with spaces, and with commas between foods that had a line each."""
+    parts = [lines[0].text]
+    for previous, line in pairwise(lines):
+        is_list = previous.kind is LineKind.MEASURED_FOOD and line.kind in FOOD_KINDS and previous.text[-1] != ","
+        parts.append(f"{',' if is_list else ''} {line.text}")
+    return "".join(parts)

@@ -7,8 +7,9 @@ from itertools import pairwise
 from sokuri.extraction.ingredients.brackets import remove_parentheses
 from sokuri.extraction.ingredients.lines import remove_bullet
 from sokuri.extraction.quantities import KOREAN_VAGUE, find_quantities
-from sokuri.extraction.vocabulary import build_word_pattern
+from sokuri.extraction.vocabulary import build_word_pattern, get_words
 
+ENGLISH_VERB = f"(?i:{build_word_pattern('instructions.verbs_english')})"
 SECTION = build_word_pattern("headings.ingredients", "headings.steps")
 # ... 맛있어요 [재료] 두부 1모 만드는 법: 두부를 썬다
 INLINE_HEADING = re.compile(
@@ -20,6 +21,8 @@ INLINE_NUMBER = re.compile(
     r"(?<![\d/~(\-])(?<!\d\.)(\d{1,2})(?:\. ?(?!\d)|\) (?!\d))|([①-⑳]) ?(?![에의을를과와은는번])"
 )
 VAGUE_QUANTITY = re.compile(KOREAN_VAGUE)
+# 1 양파를 썬다, 1 Preheat the oven, or the number alone
+BARE_NUMBER = re.compile(rf"^(\d{{1,2}})(?:$| (?=[가-힣]|{ENGLISH_VERB} (?:the|a|an|in|to) ))")
 # 1. or STEP 1, with the instruction on the next line
 NUMBER_ONLY = re.compile(r"\d{1,2}[.)]|[①-⑳]|(?i:step) ?\d{1,2}[.:]?")
 # Shorter text before a heading is part of it: 양념 재료:
@@ -30,7 +33,12 @@ MAX_PARENTHESIS_LENGTH = 200
 
 def reflow_lines(lines: list[str]) -> list[str]:
     reflowed: list[str] = []
-    for line in (part for line in lines for section in split_headings(line) for part in split_numbered_items(section)):
+    for line in (
+        part
+        for line in punctuate_numbers(lines)
+        for section in split_headings(line)
+        for part in split_numbered_items(section)
+    ):
         if reflowed and is_continuation(reflowed[-1], line):
             reflowed[-1] = f"{reflowed[-1]} {line}".strip()
         else:
@@ -38,15 +46,28 @@ def reflow_lines(lines: list[str]) -> list[str]:
     return reflowed
 
 
+def punctuate_numbers(lines: list[str]) -> list[str]:
+    """Add the period to step numbers that have none, if they count up from 1."""
+    indexes: list[int] = []
+    for index, line in enumerate(lines):
+        match = BARE_NUMBER.match(line)
+        if match and int(match[1]) == len(indexes) + 1 and not any(item.unit for item in find_quantities(line[:6])):
+            indexes.append(index)
+    numbered = set(indexes) if len(indexes) > 1 else set()
+    return [BARE_NUMBER.sub(r"\1. ", line) if index in numbered else line for index, line in enumerate(lines)]
+
+
 def is_continuation(previous: str, line: str) -> bool:
     if NUMBER_ONLY.fullmatch(previous):
         return True
     if previous.count("(") > previous.count(")") and len(previous) < MAX_PARENTHESIS_LENGTH:
         return line.count(")") > line.count("(") or (previous.startswith("(") and bool(line))
-    is_name = (
-        0 < len(previous) <= MAX_NAME_LINE_LENGTH and previous[-1].isalpha() and not any(map(str.isdigit, previous))
-    )
-    return is_name and "인분" not in line and is_quantity(remove_parentheses(line).removesuffix(","))
+    last_entry = previous.rpartition(",")[2].strip()
+    if last_entry != previous and last_entry in get_words("names.modifiers_korean"):
+        # 간장 1T, 다진 | 마늘 1T
+        return bool(line)
+    is_name = len(last_entry) <= MAX_NAME_LINE_LENGTH and last_entry.replace(" ", "").isalpha()
+    return is_name and "인분" not in line and is_quantity(remove_parentheses(line).partition(", ")[0].removesuffix(","))
 
 
 def is_quantity(text: str) -> bool:

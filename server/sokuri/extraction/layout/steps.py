@@ -1,170 +1,96 @@
 """Finds the steps among classified lines."""
 
 import re
-from dataclasses import dataclass, field
 
 from sokuri.extraction.layout.headings import is_plain_step_heading
 from sokuri.extraction.layout.ingredient_lists import IngredientList
-from sokuri.extraction.layout.line import HEADING_KINDS, Line, LineKind
-from sokuri.extraction.layout.paragraphs import OPEN_CLAUSE, TIP, read_instructions, split_paragraphs
-from sokuri.extraction.prose.instructions import has_cooking_action, is_sentence_end, split_sentences
+from sokuri.extraction.layout.line import Line, LineKind
+from sokuri.extraction.layout.numbered_steps import read_numbered_steps
+from sokuri.extraction.layout.paragraphs import TEXT_KINDS, TIP, read_paragraph_steps, remove_closing
+from sokuri.extraction.prose.instructions import has_cooking_action, split_sentences
+from sokuri.extraction.prose.mentions import find_mentions
 
-# ...졸이면 완성!
-COMPLETION = re.compile(r"완성|끝(?:[!.입이]|$)|\benjoy\b", re.IGNORECASE)
-MAX_TITLE_LENGTH = 25
-TITLE_ENDINGS = ("기", "준비", "손질", "마무리", ":")
-# A lone paragraph above this length is split into one step per sentence.
+# ...썰어 주세요, ...헹궈 줍니다, unlike the past tense of an introduction
+DIRECTIVE = re.compile(r"(?:주세요|줍니다|줘요|준다|주시고요|주고요|니다)(?<!었습니다)(?<!했습니다)(?<![입랍답]니다)")
+# A lone paragraph above this length is split into one step per instruction.
 MAX_SINGLE_STEP_LENGTH = 180
 # With fewer steps before it, a tip is an aside rather than the closing section.
 MIN_STEP_COUNT_BEFORE_NOTES = 3
-
-
-@dataclass
-class NumberedItem:
-    head: Line
-    body: list[Line] = field(default_factory=list)
+# In a text with one line per paragraph, at most this share of the lines is wrapped.
+MAX_WRAPPED_SHARE = 0.1
 
 
 def find_steps(lines: list[Line], ingredient_lists: list[IngredientList]) -> list[str]:
-    """Look after the ingredient list first, because an introduction can also describe the cooking."""
+    """Read what follows the ingredient list. What precedes it is usually an introduction."""
     list_indexes = {index for ingredient_list in ingredient_lists for index in ingredient_list.indexes}
     start = min(list_indexes, default=0)
-    after = [line for index, line in enumerate(lines) if index >= start and index not in list_indexes]
-    steps = read_steps(after)
-    if steps or not start:
+    before = remove_notes(lines[:start])
+    after = remove_notes([line for index, line in enumerate(lines) if index >= start and index not in list_indexes])
+    if steps := read_marked_steps(after):
         return steps
-    earlier_steps = read_steps(lines[:start])
-    return earlier_steps if len(earlier_steps) > 1 else []
-
-
-def read_steps(lines: list[Line]) -> list[str]:
-    lines = remove_notes(lines)
-    numbered = read_numbered_steps(lines)
-    heading_indexes = (
-        index
-        for index, line in enumerate(lines)
-        if line.kind is LineKind.STEP_HEADING and is_plain_step_heading(line.text)
-    )
-    heading_index = next(heading_indexes, None)
-    if len(numbered) > 1:
-        return numbered
-    paragraphs = split_paragraphs(lines[heading_index:])
-    steps = [
-        step for paragraph in paragraphs if (step := read_instructions(paragraph, is_strict=heading_index is None))
+    steps = split_single_step(read_paragraph_steps(after))
+    # A blogger can wash and blanch first, and list the seasoning only where it is used.
+    earlier_steps = read_marked_steps(before) or [
+        step for step in read_paragraph_steps(before) if not steps or DIRECTIVE.search(step)
     ]
-    return split_single_step(remove_closing(steps))
+    return earlier_steps + steps if len(earlier_steps) > 1 else steps
+
+
+def read_marked_steps(lines: list[Line]) -> list[str]:
+    """Return the steps that have numbers or a heading."""
+    if len(numbered := read_numbered_steps(lines)) > 1:
+        return numbered
+    for index, line in enumerate(lines):
+        if line.kind is LineKind.STEP_HEADING and is_plain_step_heading(line.text):
+            section = lines[index + 1 :]
+            return split_single_step(read_line_steps(section) or read_paragraph_steps(section, is_strict=False))
+    return []
+
+
+def read_line_steps(lines: list[Line]) -> list[str]:
+    """If each line is its own paragraph, the author has delimited the steps, so keep all that concern a food."""
+    if sum(not line.starts_paragraph for line in lines[1:]) > MAX_WRAPPED_SHARE * len(lines):
+        return []
+    texts = [line.text for line in lines if line.kind in TEXT_KINDS and not TIP.match(line.text)]
+    action_indexes = [index for index, text in enumerate(texts) if has_cooking_action(text)]
+    if not action_indexes:
+        return []
+    candidates = texts[action_indexes[0] : action_indexes[-1] + 1]
+    return remove_closing([text for text in candidates if has_cooking_action(text) or find_mentions(text)])
 
 
 def split_single_step(steps: list[str]) -> list[str]:
     if len(steps) != 1 or len(steps[0]) <= MAX_SINGLE_STEP_LENGTH:
         return steps
-    sentences: list[str] = []
+    groups: list[list[str]] = []
     for sentence in split_sentences(steps[0]):
-        if has_cooking_action(sentence) or not sentences:
-            sentences.append(sentence)
-        else:
-            sentences[-1] += f" {sentence}"
-    return sentences
+        if not groups or has_cooking_action(sentence):
+            groups.append([])
+        groups[-1].append(sentence)
+    return [" ".join(sentences) for sentences in groups]
 
 
 def remove_notes(lines: list[Line]) -> list[Line]:
-    """Drop each section of tips, up to the next heading or the next number of the steps."""
+    """Drop each section of tips, credits or related posts."""
     kept: list[Line] = []
-    last_number = instruction_count = 0
     notes: list[Line] = []
+    last_number = step_count = 0
     for line in lines:
-        is_aside = (
-            instruction_count < MIN_STEP_COUNT_BEFORE_NOTES
-            and len(notes) > 1
-            and line.starts_paragraph
-            and line.number is None
-        )
-        is_next_step = (
-            line.number == last_number + 1
-            and (not notes or notes[-1].number != last_number)
-            and (last_number > 0 or len(notes) > 1)
-        )
-        if line.kind is LineKind.NOTE_HEADING or (
-            notes and not (is_aside or is_next_step or line.kind is LineKind.STEP_HEADING)
-        ):
+        if line.kind is LineKind.NOTE_HEADING or (notes and not ends_notes(notes, line, last_number, step_count)):
             notes.append(line)
             continue
         notes = []
         kept.append(line)
         last_number = line.number or last_number
-        instruction_count += line.kind is LineKind.PROSE and has_cooking_action(line.text)
+        step_count += line.kind is LineKind.PROSE and has_cooking_action(line.text)
     return kept
 
 
-def read_numbered_steps(lines: list[Line]) -> list[str]:
-    sequences: list[list[NumberedItem]] = []
-    for line in lines:
-        if line.number is not None:
-            if not sequences or (
-                line.number <= 1 and sequences[-1][-1].head.marker == line.marker and sequences[-1][-1].head.number
-            ):
-                sequences.append([])
-            sequences[-1].append(NumberedItem(line))
-        elif sequences:
-            sequences[-1][-1].body.append(line)
-    steps = []
-    for items in sequences:
-        texts = [text for item in items if (text := read_item(item, is_last=item is items[-1]))]
-        # Other numbered lists are rankings, tips and event rules.
-        if 2 * sum(map(has_cooking_action, texts)) >= len(texts):
-            steps += texts
-    return steps
-
-
-def read_item(item: NumberedItem, *, is_last: bool) -> str:
-    """Return the item's own paragraph, followed by the instructions in the paragraphs below it."""
-    wrapped_count = count_wrapped_lines(item, is_last=is_last)
-    head = " ".join(line.text for line in [item.head, *item.body[:wrapped_count]])
-    is_title = is_item_title(item) and not wrapped_count
-    if is_last and not is_title:
-        return head
-    paragraphs = split_paragraphs(item.body[wrapped_count:])
-    details = remove_closing(
-        [text for paragraph in paragraphs if (text := read_instructions(paragraph, is_strict=True))]
-    )
-    if not is_title:
-        return " ".join([head, *details])
-    return f"{head.rstrip(':')}: {' '.join(details)}" if details else head if item.head.kind is LineKind.PROSE else ""
-
-
-def is_item_title(item: NumberedItem) -> bool:
-    """2. 양념장 만들기"""
-    text = item.head.text
-    if len(text) > MAX_TITLE_LENGTH or item.head.kind is LineKind.MEASURED_FOOD:
-        return False
-    if item.head.kind in HEADING_KINDS or text.endswith(TITLE_ENDINGS):
-        return True
-    is_alone = not item.body or item.body[0].starts_paragraph or item.body[0].text[:1].isupper()
-    return is_alone and not is_sentence_end(text) and not OPEN_CLAUSE.search(text)
-
-
-def count_wrapped_lines(item: NumberedItem, *, is_last: bool) -> int:
-    if is_item_title(item):
-        return 0
-    previous = item.head
-    for count, line in enumerate(item.body):
-        is_open = not is_sentence_end(previous.text)
-        if line.kind in (
-            LineKind.NOISE,
-            LineKind.STEP_HEADING,
-            LineKind.GROUP_HEADING,
-            LineKind.INGREDIENT_HEADING,
-        ) or TIP.match(line.text):
-            return count
-        if line.starts_paragraph and not (is_open and previous.text.endswith((",", "고", "서"))):
-            return count
-        if is_last and not is_open and not (line.text.startswith("(") or line.marker == "※"):
-            return count
-        previous = line
-    return len(item.body)
-
-
-def remove_closing(steps: list[str]) -> list[str]:
-    """Drop the remarks after the step that completes the dish."""
-    completed = [index for index, step in enumerate(steps) if COMPLETION.search(step) and 2 * (index + 1) > len(steps)]
-    return steps[: completed[-1] + 1] if completed else steps
+def ends_notes(notes: list[Line], line: Line, last_number: int, step_count: int) -> bool:
+    """`last_number` and `step_count` describe the steps before `notes`, whose first line is the heading."""
+    has_text = len(notes) > 1
+    if line.number is not None:
+        continues_notes = notes[-1].number == line.number - 1 or (line.number == 1 and not has_text)
+        return line.number == last_number + 1 and not continues_notes
+    is_after_aside = has_text and line.starts_paragraph and step_count < MIN_STEP_COUNT_BEFORE_NOTES
+    return is_after_aside or line.kind is LineKind.STEP_HEADING

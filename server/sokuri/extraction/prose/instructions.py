@@ -10,6 +10,7 @@ from sokuri.extraction.vocabulary import build_word_pattern, get_words
 NOISE = re.compile(build_word_pattern("headings.noise"), re.IGNORECASE)
 SUGGESTION = re.compile(build_word_pattern("instructions.suggestions_korean"))
 REVIEW_WORD = re.compile(build_word_pattern("instructions.reviews"), re.IGNORECASE)
+CRAFT_WORD = re.compile(rf"(?<![A-Za-z]){build_word_pattern('instructions.crafts')}(?![A-Za-z])", re.IGNORECASE)
 MIN_REVIEW_WORD_COUNT = 3
 # A verb at the start of a clause: "Whisk the eggs", "In a bowl, mash", "we're going to dunk"
 ENGLISH_IMPERATIVE = re.compile(

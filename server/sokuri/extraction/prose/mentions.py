@@ -17,8 +17,10 @@ CONTEXT_LENGTH = 40
 KOREAN_WORD = re.compile(r"[가-힣]+")
 ENGLISH_WORD = re.compile(r"[A-Za-zÀ-ÿ]+(?:-[A-Za-z]+)?")
 PARTICLES = ("", "을", "를", "은", "는", "이", "가", "도", "과", "와", "랑", "이랑", "하고", "에", "만", "으로", "로", "부터", "까지", "이나", "나", "에다", "에다가", "넣고", "넣어")  # fmt: skip
-# The words between a name and its quantity: 간장은 밥숟가락으로 한 2스푼
-KOREAN_GAP = re.compile(rf"[ (:]*(?:(?:{build_word_pattern('names.measure_modifiers')}|한|딱|\d+ml|이렇게) ?){{0,3}}")
+# The words between a name and its quantity: 간장은 밥숟가락으로 한 2스푼, 파(흰 부분 1대)
+KOREAN_GAP = re.compile(
+    rf"(?: ?\([가-힣 ]{{1,8}} (?=\d))?[ (:]*(?:(?:{build_word_pattern('names.measure_modifiers')}|한|딱|\d+ml|이렇게) ?){{0,3}}"
+)
 KOREAN_VAGUE_WORD = re.compile(rf" ?({KOREAN_VAGUE})(?![가-힣])")
 # A food that is replaced, absent, or only a flavour or a tool: 설탕 대신, 마늘 향, 감자 칼
 KOREAN_NON_USE = re.compile(r" ?(?:대신|없|말고|맛|향|냄새|칼로|크기|모양|생략|안 넣)")
@@ -86,10 +88,9 @@ def find_korean_mentions(sentence: str) -> Iterator[ExtractedIngredient]:
         start = extend_over_modifiers(sentence, words, index, position, "names.modifiers_korean")
         quantity = read_korean_quantity(sentence, word_end, quantities)
         position = max(word_end, quantity.end)
-        is_excluded = (
-            KOREAN_NON_USE.match(sentence, word_end)
-            or (WATER_AS_LOCATION.search(sentence[start:word_end])
-            and get_food_key(sentence[word.start() : name_end]) == "water")
+        is_excluded = KOREAN_NON_USE.match(sentence, word_end) or (
+            WATER_AS_LOCATION.search(sentence[start:word_end])
+            and get_food_key(sentence[word.start() : name_end]) == "water"
         )
         if quantity.amount is not None or not is_excluded:
             yield create_mention(sentence[start:name_end], quantity, sentence[start:position])
@@ -176,8 +177,7 @@ def extend_over_modifiers(
             word.start() < min_start
             or word.end() + 1 != start
             or word[0].lower() not in get_words(vocabulary_key)
-            or (word.start() == 0
-            and word[0].lower() in get_words("instructions.verbs_english"))
+            or (word.start() == 0 and word[0].lower() in get_words("instructions.verbs_english"))
         ):
             break
         start = word.start()
