@@ -1,4 +1,5 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
+from typing import Self
 
 
 @dataclass(frozen=True)
@@ -13,3 +14,12 @@ class ExtractedIngredient:
     original_text: str = ""
     # The quantity may be an OCR error.
     needs_review: bool = False
+
+    @property
+    def has_quantity(self) -> bool:
+        return self.amount is not None or bool(self.unit)
+
+    def with_quantity_of(self, other: "ExtractedIngredient") -> Self:
+        return replace(
+            self, amount=other.amount, amount_max=other.amount_max, unit=other.unit, needs_review=other.needs_review
+        )

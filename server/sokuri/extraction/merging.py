@@ -1,7 +1,5 @@
 """Combines what each origin contributes: a description often has the list while only the speech has the steps."""
 
-from dataclasses import replace
-
 from sokuri.extraction.ingredient import ExtractedIngredient
 from sokuri.extraction.lexicon import get_food_key
 from sokuri.extraction.prose.mentions import merge_mentions
@@ -31,13 +29,9 @@ def add_stated_amounts(
     completed = []
     for ingredient in ingredients:
         # `pop` counts the amount once if the food is listed twice.
-        sources = [] if ingredient.unit else list(stated.pop(get_food_key(ingredient.name), {}).values())
-        completed.append(copy_quantity(sources[0], ingredient) if len(sources) == 1 else ingredient)
+        sources = [] if ingredient.has_quantity else list(stated.pop(get_food_key(ingredient.name), {}).values())
+        completed.append(ingredient.with_quantity_of(sources[0]) if len(sources) == 1 else ingredient)
     return completed
-
-
-def copy_quantity(source: ExtractedIngredient, target: ExtractedIngredient) -> ExtractedIngredient:
-    return replace(source, name=target.name, group=target.group, note=target.note)
 
 
 def select_steps(parts: list[PartialRecipe]) -> list[str]:

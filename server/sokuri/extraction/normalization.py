@@ -25,6 +25,8 @@ PUNCTUATION = str.maketrans("⁄∕∼〜’‘ㆍᆞ・👉➡➔⇒", "//~~''�
 HANGUL = re.compile("[가-힣]")
 # Pictographs, dingbats, arrows, shapes and reference marks
 SYMBOLS = "\U0001f000-\U0001faff\u2190-\u21ff\u2300-\u23ff\u2500-\u2775\u2794-\u27bf\u2b00-\u2bff※‼⁉•™®"
+# 훨~씬
+DRAWN_OUT_SYLLABLE = re.compile(r"(?<=[가-힣])(?<![요다])~++(?=[가-힣])")
 # 😋, ^^, ㅎㅎ, :)
 DECORATION = re.compile(
     f"(?:(?![→])[{SYMBOLS}])+|\\^[_.]?\\^+|[ㅋㅎㅠㅜ]+|[:;]-?[)D](?!\\w)|[>+]_+[<+]?|(?<!\\d)~+(?! ?\\d)"
@@ -50,14 +52,7 @@ def collapse_spaces(text: str) -> str:
 
 
 def remove_decoration(text: str) -> str:
-    return collapse_spaces(
-        DECORATION.sub(lambda match: "" if match[0].startswith("~") and is_inside_word(match) else " ", text)
-    )
-
-
-def is_inside_word(match: re.Match[str]) -> bool:
-    """훨~씬"""
-    return match.string[match.end() : match.end() + 1].isalpha() and match.string[match.start() - 1] not in "요다"
+    return collapse_spaces(DECORATION.sub(" ", DRAWN_OUT_SYLLABLE.sub("", text)))
 
 
 def has_hangul(text: str) -> bool:

@@ -4,20 +4,13 @@ import re
 from collections.abc import Iterable
 from dataclasses import dataclass
 
+from sokuri.extraction.ingredient import ExtractedIngredient
 from sokuri.extraction.lexicon import find_exact_food
-from sokuri.extraction.vocabulary import build_alternation, build_word_pattern, get_words
-from sokuri.foods.units import Dimension, get_units
+from sokuri.extraction.vocabulary import build_alternation, build_word_pattern, get_table, get_words
+from sokuri.foods.units import Dimension, find_unit, get_units
 
-NATIVE_NUMERALS: dict[str, tuple[float, float | None]] = {
-    "반의반": (0.25, None), "반": (0.5, None), "한": (1, None), "두": (2, None), "세": (3, None), "네": (4, None),
-    "다섯": (5, None), "여섯": (6, None), "일곱": (7, None), "여덟": (8, None), "아홉": (9, None), "열": (10, None),
-    "한두": (1, 2), "두세": (2, 3), "서너": (3, 4), "세네": (3, 4), "대여섯": (5, 6),
-}  # fmt: skip
-ENGLISH_NUMERALS = {
-    "a quarter": 0.25, "quarter": 0.25, "half a": 0.5, "half an": 0.5, "half of a": 0.5, "a half": 0.5, "half": 0.5,
-    "a": 1, "an": 1, "one": 1, "two": 2, "three": 3, "four": 4, "five": 5, "six": 6, "seven": 7, "eight": 8,
-    "nine": 9, "ten": 10, "twelve": 12, "a dozen": 12, "one and a half": 1.5, "two and a half": 2.5,
-}  # fmt: skip
+NATIVE_NUMERALS = get_table("quantities.numerals_korean")
+# Vague in size, but counted: 세 꼬집
 COUNTED_VAGUE_UNITS = frozenset(["꼬집", "자밤", "번", "톡", "pinch", "pinches", "dash", "dashes"])
 AMOUNT_DECIMALS = 3
 
@@ -66,8 +59,9 @@ NATIVE_QUANTITY = re.compile(
     rf"(?P<numeral>{build_alternation(NATIVE_NUMERALS)}) ?(?P<unit>{KOREAN_UNIT}|[Tt]\b)(?P<half> ?반(?![가-힣]))?"
     r"|(?<![가-힣])(?P<bare>하나|반)(?=$|[,)])"
 )
+# 10분, 180도, 9호
 OTHER_MEASURE_AFTER_NUMBER = re.compile(rf" ?{OTHER_MEASURE}")
-NUMBER_PARTS = re.compile(r"(?:(\d+)(?:[^\d/]+))?(\d+) ?/ ?(\d+)")
+DIGITS = re.compile(r"\d+")
 
 
 @dataclass(frozen=True)
@@ -75,8 +69,17 @@ class Quantity:
     amount: float | None
     amount_max: float | None = None
     unit: str = ""
+    # The span in the parsed text.
     start: int = 0
     end: int = 0
+
+    def create_ingredient(self, name: str, *, original_text: str, note: str = "") -> ExtractedIngredient:
+        return ExtractedIngredient(
+            name, self.amount, self.amount_max, self.unit, note=note, original_text=original_text
+        )
+
+
+NO_QUANTITY = Quantity(None)
 
 
 def standardize_numbers(text: str) -> str:
@@ -86,9 +89,8 @@ def standardize_numbers(text: str) -> str:
 def parse_number(text: str) -> float:
     if "/" not in text:
         return float(text.replace(",", ""))
-    parts = NUMBER_PARTS.fullmatch(text)
-    assert parts, f"NUMBER matched text={text!r}, which NUMBER_PARTS does not."
-    whole, numerator, denominator = (int(part or 0) for part in parts.groups())
+    *wholes, numerator, denominator = map(int, DIGITS.findall(text))
+    whole = sum(wholes)
     if not whole and is_unspaced_mixed_number(numerator, denominator):
         whole, numerator = divmod(numerator, 10)
     return round(whole + numerator / denominator, AMOUNT_DECIMALS)
@@ -122,12 +124,11 @@ def read_numeric_quantity(match: re.Match[str]) -> Quantity | None:
         return None
     amount = parse_number(match["low"]) + (0.5 if match["half"] else 0)
     amount_max = parse_number(match["high"]) if match["high"] else None
-    if match["low_unit"] and match["low_unit"] != unit:
+    if match["low_unit"] and find_unit(match["low_unit"]) is not find_unit(unit):
         # Not a range: 1컵 - 200ml
         return Quantity(amount, None, match["low_unit"], match.start(), end)
-    if amount_max is not None and amount_max <= amount:
-        amount, amount_max = amount_max, amount if amount > amount_max else None
-    return Quantity(amount, amount_max, unit, match.start(), end)
+    low, high = sorted([amount, amount_max or amount])
+    return Quantity(low, high if high > low else None, unit, match.start(), end)
 
 
 def read_native_quantity(match: re.Match[str]) -> Quantity | None:
@@ -140,8 +141,8 @@ def read_native_quantity(match: re.Match[str]) -> Quantity | None:
         return None
     if word_prefix[-1:].isalpha() and not find_exact_food(word_prefix):
         return None
-    amount, amount_max = NATIVE_NUMERALS[match["numeral"]]
-    return Quantity(amount + (0.5 if match["half"] else 0), amount_max, match["unit"], *match.span())
+    amount, *amount_max = NATIVE_NUMERALS[match["numeral"]]
+    return Quantity(amount + (0.5 if match["half"] else 0), max(amount_max, default=None), match["unit"], *match.span())
 
 
 def starts_with_food(text: str) -> bool:

@@ -7,14 +7,15 @@ from sokuri.extraction.document import Origin
 from sokuri.extraction.ingredient import ExtractedIngredient
 from sokuri.extraction.layout.classification import classify_lines
 from sokuri.extraction.layout.ingredient_lists import IngredientList, find_ingredient_lists
-from sokuri.extraction.layout.line import FOOD_KINDS, HEADING_KINDS, Line, LineKind
+from sokuri.extraction.layout.line import FOOD_KINDS, HEADING_KINDS, NAME_KINDS, Line, LineKind
 from sokuri.extraction.layout.paragraphs import split_paragraphs
 from sokuri.extraction.layout.steps import find_steps
 from sokuri.extraction.lexicon import get_food_key
 from sokuri.extraction.normalization import has_hangul, normalize_lines
 from sokuri.extraction.ocr import review_ingredients
-from sokuri.extraction.prose.instructions import is_review, split_sentences
+from sokuri.extraction.prose.instructions import is_review
 from sokuri.extraction.prose.mentions import find_ingredients, find_mentions, merge_mentions
+from sokuri.extraction.prose.sentences import split_sentences
 from sokuri.extraction.prose.speech import COOKING_CONDITION, select_spoken_steps, split_spoken_sentences
 from sokuri.extraction.servings import find_servings
 from sokuri.extraction.titles import HASHTAG, is_dish_name
@@ -86,9 +87,10 @@ def find_introduction(texts: list[str], lines: list[Line], ingredient_lists: lis
     headings = [
         line.text
         for line in lines[list_start:]
-        if line.kind in HEADING_KINDS or (line.ingredients and line.text not in listed and is_dish_name(line.text))
+        if (line.kind in HEADING_KINDS and has_hangul(line.text))
+        or (line.kind in NAME_KINDS and line.text not in listed and is_dish_name(line.text))
     ]
-    parts = (opening, [*filter(has_hangul, headings)], HASHTAG.findall(" ".join(texts)))
+    parts = (opening, headings, HASHTAG.findall(" ".join(texts)))
     return [text for part in parts for text in part[:MAX_INTRODUCTION_LINE_COUNT]]
 
 
@@ -108,7 +110,8 @@ def read_prose_recipe(lines: list[Line]) -> PartialRecipe:
         if has_marked_steps
         else find_ingredients(sentences)
     )
-    mentions = [*(mention for mention in find_enumerations(lines) if mention not in mentions), *mentions]
+    step_mentions = set(mentions)
+    mentions = [*(mention for mention in find_enumerations(lines) if mention not in step_mentions), *mentions]
     ingredients = merge_mentions(mentions, keep_repeated_amounts=True)
     if describes_recipe(ingredients, steps):
         return PartialRecipe(Reliability.PROSE, ingredients, steps, mentions=mentions)
@@ -118,8 +121,13 @@ def read_prose_recipe(lines: list[Line]) -> PartialRecipe:
 def find_enumerations(lines: list[Line]) -> list[ExtractedIngredient]:
     """Return the measured foods of sentences that have several, such as 감자 2개랑 양파 1개만 있으면 돼요."""
     sentences = split_all(split_paragraphs(lines))
-    measured = ([item for item in find_mentions(sentence) if item.amount is not None] for sentence in sentences)
-    return [mention for mentions in measured if len(mentions) >= MIN_MENTIONED_AMOUNT_COUNT for mention in mentions]
+    measured = ([item for item in find_mentions(sentence) if item.has_quantity] for sentence in sentences)
+    return [
+        mention
+        for mentions in measured
+        if count_amounts(mentions) >= MIN_MENTIONED_AMOUNT_COUNT
+        for mention in mentions
+    ]
 
 
 def select_unheaded_recipe(listed: PartialRecipe, prose: PartialRecipe) -> PartialRecipe:

@@ -57,7 +57,7 @@ def clean_title(recipe_name: str) -> str:
 
 def is_dish_name(text: str) -> bool:
     last_word = text.rpartition(" ")[2]
-    return read_korean_dish(last_word) == last_word or last_word.lower() in get_words("titles.dishes_english")
+    return bool(read_korean_dish(last_word)) or last_word.lower() in get_words("titles.dishes_english")
 
 
 def split_segments(text: str) -> list[str]:

@@ -19,9 +19,10 @@ def get_words(key: str) -> frozenset[str]:
     return frozenset(read_data_file(file_name)[list_name])
 
 
-def get_replacements(key: str) -> Mapping[str, str]:
+def get_table(key: str) -> Mapping[str, Any]:
     file_name, table_name = key.split(".")
-    return dict(read_data_file(file_name)[table_name])
+    table: Mapping[str, Any] = read_data_file(file_name)[table_name]
+    return table
 
 
 def build_alternation(words: Iterable[str]) -> str:

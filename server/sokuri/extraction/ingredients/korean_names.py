@@ -16,16 +16,21 @@ SHORT_ALTERNATIVE = re.compile(r"(\S+)나 (.+)")
 # 우유 milk, Milk 우유
 TRAILING_TRANSLATION = re.compile(r"(?<=[가-힣]) ?[A-Za-z][A-Za-z '&-]+$")
 LEADING_TRANSLATION = re.compile(r"^[A-Za-z][a-z][A-Za-z '&-]* (?=[가-힣])")
-# 굴소스 듬뿍, 대파 잘게 다진, 닭 10호
+NOTE_WORD = build_word_pattern("names.measure_modifiers", "names.preparations_korean")
+# 굴소스 듬뿍, 대파 잘게 다진, 감자 大, 닭 10호
 TRAILING_NOTE = re.compile(
-    rf"(?: {build_word_pattern('names.measure_modifiers', 'names.preparations_korean')}"
-    r"|(?<=[가-힣])(?:작은|큰) ?것| ?[大中小×]| [xX]| ?\d[\d.~x×*]{0,6} ?(?:호|cm|센티|센치|mm)(?: ?(?:짜리|크기|길이))?)$"
+    rf"(?: {NOTE_WORD}|(?<=[가-힣])(?:작은|큰) ?것| ?[大中小×]| [xX]"
+    r"| ?\d[\d.~x×*]{0,6} ?(?:호|cm|센티|센치|mm)(?: ?(?:짜리|크기|길이))?)$"
 )
 # 큰 양파, 색 내기용 고춧가루
-LEADING_NOTE = re.compile(
-    rf"(?:{build_word_pattern('names.sizes_korean')}|그리고|및|선택|옵션|취향껏|기호에 ?따라|취향에 ?따라|.{{1,20}} \S{{0,5}}기용) (?=\S)"
-)
+LEADING_NOTE = re.compile(rf"(?:{build_word_pattern('names.prefixes_korean')}|.{{1,20}} \S{{0,5}}기용) (?=\S)")
+# 작은 것, 등
+NOTE_ONLY = re.compile(rf"(?:{NOTE_WORD} ?){{1,3}}|등등?|끝")
 MAX_TRAILING_NOTE_COUNT = 5
+
+
+def is_name(text: str) -> bool:
+    return bool(text) and not NOTE_ONLY.fullmatch(text)
 
 
 def split_name(text: str) -> tuple[str, str]:

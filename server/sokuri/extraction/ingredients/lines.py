@@ -20,9 +20,8 @@ BRACKETED_LABEL = re.compile(r"[\[<《〈【{]([^\[\]<>《》〈〉【】{}]{1,4
 # 소스: 간장 1큰술, 양념) 간장 1큰술, 양념장 - 간장 1큰술
 COLON_LABEL = re.compile(r"([^:,]{1,40}?) ?(?::|(?<=[가-힣])\)| [-–=](?= )) ?(?=\S)")
 # 양념장 간장 1큰술, (양념) 간장 1큰술
-BARE_LABEL = re.compile(
-    rf"\(?((?:[가-힣]{{1,6}} ?)??{build_word_pattern('headings.ingredients', 'headings.groups')}(?: ?재료)?)\)?(?: ?\([^()]{{1,20}}\))? (?=[가-힣])"
-)
+LABEL_WORD = build_word_pattern("headings.ingredients", "headings.groups")
+BARE_LABEL = re.compile(rf"\(?((?:[가-힣]{{1,6}} ?)??{LABEL_WORD}(?: ?재료)?)\)?(?: ?\([^()]{{1,20}}\))? (?=[가-힣])")
 # 2 tbsp gochugaru 고춧가루
 ENGLISH_START = re.compile(rf"{NUMBER} ?(?:{LATIN_UNIT})? ?[A-Za-z]{{3}}")
 
@@ -76,7 +75,7 @@ def take_leading_label(label: str, entries: str) -> tuple[str, str]:
 
 
 def is_bare_label(label: str, entries: str) -> bool:
-    """In `소스 간장 1큰술` the first word is a group, but in `소 안심 200g` and `크림 치즈 50g` it is part of the name."""
+    """In `소스 간장 1큰술` the first word is a group, but in `크림 치즈 50g` it is part of the name."""
     ingredients = parse_korean_list(entries)
     if len(label) == 1 or not ingredients or not is_food(ingredients[0].name):
         return False

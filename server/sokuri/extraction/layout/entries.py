@@ -4,6 +4,7 @@ import re
 
 from sokuri.extraction.ingredient import ExtractedIngredient
 from sokuri.extraction.ingredients.brackets import remove_parentheses, unwrap_parentheses
+from sokuri.extraction.ingredients.korean_names import NOTE_WORD
 from sokuri.extraction.layout.line import LineKind
 from sokuri.extraction.lexicon import find_exact_food, is_food
 from sokuri.extraction.morphology import get_last_morpheme, is_clause
@@ -19,7 +20,7 @@ MAX_ENGLISH_NAME_WORD_COUNT = 7
 REMARK = re.compile(r"(?:[*※→]| - ).*")
 # Words after a name that have a verb's grammar but belong to a list: 있으면 적당량, 1개 채썰기
 LIST_WORDS = re.compile(
-    rf"{KOREAN_VAGUE}|(?<!\S){build_word_pattern('names.measure_modifiers', 'names.preparations_korean', 'names.modifiers_korean')}(?!\S)"
+    rf"{KOREAN_VAGUE}|(?<!\S)(?:{NOTE_WORD}|{build_word_pattern('names.modifiers_korean')})(?!\S)"
     r"|(?:썰기|썰어서|다지기|다져서|갈기|갈아서)(?: 준비)?$"
 )
 # 넣고, 볶기, 투하
@@ -44,7 +45,7 @@ def classify_entries(text: str, ingredients: list[ExtractedIngredient]) -> LineK
 
 def is_measured(ingredient: ExtractedIngredient) -> bool:
     if is_food(ingredient.name):
-        return ingredient.amount is not None or bool(ingredient.unit)
+        return ingredient.has_quantity
     return find_unit(ingredient.unit) is not None and ingredient.amount is not None
 
 

@@ -10,13 +10,15 @@ from sokuri.extraction.servings import SERVINGS
 from sokuri.extraction.vocabulary import build_word_pattern
 
 MAX_HEADING_LENGTH = 40
+MAX_DECORATED_LENGTH = 120
 MAX_HEADING_WORD_COUNT = 4
 # 차지키소스 is a group or a bought sauce, depending on the lines around it.
 SAUCE_NAME = re.compile(r"(?:(?<! )(?:소스|시럽|크림|국물|육수|드레싱)|[소속]| (?i:sauce|broth|seasoning))$")
 PUNCTUATION = re.compile(r"[^\w'& ]|_")
 # [ 1스푼 = 10ml ], 2인분 기준, for 12
 QUALIFIER = re.compile(
-    rf"\[[^\[\]]*=[^\[\]]*\]|(?:약 ?)?(?:{SERVINGS.pattern})(?: ?(?:기준|분량))?| for \d+\b|\S+ ?기준$", re.IGNORECASE
+    rf"\[[^\[\]]*=[^\[\]]*\]|(?:약 ?)?(?:{SERVINGS.pattern})(?: ?(?:기준|분량))?| for \d+\b|\S{{1,12}} ?기준$",
+    re.IGNORECASE,
 )
 BRACKETED = re.compile(r"[\[<《〈【{(][^\d]{1,30}[\]>》〉】})]:?|[^\d]{1,40}:")
 
@@ -35,7 +37,7 @@ FOR_THE = re.compile(r"for (?:the )?\w+(?: \w+){0,3}$|to (?:serve|garnish|finish
 
 
 def get_heading_text(text: str) -> str:
-    words = remove_parentheses(text) or text
+    words = (remove_parentheses(text) or text)[:MAX_DECORATED_LENGTH]
     return collapse_spaces(PUNCTUATION.sub(" ", QUALIFIER.sub(" ", words) or words))
 
 

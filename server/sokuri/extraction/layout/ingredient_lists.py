@@ -81,7 +81,7 @@ def read_list(lines: list[Line], indexes: range) -> IngredientList:
 
 def is_label(line: Line, following: Line, *, is_first: bool) -> bool:
     """Return whether a name without a quantity titles the lines after it: Chutney Mayo, *떡볶이."""
-    if not line.ingredients or "," in line.text or any(item.amount or item.unit for item in line.ingredients):
+    if not line.ingredients or "," in line.text or any(item.has_quantity for item in line.ingredients):
         return False
     if line.marker and line.marker == following.marker:
         return False

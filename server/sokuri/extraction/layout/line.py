@@ -22,6 +22,7 @@ class LineKind(Enum):
 
 
 FOOD_KINDS = (LineKind.MEASURED_FOOD, LineKind.FOOD)
+NAME_KINDS = (LineKind.FOOD, LineKind.PHRASE)
 HEADING_KINDS = (LineKind.INGREDIENT_HEADING, LineKind.GROUP_HEADING, LineKind.STEP_HEADING)
 
 

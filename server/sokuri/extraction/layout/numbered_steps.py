@@ -4,7 +4,8 @@ from dataclasses import dataclass, field
 
 from sokuri.extraction.layout.line import HEADING_KINDS, Line, LineKind
 from sokuri.extraction.layout.paragraphs import TIP, is_open_clause, join_lines, read_paragraph_steps
-from sokuri.extraction.prose.instructions import has_cooking_action, is_sentence_end
+from sokuri.extraction.prose.instructions import has_cooking_action
+from sokuri.extraction.prose.sentences import is_sentence_end
 
 MAX_TITLE_LENGTH = 25
 TITLE_ENDINGS = ("기", "준비", "손질", "마무리", ":")

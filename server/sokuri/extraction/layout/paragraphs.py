@@ -6,13 +6,8 @@ from itertools import pairwise
 from sokuri.extraction.ingredients.brackets import remove_parentheses
 from sokuri.extraction.layout.line import FOOD_KINDS, Line, LineKind
 from sokuri.extraction.normalization import has_hangul
-from sokuri.extraction.prose.instructions import (
-    NOISE,
-    has_cooking_action,
-    is_instruction,
-    is_sentence_end,
-    split_sentences,
-)
+from sokuri.extraction.prose.instructions import NOISE, has_cooking_action, is_instruction
+from sokuri.extraction.prose.sentences import is_sentence_end, split_sentences
 
 TEXT_KINDS = (*FOOD_KINDS, LineKind.PROSE, LineKind.PHRASE)
 TIP = re.compile(r"[\[(]?(?:tip|note|꿀?팁|참고|주의)(?![a-z가-힣])", re.IGNORECASE)

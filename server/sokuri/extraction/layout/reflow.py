@@ -13,7 +13,7 @@ ENGLISH_VERB = f"(?i:{build_word_pattern('instructions.verbs_english')})"
 SECTION = build_word_pattern("headings.ingredients", "headings.steps")
 # ... 맛있어요 [재료] 두부 1모 만드는 법: 두부를 썬다
 INLINE_HEADING = re.compile(
-    rf"(?<![A-Za-z])(?:[\[<《【]{SECTION}[^\[\]<>:]{{0,12}}[\]>》】] ?:?|(?<![가-힣]){SECTION}(?: ?\([^()]{{1,24}}\))? ?:)",
+    rf"[\[<《【]{SECTION}[^\[\]<>:]{{0,12}}[\]>》】] ?:?|(?<![A-Za-z가-힣]){SECTION}(?: ?\([^()]{{1,24}}\))? ?:",
     re.IGNORECASE,
 )
 # 1. 썬다 2. 볶는다
@@ -33,12 +33,8 @@ MAX_PARENTHESIS_LENGTH = 200
 
 def reflow_lines(lines: list[str]) -> list[str]:
     reflowed: list[str] = []
-    for line in (
-        part
-        for line in punctuate_numbers(lines)
-        for section in split_headings(line)
-        for part in split_numbered_items(section)
-    ):
+    sections = (section for line in punctuate_numbers(lines) for section in split_headings(line))
+    for line in (item for section in sections for item in split_numbered_items(section)):
         if reflowed and is_continuation(reflowed[-1], line):
             reflowed[-1] = f"{reflowed[-1]} {line}".strip()
         else:
@@ -78,7 +74,7 @@ def is_quantity(text: str) -> bool:
 
 
 def split_headings(line: str) -> list[str]:
-    boundaries = []
+    boundaries: list[int] = []
     for match in INLINE_HEADING.finditer(line):
         if match.start() <= MAX_HEADING_PREFIX_LENGTH and not boundaries:
             boundaries.append(match.end())

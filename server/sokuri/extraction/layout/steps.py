@@ -7,8 +7,9 @@ from sokuri.extraction.layout.ingredient_lists import IngredientList
 from sokuri.extraction.layout.line import Line, LineKind
 from sokuri.extraction.layout.numbered_steps import read_numbered_steps
 from sokuri.extraction.layout.paragraphs import TEXT_KINDS, TIP, read_paragraph_steps, remove_closing
-from sokuri.extraction.prose.instructions import has_cooking_action, split_sentences
+from sokuri.extraction.prose.instructions import has_cooking_action
 from sokuri.extraction.prose.mentions import find_mentions
+from sokuri.extraction.prose.sentences import split_sentences
 
 # ...썰어 주세요, ...헹궈 줍니다, unlike the past tense of an introduction
 DIRECTIVE = re.compile(r"(?:주세요|줍니다|줘요|준다|주시고요|주고요|니다)(?<!었습니다)(?<!했습니다)(?<![입랍답]니다)")

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Sequence
 
-from sokuri.extraction.morphology import Morpheme, get_last_morpheme, split_morphemes
+from sokuri.extraction.morphology import Morpheme, split_morphemes
 from sokuri.extraction.normalization import has_hangul
 from sokuri.extraction.vocabulary import build_word_pattern, get_words
 
@@ -22,14 +22,13 @@ ENGLISH_IMPERATIVE = re.compile(
 # 볶은 후 is an instruction; 볶은 양파 only describes the onion.
 SEQUENCE_NOUNS = frozenset(["후", "뒤", "다음", "채", "거", "것", "건"])
 EATING_VERBS = frozenset(["먹", "드시", "들"])
-# 데치기, 끝
-NOMINAL_ENDING = re.compile(r"(?:기|끝|완성)\W*$")
-SENTENCE_PUNCTUATION = re.compile(r"[.!?…][)\"”' ]*$")
-# Kiwi tags a plain-style ending (썬다) as connective when no period follows it.
-KOREAN_ENDING = re.compile(r"(?:[요죠]|(?<![보마])다)[\W_]*$")
-PUNCTUATED_BOUNDARY = re.compile(
-    r"(?<=[.!?])(?<!\b[a-z]\.)(?<!tsp\.)(?<!bsp\.)(?<!oz\.) (?![a-z(])|(?<=[가-힣][.!?])(?=[가-힣])"
-)
+# 비벼 드세요 and 비벼 먹는다 are instructions to serve.
+SERVING_ENDINGS = frozenset(["세요", "ᆫ다", "는다", "습니다"])
+# 만들어 주세요 is an instruction, and 만들어 봤어요 is an introduction.
+AFTER_MAKE = frozenset(["주", "두", "놓", "ᆫ다", "ᆸ니다"])
+# These name a thing unless 하다 follows.
+OBJECT_NOUNS = frozenset(["간", "양념", "반죽", "토핑"])
+LOOKAHEAD_COUNT = 4
 
 
 def is_instruction(sentence: str) -> bool:
@@ -42,72 +41,39 @@ def has_cooking_action(text: str) -> bool:
     if not has_hangul(text):
         return ENGLISH_IMPERATIVE.search(text) is not None
     morphemes = split_morphemes(text)
-    return any(is_action(item, morphemes[index + 1 : index + 5]) for index, item in enumerate(morphemes))
+    return any(
+        is_action(item, morphemes[index + 1 : index + 1 + LOOKAHEAD_COUNT]) for index, item in enumerate(morphemes)
+    )
 
 
 def is_action(morpheme: Morpheme, following: Sequence[Morpheme]) -> bool:
-    if morpheme.tag == "NNG" and morpheme.form in get_words("instructions.nouns_korean"):
-        following = [item for item in following if item.tag not in ("JKO", "JX")]
-        if not following or (following[0].tag[0] == "S" and following[0].tag != "SN"):
-            return morpheme.form not in ("간", "양념", "반죽", "토핑")
-        return following[0].form in ("하", "시키") and is_predicate(following[1:])
     if morpheme.tag == "NNG":
-        # Kiwi reads 채썰기 and 말기 as nouns.
-        return morpheme.form.endswith("썰기") and not following[1:]
+        return is_action_noun(morpheme.form, following)
     if morpheme.tag != "VV":
         return False
     if morpheme.form == "만들":
-        return any(item.form in ("주", "두", "놓", "ᆫ다", "ᆸ니다") for item in following[:2])
+        return any(item.form in AFTER_MAKE for item in following[:2])
     return morpheme.form in get_words("instructions.verbs_korean") and is_predicate(following)
 
 
-def is_predicate(following: Sequence[Morpheme]) -> bool:
-    """Return whether the verb before `following` states an action, unlike 볶은 양파 or 비벼 먹으면."""
-    if following and following[0].tag == "ETM":
-        return len(following) > 1 and following[1].form in SEQUENCE_NOUNS
-    if len(following) > 2 and following[1].tag in ("VX", "VV") and following[2].tag == "ETM":
-        return len(following) > 3 and following[3].form in SEQUENCE_NOUNS
-    is_eaten = len(following) > 1 and following[1].form in EATING_VERBS
-    return not is_eaten or any(item.form in ("세요", "ᆫ다", "는다", "습니다") for item in following)
-
-
-def is_sentence_end(text: str) -> bool:
-    if SENTENCE_PUNCTUATION.search(text):
-        return True
-    if not has_hangul(text) or text.endswith(","):
+def is_action_noun(noun: str, following: Sequence[Morpheme]) -> bool:
+    """핏물을 제거해요, 양파 투하. Kiwi also reads 채썰기 as a noun."""
+    if noun not in get_words("instructions.nouns_korean") and not noun.endswith("썰기"):
         return False
-    last = get_last_morpheme(text[-60:])
-    if last is None or text.endswith(")"):
-        return text.endswith(")") and has_cooking_action(text)
-    is_polite_or_plain = last.tag in ("EC", "JX") and KOREAN_ENDING.search(text) is not None
-    return last.tag in ("EF", "ETN") or is_polite_or_plain or NOMINAL_ENDING.search(text) is not None
+    words = [item for item in following if item.tag not in ("JKO", "JX")]
+    if not words or not words[0].form[0].isalnum():
+        return noun not in OBJECT_NOUNS
+    return words[0].form in ("하", "시키") and is_predicate(words[1:])
 
 
-def split_sentences(text: str) -> list[str]:
-    """Split at punctuation and, in Korean, at sentence endings without punctuation."""
-    return [sentence for part in PUNCTUATED_BOUNDARY.split(text) for sentence in split_at_endings(part)]
-
-
-def split_at_endings(text: str) -> list[str]:
-    if not has_hangul(text):
-        return [text]
-    sentences = []
-    start = 0
-    for morpheme in split_morphemes(text):
-        word_end = text[max(morpheme.end - 2, 0) : morpheme.end]
-        is_ending = morpheme.tag in ("EF", "EC", "JX") and (
-            word_end.endswith(("요", "니다", "죠")) or morpheme.form in ("ᆫ다", "는다")
-        )
-        is_open = text.count("(", start, morpheme.end) > text.count(")", start, morpheme.end) if is_ending else False
-        if (
-            is_ending
-            and not is_open
-            and text[morpheme.end : morpheme.end + 1] == " "
-            and not text.startswith(" (", morpheme.end)
-        ):
-            sentences.append(text[start : morpheme.end].strip())
-            start = morpheme.end
-    return [*sentences, text[start:].strip()]
+def is_predicate(following: Sequence[Morpheme]) -> bool:
+    """Return whether the verb before `following` states an action, unlike 볶은 양파, 썰어 둔 파 or 비벼 먹으면."""
+    tags = [item.tag for item in following]
+    forms = [item.form for item in following]
+    if tags[:1] == ["ETM"] or tags[1:3] in (["VX", "ETM"], ["VV", "ETM"]):
+        noun_index = tags.index("ETM") + 1
+        return not SEQUENCE_NOUNS.isdisjoint(forms[noun_index : noun_index + 1])
+    return EATING_VERBS.isdisjoint(forms[1:2]) or not SERVING_ENDINGS.isdisjoint(forms)
 
 
 def is_review(text: str) -> bool:

@@ -4,15 +4,16 @@ import re
 from itertools import groupby
 
 from sokuri.extraction.normalization import collapse_spaces, has_hangul, remove_decoration
-from sokuri.extraction.prose.instructions import has_cooking_action, is_instruction, split_sentences
+from sokuri.extraction.prose.instructions import has_cooking_action, is_instruction
 from sokuri.extraction.prose.mentions import find_mentions
-from sokuri.extraction.vocabulary import build_alternation, build_word_pattern, get_replacements
+from sokuri.extraction.prose.sentences import split_sentences
+from sokuri.extraction.vocabulary import build_alternation, build_word_pattern, get_table
 
 # [음악], >>
 SOUND_LABEL = re.compile(r"\[[^\[\]]{1,40}\]|>>")
-MISHEARD_WORD = re.compile(
-    rf"(?<![\w]){build_alternation(get_replacements('speech.corrections'))}(?=(?:[을를은는도]|이?랑)?(?!\w))"
-)
+CORRECTIONS = get_table("speech.corrections")
+# 2부를, 마술
+MISHEARD_WORD = re.compile(rf"(?<![\w]){build_alternation(CORRECTIONS)}(?=(?:[을를은는도]|이?랑)?(?!\w))")
 # ...썰어 주고 | 팬에...
 KOREAN_BOUNDARY = re.compile(r"(?:(?<=주고)|(?<=다음)|(?<=다음에)|(?<=주시고)) | (?=그리고 |이제 |마지막으로 )")
 # ...in a pan | add the garlic... The group is a word after which the verb continues the clause.
@@ -40,7 +41,7 @@ MIN_STEP_WORD_COUNT = 2
 def split_spoken_sentences(lines: list[str]) -> list[str]:
     cues = [cue for cue, _ in groupby(remove_decoration(SOUND_LABEL.sub(" ", line)) for line in lines) if cue]
     text = " ".join(punctuate_cues(cues) if is_edited(cues) else cues)
-    text = MISHEARD_WORD.sub(lambda match: get_replacements("speech.corrections").get(match[0], match[0]), text)
+    text = MISHEARD_WORD.sub(lambda match: CORRECTIONS.get(match[0], match[0]), text)
     return [part for sentence in split_sentences(collapse_spaces(text)) for part in split_run_on(sentence) if part]
 
 

@@ -26,10 +26,9 @@ class Command(BaseCommand):
         f"kind is one of {', '.join(KINDS)}."
     )
     requires_system_checks = []
-    stealth_options = ("stdin",)
 
     def handle(self, *args: Any, **options: Any) -> None:
-        for line_number, line in enumerate(options.get("stdin", sys.stdin), start=1):
+        for line_number, line in enumerate(sys.stdin, start=1):
             if line.strip():
                 record = parse_record(line, line_number)
                 output = {"id": record.get("id"), **serialize_recipe(extract_recipe(create_document(record)))}

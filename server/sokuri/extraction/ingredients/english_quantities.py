@@ -1,0 +1,118 @@
+"""The quantity at the start or the end of an English entry."""
+
+import re
+from dataclasses import replace
+from typing import NamedTuple
+
+from sokuri.extraction.ingredients.brackets import (
+    MASK,
+    get_parenthesized,
+    join_notes,
+    mask_parentheses,
+    remove_parentheses,
+)
+from sokuri.extraction.ingredients.english_names import SIZE
+from sokuri.extraction.quantities import (
+    LATIN_UNIT,
+    NO_QUANTITY,
+    NUMBER,
+    NUMERIC_QUANTITY,
+    Quantity,
+    find_quantities,
+    read_numeric_quantity,
+)
+from sokuri.extraction.vocabulary import build_alternation, build_word_pattern, get_table
+
+NUMERALS = get_table("quantities.numerals_english")
+VAGUE = build_word_pattern("quantities.vague_english")
+# Juice of 1 lemon, about 2 cups, optional: 15g
+LEADING_NOTE = re.compile(
+    rf"(?:(?:the )?(?:juice|zest)(?: (?:and|&) (?:juice|zest))? (?:of|from)|{SIZE}\.?|optional:?|~)"
+    r" ?(?=\d|an? |one |half )",
+    re.IGNORECASE,
+)
+# two, half a; but not five spice or half and half
+NUMERAL = re.compile(rf"({build_alternation(NUMERALS)})(?: of)? (?!spice|(?:and|&) half)", re.IGNORECASE)
+# a splash of milk, a few sprigs thyme
+LEADING_VAGUE = re.compile(rf"(?:an? )?(?:{SIZE} )?{VAGUE} (?:{LATIN_UNIT} )?", re.IGNORECASE)
+# salt, to taste
+TRAILING_VAGUE = re.compile(rf",? ({VAGUE})\.?$", re.IGNORECASE)
+# pinch of salt
+IMPLIED_ONE = re.compile(rf"(?:{SIZE} )?(?=(?:pinch|dash|handful|knob|bunch|sprig|clove|slice|can) )", re.IGNORECASE)
+# The unit after a package size or a size word: 1 15-ounce can, 2 x 400g tins, 1 heaped tbsp
+UNIT_AFTER_SIZE = re.compile(
+    rf"[ {MASK}]*+(?P<size>(?:x ?)?{NUMBER}[ -]{{0,2}}(?:{LATIN_UNIT}|[”\"])\.? |(?:{SIZE} ){{1,2}})?"
+    rf"(?P<unit>{LATIN_UNIT})\.?(?=[ {MASK}]++[^,])",
+    re.IGNORECASE,
+)
+# 1 cup / 240 ml, 1 cup plus 2 tbsp, 1 inch piece, 14 oz can
+SECOND_QUANTITY = re.compile(
+    rf"\.?[ {MASK}]*+(?:(?:[/|+=]|plus|or)? ?{NUMBER}(?:-{NUMBER})? ?{LATIN_UNIT}\.?)?"
+    r"(?: ?\b(?:pieces?|knob|cans?|tins?|jar|package|pack|bag|block|box)(?= \w))?",
+    re.IGNORECASE,
+)
+# In `ginger, cut into 2 cm strips`, the number is a size.
+PREPOSITION = re.compile(r"\b(?:into|in|to|or|for|with|at)\b", re.IGNORECASE)
+# Stands for the name where only a quantity is parsed.
+PLACEHOLDER_NAME = "food"
+
+
+class SplitEntry(NamedTuple):
+    quantity: Quantity
+    # The entry without its quantity.
+    description: str
+    # Sizes and second quantities.
+    note: str = ""
+
+
+def take_leading_quantity(entry: str) -> SplitEntry:
+    leading = LEADING_NOTE.match(entry)
+    prefix = leading[0] if leading else ""
+    text = entry.removeprefix(prefix)
+    masked = mask_parentheses(text)
+    if vague := LEADING_VAGUE.match(masked):
+        return SplitEntry(Quantity(None, unit=vague[0].strip().lower()), text[vague.end() :])
+    quantity = read_leading_number(masked)
+    if quantity is None:
+        return SplitEntry(NO_QUANTITY, entry)
+    end, size = quantity.end, ""
+    if not quantity.unit and (match := UNIT_AFTER_SIZE.match(masked, end)):
+        quantity, end, size = replace(quantity, unit=match["unit"]), match.end(), match["size"] or ""
+    elif quantity.unit and not remove_parentheses(text[end:]).partition(",")[0].strip(" ."):
+        # The unit is the food: 3 cloves
+        quantity, end = replace(quantity, unit=""), text.rfind(quantity.unit, 0, end)
+    second = SECOND_QUANTITY.match(masked, end) if quantity.unit else None
+    name_start = second.end() if second else end
+    notes = (prefix, size, *get_parenthesized(text[:name_start]), remove_parentheses(text[end:name_start]))
+    return SplitEntry(quantity, text[name_start:], join_notes(*notes).removesuffix(" of"))
+
+
+def read_leading_number(masked: str) -> Quantity | None:
+    if match := NUMERIC_QUANTITY.match(masked):
+        return read_numeric_quantity(match)
+    if numeral := NUMERAL.match(masked):
+        return Quantity(NUMERALS.get(numeral[1].lower()), end=numeral.end())
+    implied = IMPLIED_ONE.match(masked)
+    return Quantity(1, end=implied.end()) if implied else None
+
+
+def parse_quantity(text: str) -> Quantity:
+    """Return the quantity that is all of `text` (2 tbsp of), or `NO_QUANTITY`."""
+    quantity, description, _ = take_leading_quantity(f"{text.strip()} {PLACEHOLDER_NAME}")
+    return quantity if description.strip().removeprefix("of ") == PLACEHOLDER_NAME else NO_QUANTITY
+
+
+def take_trailing_quantity(entry: str) -> SplitEntry:
+    """Read `Pork 120g`, `Eggs: 2`, `Onion (1)` or `Salt to taste`."""
+    masked = mask_parentheses(entry)
+    for quantity in find_quantities(masked)[:1]:
+        name = entry[: quantity.start].rstrip(" :x×-–—")
+        is_last = not masked[quantity.end :].strip(f" .{MASK}")
+        if name and (quantity.unit or is_last) and not PREPOSITION.search(masked, 0, quantity.start):
+            return SplitEntry(quantity, f"{name}, {entry[quantity.end :]}")
+    for note in get_parenthesized(entry):
+        if (quantity := parse_quantity(note)) is not NO_QUANTITY:
+            return SplitEntry(quantity, entry.replace(f"({note})", ""))
+    if vague := TRAILING_VAGUE.search(masked):
+        return SplitEntry(Quantity(None, unit=vague[1].lower()), entry[: vague.start()])
+    return SplitEntry(NO_QUANTITY, entry)
