@@ -1,21 +1,55 @@
 import { expect, test } from './support/fixtures';
 import { createUniqueWord, saveEntry, searchFeed } from './support/posts';
 
+async function logDish(phone, dishName, { isPublic }) {
+  await phone.pressTab('Diary');
+  await phone.pressButton('Log a dish');
+  await phone.fillField('Dish name', dishName);
+  await phone.getByRole('radio', '5 stars').click();
+  if (isPublic) {
+    await phone.getByRole('switch', /Share to the feed/).click();
+  }
+  await phone.pressButton('Save');
+}
+
 test('a search from another account finds a public entry and not a private one', async ({
   account,
   createAccount,
   openPhone,
 }) => {
   const word = createUniqueWord();
-  await saveEntry(account, { dishName: `돼지고기김치찌개${word}` });
-  await saveEntry(account, { dishName: `비밀찌개${word}`, isPublic: false });
-  const phone = await openPhone(await createAccount());
+  const authorPhone = await openPhone(account);
+  await logDish(authorPhone, `돼지고기김치찌개${word}`, { isPublic: true });
+  await logDish(authorPhone, `비밀찌개${word}`, { isPublic: false });
+  await expect.poll(() => account.getRecords('diary-entries')).toHaveLength(2);
+  const readerPhone = await openPhone(await createAccount());
 
-  await searchFeed(phone, `찌개 ${word.toUpperCase()}`);
-  await expect(phone.getByRole('article')).toHaveText([/돼지고기김치찌개/]);
+  await searchFeed(readerPhone, `찌개 ${word.toUpperCase()}`);
+  await expect(readerPhone.getByRole('article')).toHaveText([
+    /돼지고기김치찌개/,
+  ]);
 
-  await searchFeed(phone, `비밀찌개${word}`);
-  await expect(phone.getByText('No matching posts')).toBeVisible();
+  await searchFeed(readerPhone, `비밀찌개${word}`);
+  await expect(readerPhone.getByText('No matching posts')).toBeVisible();
+});
+
+test('the user’s new post comes into view above the earlier ones', async ({
+  account,
+  openPhone,
+}) => {
+  const word = createUniqueWord();
+  for (let index = 0; index < 8; index++) {
+    await saveEntry(account, { dishName: `${word} ${index}` });
+  }
+  const phone = await openPhone(account);
+  await searchFeed(phone, word);
+  await expect(phone.getByRole('article', `${word} 7`)).toBeVisible();
+
+  await saveEntry(account, { dishName: `${word} new` });
+
+  await expect(phone.getByRole('article', `${word} new`)).toBeInViewport({
+    ratio: 0.9,
+  });
 });
 
 test('a like and a saved recipe outlast a restart', async ({

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import React, { useRef, type ReactElement } from 'react';
+import React, { useEffect, useRef, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,8 +13,7 @@ import {
   StaleListBanner,
 } from './PagedListParts';
 
-/** New items are scrolled into view for a reader at the top, and leave the position of any other reader unchanged. */
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: 80 };
+const TOP_THRESHOLD = 80;
 
 interface PagedListViewProps<Item> {
   list: PagedList<Item>;
@@ -33,7 +32,16 @@ export function PagedListView<Item extends { id: string }>({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<Item>>(null);
+  const isAtTop = useRef(true);
+  const firstItemId = list.items[0]?.id;
   useScrollToTop(listRef);
+  // FlashList holds the visible items in place, which would leave a new first item above the viewport.
+  useEffect(() => {
+    if (isAtTop.current) {
+      listRef.current?.scrollToTop({ animated: false });
+    }
+  }, [firstItemId]);
+
   return (
     <View style={layoutStyles.fill}>
       <StaleListBanner list={list} style={styles.banner} />
@@ -63,7 +71,12 @@ export function PagedListView<Item extends { id: string }>({
         }
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        maintainVisibleContentPosition={{
+          autoscrollToTopThreshold: TOP_THRESHOLD,
+        }}
+        onScroll={({ nativeEvent }) => {
+          isAtTop.current = nativeEvent.contentOffset.y <= TOP_THRESHOLD;
+        }}
         contentContainerStyle={{
           ...styles.content,
           paddingBottom: insets.bottom + spacing.md,
