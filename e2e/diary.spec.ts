@@ -129,7 +129,6 @@ test('a grid of 1,000 entries requests only the thumbnails near the viewport', a
     await phone.page.mouse.wheel(0, 100_000);
     expect(requestedIndexes).toContain(GRID_ENTRY_COUNT - 1);
   }).toPass({ timeout: 60_000 });
-  console.log(requestedIndexes.length, requestedIndexes.join());
   expect(requestedIndexes.length).toBeLessThan(200);
 });
 
