@@ -152,3 +152,8 @@ def test_failure_after_the_first_size_leaves_no_file(owner_client, settings):
 
     assert_refused(upload_file(owner_client, encode_image()), 503, "service_unavailable")
     assert list_stored_files() == []
+
+
+@pytest.mark.parametrize("broken_file_store", ["disk"], indirect=True)
+def test_download_reports_a_failing_file_store(owner_client, user, broken_file_store):
+    assert owner_client.get(f"/media/{MediaFile.objects.create(user=user).key}").status_code == 503

@@ -1,7 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { USER_ID } from '../../factories';
-import { advanceTime, pressButton, pressTab, renderApp } from '../../renderApp';
+import {
+  advanceTime,
+  pressButton,
+  pressTab,
+  renderApp,
+  user,
+} from '../../renderApp';
 import {
   buildTodayEntry,
   fillField,
@@ -197,4 +203,24 @@ test('a photo that was seen once is shown offline after a restart', async () => 
     `file://cache/${USER_ID}/seen-key-thumbnail.jpg`,
   );
   expect(media.downloads).toHaveLength(1);
+});
+
+test('signing out deletes queued and cached photos', async () => {
+  const { device } = await openDiaryWithSlowUploads({
+    entries: [buildTodayEntry({ photoKey: 'seen-key' })],
+  });
+  await saveEntryWithPhoto();
+  const countFiles = () =>
+    [device.photoFiles, device.cachedPhotoFiles].map(
+      files => files.fileByPath.size,
+    );
+  expect(countFiles()).toEqual([1, 1]);
+  await pressTab('Home');
+  await pressButton('Profile');
+
+  await pressButton('Sign out');
+  await user.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await advanceTime();
+
+  expect(countFiles()).toEqual([0, 0]);
 });
