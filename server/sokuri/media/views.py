@@ -4,7 +4,7 @@ from typing import Any
 from django.http import HttpResponse
 from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
 from drf_spectacular.types import OpenApiTypes
-from drf_spectacular.utils import extend_schema
+from drf_spectacular.utils import OpenApiParameter, extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -15,6 +15,7 @@ from sokuri.core.rate_limits import enforce_rate_limit
 from sokuri.core.validation import validate_input
 from sokuri.media.access import can_read_media
 from sokuri.media.images import read_image_file, store_image
+from sokuri.media.models import KEY_LENGTH
 from sokuri.media.processing import validate_byte_count
 from sokuri.media.serializers import MediaFileSerializer, MediaQuerySerializer, MediaUploadSerializer
 
@@ -45,7 +46,10 @@ class MediaFileView(APIView):
 
     @extend_schema(
         operation_id="get_media",
-        parameters=[MediaQuerySerializer],
+        parameters=[
+            MediaQuerySerializer,
+            OpenApiParameter("key", {"type": "string", "maxLength": KEY_LENGTH}, OpenApiParameter.PATH),
+        ],
         responses={(HTTPStatus.OK, "image/jpeg"): OpenApiTypes.BINARY},
     )
     def get(self, request: Request, key: str) -> HttpResponse:
