@@ -1029,6 +1029,7 @@ paths:
         name: key
         schema:
           type: string
+          maxLength: 32
         required: true
       - in: query
         name: size
@@ -2624,7 +2625,7 @@ components:
         file:
           type: string
           format: binary
-          description: A JPEG, PNG, WebP or HEIC image.
+          description: A JPEG, PNG, WebP or HEIC image of at most 30 MB and 70 megapixels.
         uploadId:
           type: string
           format: uuid
