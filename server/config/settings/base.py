@@ -1,4 +1,4 @@
-"""Settings common to every environment. `.env.example` lists the variables."""
+"""Settings common to every environment. docs/deployment.md lists the variables."""
 
 from datetime import timedelta
 from pathlib import Path
@@ -90,6 +90,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", 10),
     "timeout": 10,
+    # After this the next request reconnects. The default backoff continues for minutes after PostgreSQL is back.
+    "reconnect_timeout": 2,
 }
 
 CACHES = {
@@ -116,6 +118,7 @@ if bucket_name := env.str("MEDIA_BUCKET", ""):
 
 # No result backend: ImportJob holds the result, and a Redis backend blocks for 20 s when Redis is down.
 CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {"socket_connect_timeout": 2, "socket_timeout": 5}
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_TASK_DEFAULT_QUEUE = "default"
 CELERY_BEAT_SCHEDULE = {
@@ -130,6 +133,7 @@ CELERY_BEAT_SCHEDULE = {
 
 EMAIL_TIMEOUT = 10
 SIGN_IN_RATES = {"code_per_address": "5/h", "code_per_client": "30/h", "verify_per_client": "60/h"}
+RATELIMIT_IP_META_KEY = "sokuri.core.rate_limits.get_client_address"
 SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": timedelta(days=60)}
 OIDC_PROVIDERS = env.json("OIDC_PROVIDERS", [])
 
@@ -138,13 +142,15 @@ OUTBOUND_TRANSPORT = "sokuri.imports.sources.transport.NetworkTransport"
 OUTBOUND_PROXY_URL = env.str("OUTBOUND_PROXY_URL", "")
 SPEECH_MODEL_DIRECTORY = env.str("SPEECH_MODEL_DIRECTORY", "")
 
-REST_FRAMEWORK = {
+REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["sokuri.accounts.authentication.SessionTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["sokuri.core.parsers.JsonParser"],
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["sokuri.core.renderers.JsonRenderer"],
     "DEFAULT_SCHEMA_CLASS": "sokuri.core.schema.ErrorAwareSchema",
     "EXCEPTION_HANDLER": "sokuri.core.exception_handler.handle_exception",
+    "NUM_PROXIES": 0,
+    "TIME_INPUT_FORMATS": ["%H:%M:%S", "%H:%M"],
 }
 
 SPECTACULAR_SETTINGS = {
@@ -169,10 +175,10 @@ SPECTACULAR_SETTINGS = {
     ],
 }
 
-LOGGING = {
+LOGGING: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
-    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
+    "formatters": {"console": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "console"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
 }

@@ -2,6 +2,7 @@
 
 from typing import Any
 
+from drf_spectacular.extensions import OpenApiSerializerFieldExtension
 from drf_spectacular.openapi import AutoSchema
 from rest_framework import serializers
 
@@ -11,6 +12,15 @@ from sokuri.core.errors import ErrorCode
 class ApiErrorSerializer(serializers.Serializer[Any]):
     code = serializers.ChoiceField(ErrorCode.choices)
     detail = serializers.CharField()
+
+
+class LocalTimeExtension(OpenApiSerializerFieldExtension):
+    """OpenAPI's "time" format requires a UTC offset, which a time of day does not have."""
+
+    target_class = "rest_framework.fields.TimeField"
+
+    def map_serializer_field(self, auto_schema: AutoSchema, direction: str) -> dict[str, Any]:
+        return {"type": "string", "pattern": r"^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$", "maxLength": 8}
 
 
 class ErrorAwareSchema(AutoSchema):

@@ -1,5 +1,7 @@
 from typing import Any
 
+from django.utils.decorators import method_decorator
+from django.views.decorators.gzip import gzip_page
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
 from rest_framework.request import Request
@@ -37,6 +39,7 @@ def create_sync_view(record_serializer: type[SyncedSerializer[Any]]) -> type[API
         @extend_schema(
             operation_id=f"pull_{model.entity}", parameters=[PullQuerySerializer], responses=pull_result_serializer
         )
+        @method_decorator(gzip_page)
         def get(self, request: Request) -> Response:
             """Returns one page of the changes after `since`."""
             since = int(validate_input(PullQuerySerializer, request.query_params)["since"])

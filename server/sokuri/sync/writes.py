@@ -1,5 +1,6 @@
 """The only write path for synced records."""
 
+import time
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import datetime
@@ -46,8 +47,9 @@ class RecordWriter:
         )
 
     def allocate_revision(self, entity: str) -> int:
+        """Revisions follow the clock, so that after a restore from backup they still exceed every device's cursor."""
         self.changed_entities.add(entity)
-        self.counter.revision += 1
+        self.counter.revision = max(self.counter.revision + 1, time.time_ns() // 1000)
         return self.counter.revision
 
 

@@ -1,4 +1,8 @@
+import gzip
+import json
+
 import pytest
+from django.db import transaction
 
 from sokuri.sync import pull
 from tests.factories import RecipeFactory
@@ -40,3 +44,24 @@ def test_query_count_does_not_grow_with_the_page(owner_client, user, record_coun
 @pytest.mark.parametrize("since", ["-1", "yesterday", "9" * 30])
 def test_malformed_cursor_is_refused(owner_client, since):
     assert pull_changes(owner_client, "recipes", since)["code"] == "invalid_input"
+
+
+def test_device_whose_cursor_is_ahead_of_a_restored_database_receives_later_changes(owner_client, user):
+    RecipeFactory(user=user)
+    with transaction.atomic():
+        RecipeFactory.create_batch(3, user=user)
+        cursor = pull_changes(owner_client, "recipes")["cursor"]
+        transaction.set_rollback(True)
+
+    RecipeFactory(user=user, title="after the restore")
+
+    records = pull_changes(owner_client, "recipes", cursor)["records"]
+    assert [record["title"] for record in records] == ["after the restore"]
+
+
+def test_pull_is_compressed_for_a_client_that_accepts_gzip(owner_client, user):
+    RecipeFactory(user=user)
+
+    response = owner_client.get("/sync/recipes", headers={"Accept-Encoding": "gzip"})
+
+    assert json.loads(gzip.decompress(response.content))["records"] == pull_changes(owner_client, "recipes")["records"]
