@@ -2654,13 +2654,16 @@ components:
           type: boolean
         breakfastTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
+          maxLength: 8
         lunchTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
+          maxLength: 8
         dinnerTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
+          maxLength: 8
     PhotoAttachmentRequest:
       type: object
       properties:
@@ -2922,13 +2925,16 @@ components:
           type: boolean
         breakfastTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
+          maxLength: 8
         lunchTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
+          maxLength: 8
         dinnerTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
+          maxLength: 8
         createdAt:
           type: string
           format: date-time
