@@ -21,18 +21,33 @@ const createWorkletsPlugin = () =>
     plugins: ['react-native-worklets/plugin'],
   });
 
-export default defineConfig({
+// react-native-confirmation-code-field ships JSX in .js files.
+const moduleTypes = { '.js': 'jsx' } as const;
+
+export default defineConfig(({ command }) => ({
   root: import.meta.dirname,
   plugins: [createWorkletsPlugin()],
-  define: { __DEV__: 'true', global: 'globalThis' },
+  define: { __DEV__: String(command === 'serve'), global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   optimizeDeps: {
     rolldownOptions: {
-      moduleTypes: { '.js': 'jsx' },
+      moduleTypes,
       resolve: { extensions },
       plugins: [createWorkletsPlugin()],
     },
   },
+  build: {
+    outDir: '../build/preview',
+    emptyOutDir: true,
+    minify: false,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: Infinity,
+    rolldownOptions: {
+      moduleTypes,
+      checks: { importIsUndefined: false, pluginTimings: false },
+    },
+  },
+  preview: { port: Number(process.env.PREVIEW_PORT) },
   server: {
     host: '127.0.0.1',
     port: Number(process.env.PREVIEW_PORT),
@@ -46,4 +61,4 @@ export default defineConfig({
       },
     },
   },
-});
+}));

@@ -11,6 +11,9 @@ import {
   serverDirectory,
 } from './environment.mjs';
 
+const VITE_OPTIONS =
+  '--config dev/vite.config.mts --logLevel warn --clearScreen false';
+
 const isEndToEnd = process.argv.includes('--e2e');
 const env = isEndToEnd ? createEndToEndEnvironment() : developmentEnvironment;
 
@@ -64,13 +67,18 @@ const commands = [
     'worker',
     `celery --quiet -A config worker --queues default,media --concurrency 2 --hostname dev-${env.API_PORT} --beat --schedule .data/schedule-${env.API_PORT}`,
   ),
-  createAppCommand(
-    'preview',
-    'vite --config dev/vite.config.mts --logLevel warn --clearScreen false',
-  ),
   ...(isEndToEnd
-    ? []
-    : [createAppCommand('metro', 'react-native start --no-interactive')]),
+    ? // One bundle loads much faster than the development server's modules, and each flow loads it anew.
+      [
+        createAppCommand(
+          'preview',
+          `vite build ${VITE_OPTIONS} && npx vite preview ${VITE_OPTIONS}`,
+        ),
+      ]
+    : [
+        createAppCommand('preview', `vite ${VITE_OPTIONS}`),
+        createAppCommand('metro', 'react-native start --no-interactive'),
+      ]),
 ];
 
 concurrently(commands, {

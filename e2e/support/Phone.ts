@@ -16,8 +16,11 @@ export class Phone {
     await context.route('**/api/**', route =>
       this.isAirplaneMode ? route.abort() : route.fallback(),
     );
-    // A static file gives access to the origin's localStorage before the app starts.
-    await this.page.goto('/preview.css');
+    // A blank page gives access to the origin's localStorage before the app starts.
+    await context.route('**/blank', route =>
+      route.fulfill({ contentType: 'text/html', body: '' }),
+    );
+    await this.page.goto('/blank');
     for (const [name, value] of Object.entries(previewState)) {
       await this.writePreviewState(name, value);
     }
