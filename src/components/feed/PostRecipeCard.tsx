@@ -27,10 +27,11 @@ export function PostRecipeCard({ entryId, recipe }: PostRecipeCardProps) {
   const navigation = useMainNavigation();
   const ownedRecipe = useOwnedRecipe(recipe.id);
   const saving = useSaveSharedRecipe(entryId);
+  // Non-breaking spaces make a narrow card wrap between the facts.
   const facts = [
     t('feed.recipe.ingredientCount', { count: recipe.ingredientCount }),
     useKcalLabel(recipe),
-  ].filter(Boolean);
+  ].flatMap(fact => (fact ? [fact.replace(/ /g, '\u00A0')] : []));
   return (
     <Card style={styles.card}>
       <Touchable
