@@ -5,12 +5,15 @@ import { getLocales, getTimeZone } from 'react-native-localize';
 import Share from 'react-native-share';
 
 import type { CoreServices } from '../types/core';
-import { links } from './links';
+import { createLinks } from './links';
 import { secureStorage } from './secureStorage';
+
+// On iOS, the library would poll a Google server for `isInternetReachable`, which the app does not read.
+NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const nativeCoreServices: CoreServices = {
   secureStorage,
-  links,
+  links: createLinks(),
   storage: createAsyncStorage('sokuri'),
   network: {
     subscribe: listener =>
