@@ -14,6 +14,7 @@ import notifee, {
   type NotificationSettings,
 } from 'react-native-notify-kit';
 
+import { lightColors } from '../../theme/colors';
 import type { PermissionStatus } from '../types/core';
 import type {
   NotificationServices,
@@ -91,6 +92,7 @@ const notifications: Notifications = {
         android: {
           channelId: channel.id,
           smallIcon: 'ic_notification',
+          color: lightColors.primary,
           pressAction: { id: 'default', launchActivity: 'default' },
         },
         ios: { sound: 'default' },
