@@ -23,3 +23,7 @@ class ExtractedIngredient:
         return replace(
             self, amount=other.amount, amount_max=other.amount_max, unit=other.unit, needs_review=other.needs_review
         )
+
+
+def count_amounts(ingredients: list[ExtractedIngredient]) -> int:
+    return sum(ingredient.amount is not None for ingredient in ingredients)

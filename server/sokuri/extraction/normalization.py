@@ -27,6 +27,8 @@ HANGUL = re.compile("[가-힣]")
 SYMBOLS = "\U0001f000-\U0001faff\u2190-\u21ff\u2300-\u23ff\u2500-\u2775\u2794-\u27bf\u2b00-\u2bff※‼⁉•™®"
 # 훨~씬
 DRAWN_OUT_SYLLABLE = re.compile(r"(?<=[가-힣])(?<![요다])~++(?=[가-힣])")
+# So good 😋 Heat the oil
+EMOJI_AS_PERIOD = re.compile("(?<=[a-z]) ?[\U0001f000-\U0001faff\u2700-\u2767]++ ?(?=[A-Z])")
 # 😋, ^^, ㅎㅎ, :)
 DECORATION = re.compile(
     f"(?:(?![→])[{SYMBOLS}])+|\\^[_.]?\\^+|[ㅋㅎㅠㅜ]+|[:;]-?[)D](?!\\w)|[>+]_+[<+]?|(?<!\\d)~+(?! ?\\d)"
@@ -52,7 +54,7 @@ def collapse_spaces(text: str) -> str:
 
 
 def remove_decoration(text: str) -> str:
-    return collapse_spaces(DECORATION.sub(" ", DRAWN_OUT_SYLLABLE.sub("", text)))
+    return collapse_spaces(DECORATION.sub(" ", EMOJI_AS_PERIOD.sub(". ", DRAWN_OUT_SYLLABLE.sub("", text))))
 
 
 def has_hangul(text: str) -> bool:

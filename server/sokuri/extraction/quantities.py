@@ -61,6 +61,7 @@ NATIVE_QUANTITY = re.compile(
 )
 # 10분, 180도, 9호
 OTHER_MEASURE_AFTER_NUMBER = re.compile(rf" ?{OTHER_MEASURE}")
+NEXT_WORD = re.compile(r"[가-힣]{1,10}")
 DIGITS = re.compile(r"\d+")
 
 
@@ -117,7 +118,7 @@ def read_numeric_quantity(match: re.Match[str]) -> Quantity | None:
     unit = match["unit"] or ""
     number_end = match.end("high") if match["high"] else match.end("low")
     other_measure = OTHER_MEASURE_AFTER_NUMBER.match(text, number_end)
-    if unit and not unit.isascii() and not UNIT_SUFFIX.match(text, end):
+    if not unit.isascii() and not UNIT_SUFFIX.match(text, end) and not is_joined_to_food(text, number_end, end):
         # The syllable starts the next word: 간장 2 통깨
         unit, end = "", number_end
     if other_measure and other_measure.end() >= end and not starts_with_food(text[number_end:]):
@@ -143,6 +144,12 @@ def read_native_quantity(match: re.Match[str]) -> Quantity | None:
         return None
     amount, *amount_max = NATIVE_NUMERALS[match["numeral"]]
     return Quantity(amount + (0.5 if match["half"] else 0), max(amount_max, default=None), match["unit"], *match.span())
+
+
+def is_joined_to_food(text: str, number_end: int, unit_end: int) -> bool:
+    """대파 4대고사리 100g, where a line break was lost."""
+    word = NEXT_WORD.match(text, unit_end)
+    return text[number_end] != " " and word is not None and find_exact_food(word[0]) is not None
 
 
 def starts_with_food(text: str) -> bool:

@@ -4,7 +4,7 @@ from dataclasses import dataclass, field, replace
 from enum import IntEnum
 
 from sokuri.extraction.document import Origin
-from sokuri.extraction.ingredient import ExtractedIngredient
+from sokuri.extraction.ingredient import ExtractedIngredient, count_amounts
 from sokuri.extraction.layout.classification import classify_lines
 from sokuri.extraction.layout.ingredient_lists import IngredientList, find_ingredient_lists
 from sokuri.extraction.layout.line import FOOD_KINDS, HEADING_KINDS, NAME_KINDS, Line, LineKind
@@ -180,10 +180,6 @@ def describes_recipe(ingredients: list[ExtractedIngredient], steps: list[str]) -
     is_measured = count_amounts(ingredients) >= MIN_MENTIONED_AMOUNT_COUNT
     is_detailed = len(steps) >= MIN_UNMEASURED_STEP_COUNT or len(COOKING_CONDITION.findall(" ".join(steps))) > 1
     return len(ingredients) >= MIN_MENTIONED_FOOD_COUNT and (is_measured or is_detailed)
-
-
-def count_amounts(ingredients: list[ExtractedIngredient]) -> int:
-    return sum(ingredient.amount is not None for ingredient in ingredients)
 
 
 def split_all(paragraphs: list[str]) -> list[str]:

@@ -31,7 +31,9 @@ ENGLISH_FILLER = re.compile(
 ENGLISH_ANNOUNCEMENT = re.compile(
     r"\b(?:(?:we're|we are|i'm) making|(?:let's|to) make) (?:an? |some |my )?([^.!?,]{3,70})", re.IGNORECASE
 )
-ENGLISH_CLAUSE = re.compile(r"\b(?:i|you|we|it|is|are|this|these|that|your|if|why|what|who|each)\b", re.IGNORECASE)
+ENGLISH_CLAUSE = re.compile(
+    r"^(?:and|one|two|\d+) |\b(?:i|you|we|it|is|are|this|these|that|your|if|why|what|who|each)\b", re.IGNORECASE
+)
 RECIPE_SUFFIX = re.compile(r" recipe(?= \(|$)", re.IGNORECASE)
 # Instagram's title for every post
 PLACEHOLDER = re.compile(r"(?:video|post|reel) by \S+", re.IGNORECASE)

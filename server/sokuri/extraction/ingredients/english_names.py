@@ -53,9 +53,9 @@ def find_name_end(phrase: str) -> int:
     if find_exact_food(phrase) or not POSSIBLE_PREPARATION.search(phrase):
         return len(phrase)
     for match in POSSIBLE_PREPARATION.finditer(phrase):
-        if is_food(phrase[: match.start()]) and not (
-            len(rest := phrase[match.start() :].split()) <= 3 and is_food(" ".join(rest))
-        ):
+        # In `oil packed tuna` the name continues; in `egg beaten with a little milk` it does not.
+        rest = phrase[match.end() :].strip()
+        if is_food(phrase[: match.start()]) and not (rest.count(" ") <= 1 and is_food(rest)):
             return match.start()
     if is_food(phrase):
         return len(phrase)

@@ -38,7 +38,9 @@ LEADING_VAGUE = re.compile(rf"(?:an? )?(?:{SIZE} )?{VAGUE} (?:{LATIN_UNIT} )?", 
 # salt, to taste
 TRAILING_VAGUE = re.compile(rf",? ({VAGUE})\.?$", re.IGNORECASE)
 # pinch of salt
-IMPLIED_ONE = re.compile(rf"(?:{SIZE} )?(?=(?:pinch|dash|handful|knob|bunch|sprig|clove|slice|can) )", re.IGNORECASE)
+IMPLIED_ONE = re.compile(
+    rf"(?:{SIZE} )?(?=(?:pinch|dash|handful|knob|bunch|sprig|clove|slice of|can of) )", re.IGNORECASE
+)
 # The unit after a package size or a size word: 1 15-ounce can, 2 x 400g tins, 1 heaped tbsp
 UNIT_AFTER_SIZE = re.compile(
     rf"[ {MASK}]*+(?P<size>(?:x ?)?{NUMBER}[ -]{{0,2}}(?:{LATIN_UNIT}|[”\"])\.? |(?:{SIZE} ){{1,2}})?"

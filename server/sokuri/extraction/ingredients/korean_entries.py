@@ -71,7 +71,8 @@ def select_quantity(quantities: list[Quantity], text: str) -> Quantity:
     for quantity in quantities:
         unit = find_unit(quantity.unit)
         is_size = (unit is not None and unit.id in LENGTH_UNIT_IDS) or text.startswith("짜리", quantity.end)
-        if quantity.amount is not None and quantity.unit and not is_size:
+        is_last_of_food = ALTERNATIVE_START.match(text[quantity.end :].lstrip()) is not None
+        if is_last_of_food or (quantity.amount is not None and quantity.unit and not is_size):
             return quantity
     return quantities[0] if quantities else NO_QUANTITY
 

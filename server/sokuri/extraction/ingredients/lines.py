@@ -14,7 +14,7 @@ from sokuri.extraction.servings import SERVINGS
 from sokuri.extraction.vocabulary import build_word_pattern, get_words
 
 MAX_LINE_LENGTH = 1000
-BULLET = re.compile(r"^(?:[-–—*+:>·.,_=#→ㄴ°] ?(?!(?<=\.)\d))+")
+BULLET = re.compile(r"^(?:[-–—*+:>·.,_=#→ㄴㅇㅁ°] ?(?!(?<=\.)\d))+")
 # [양념장] 간장 1큰술
 BRACKETED_LABEL = re.compile(r"[\[<《〈【{]([^\[\]<>《》〈〉【】{}]{1,40})[\]>》〉】}]")
 # 소스: 간장 1큰술, 양념) 간장 1큰술, 양념장 - 간장 1큰술

@@ -4,6 +4,7 @@ import re
 from collections import Counter
 from dataclasses import replace
 
+from sokuri.extraction.ingredient import ExtractedIngredient
 from sokuri.extraction.ingredients.brackets import remove_parentheses
 from sokuri.extraction.ingredients.lines import MAX_LINE_LENGTH, parse_ingredient_line
 from sokuri.extraction.layout.entries import classify_entries
@@ -23,16 +24,17 @@ BARE_DOMAIN = re.compile(r"[a-z0-9.-]{2,40}\.(?:com|net|me|kr)")
 LINK_CARD_LINE_COUNT = 2
 # Several hashtags, or one that ends the line. A single one elsewhere is a word of the sentence.
 HASHTAG_RUN = re.compile(r"(?:#[^\s#]+ ?){2,}|#[^\s#\d][^\s#]*$")
-# 00:16 인트로, 3,000원, Prep time
+# 00:16 인트로, 3,000원, Calories: 320, Prep time
 METADATA = re.compile(
-    r"^\(?\d{1,2}:\d\d|\d,?\d00 ?원|^(?:track|music|출처|(?:prep|cook|total) time|(?:조리|소요) ?시간|난이도)\b",
+    r"^\(?\d{1,2}:\d\d|\d,?\d00 ?원|\b(?:calories|carbohydrates|sodium):"
+    r"|^(?:track|music|출처|(?:prep|cook|total) time|(?:조리|소요) ?시간|난이도)\b",
     re.IGNORECASE,
 )
 SPOON_OR_CUP = r"(?:스푼|숟가락|숟갈|수저|술|컵|cup|tbsp|tsp|\d[Tt])"
 # 1컵 = 200ml, 계량은 밥숟가락 기준, 종이컵 계량, 296 kcal
 LEGEND = re.compile(
-    rf"{SPOON_OR_CUP} ?=|^\d ?\S{{0,3}}{SPOON_OR_CUP} ?[:은는]|계량.{{0,30}}기준|{SPOON_OR_CUP}\S{{0,3}} ?(?:계량|기준)"
-    r"|\d ?(?i:k?cals?|calories|칼로리)\b"
+    rf"{SPOON_OR_CUP} ?=|^\d ?\S{{0,3}}{SPOON_OR_CUP} ?[:은는]|{SPOON_OR_CUP}\S{{0,3}} ?(?:계량|기준)"
+    r"|^계량[은 :]|계량.{0,30}기준|\d ?(?i:k?cals?|calories|칼로리)\b"
 )
 MAX_LEGEND_LENGTH = 70
 # The text besides its servings: 넉넉한 2인분 기준
@@ -93,26 +95,27 @@ def mark_link_card(lines: list[Line]) -> None:
 def classify_line(raw_text: str) -> Line:
     content, url_count = URL.subn(" ", raw_text)
     text, number, marker = take_marker(collapse_spaces(HASHTAG_RUN.sub(" ", content).replace("#", "")))
-    line = Line(text, LineKind.PROSE, number=number, marker=marker)
     if len(text) > MAX_LINE_LENGTH:
-        return line
+        return Line(text, LineKind.PROSE, number=number, marker=marker)
     ingredients = parse_ingredient_line(text)
-    if not text or is_noise(text) or any(item.name.lower() in get_words("names.nutrients") for item in ingredients):
+    if is_noise(text, ingredients) and not (number and has_cooking_action(text)):
         return Line(text, LineKind.NOISE)
-    heading_kind = classify_heading(text)
-    kind = heading_kind or classify_entries(text, ingredients)
+    kind = classify_heading(text) or classify_entries(text, ingredients)
+    # A list can state its measures, and an ingredient can have a shop's link.
     is_known_entry = kind is LineKind.MEASURED_FOOD and is_food(ingredients[0].name)
-    if is_known_entry or kind in (LineKind.INGREDIENT_HEADING, LineKind.GROUP_HEADING):
-        return replace(line, kind=kind, ingredients=[] if heading_kind else ingredients)
-    if number is None and url_count and len(text) <= MAX_NOISE_LINE_LENGTH:
-        return Line(text, LineKind.NOISE)
-    if number is None and is_legend(text):
-        return replace(line, kind=LineKind.LEGEND)
-    return replace(line, kind=kind, ingredients=[] if heading_kind or kind is LineKind.PROSE else ingredients)
+    if number is None and not is_known_entry and kind not in (LineKind.INGREDIENT_HEADING, LineKind.GROUP_HEADING):
+        if url_count and len(text) <= MAX_NOISE_LINE_LENGTH:
+            kind = LineKind.NOISE
+        elif is_legend(text):
+            kind = LineKind.LEGEND
+    has_entries = kind in (*FOOD_KINDS, LineKind.PHRASE)
+    return Line(text, kind, number=number, marker=marker, ingredients=ingredients if has_entries else [])
 
 
-def is_noise(text: str) -> bool:
-    """An advertisement in parentheses does not make the rest of the line noise."""
+def is_noise(text: str, ingredients: list[ExtractedIngredient]) -> bool:
+    if not text or any(ingredient.name.lower() in get_words("names.nutrients") for ingredient in ingredients):
+        return True
+    # An advertisement in parentheses does not make the rest of the line noise.
     outside = remove_parentheses(text) or text
     return len(text) <= MAX_NOISE_LINE_LENGTH and bool(NOISE.search(outside) or METADATA.search(outside))
 

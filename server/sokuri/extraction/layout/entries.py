@@ -25,6 +25,7 @@ LIST_WORDS = re.compile(
 )
 # 넣고, 볶기, 투하
 ACTION_ENDING = re.compile(r"(?:[기고서다요죠음후뒤어아며을를에끝]|투하|추가|준비|완성|마무리)\W*$")
+SERVING_PURPOSE = re.compile(r" to (?:serve|finish|garnish|top|coat|sprinkle|drizzle)\W*$", re.IGNORECASE)
 ENGLISH_CLAUSE = re.compile(r"\b(?:i|you|we|it|is|are|was|this|these|my|that|so|ingredients?)\b|[!?]", re.IGNORECASE)
 # In a line with this many measured foods, only the first and the last entry can reveal a sentence.
 MIN_TRUSTED_ENTRY_COUNT = 3
@@ -83,4 +84,4 @@ def is_english_instruction(text: str, first: ExtractedIngredient) -> bool:
     is_sentence = len(outside.split()) > MAX_ENGLISH_NAME_WORD_COUNT and outside.endswith(".")
     if first.unit and not ENGLISH_IMPERATIVE.match(outside) and is_food(first.name):
         return False
-    return is_sentence or ENGLISH_IMPERATIVE.search(outside.partition(" to serve")[0]) is not None
+    return is_sentence or ENGLISH_IMPERATIVE.search(SERVING_PURPOSE.sub("", outside)) is not None

@@ -3,7 +3,7 @@
 import re
 from dataclasses import dataclass, replace
 
-from sokuri.extraction.ingredient import ExtractedIngredient
+from sokuri.extraction.ingredient import ExtractedIngredient, count_amounts
 from sokuri.extraction.layout.headings import GROUP_HEADING, get_group_name
 from sokuri.extraction.layout.line import HEADING_KINDS, Line, LineKind
 from sokuri.extraction.layout.runs import find_runs
@@ -15,10 +15,11 @@ MIN_HEADED_FOOD_COUNT = 2
 MIN_UNHEADED_FOOD_COUNT = 3
 MIN_UNMEASURED_FOOD_COUNT = 6
 MIN_KNOWN_FOOD_SHARE = 1 / 3
-# A headed list this much smaller than the largest run is an aside.
+# A list with this much fewer amounts than another is a summary or an aside.
 MIN_MAIN_LIST_SHARE = 1 / 4
 # A later list with more of its foods in the main list repeats it.
 MAX_REPEATED_SHARE = 1 / 2
+MAX_ADJACENT_GAP = 1
 # 양념(밥숟갈), 계량은 밥숟가락 기준
 SPOON_DECLARATION = re.compile(r"숟가락|숟갈|수저|스푼|큰술")
 MAX_SPOON_COUNT = 20
@@ -31,26 +32,42 @@ class IngredientList:
     ingredients: list[ExtractedIngredient]
     has_heading: bool
 
+    @property
+    def amount_count(self) -> int:
+        return count_amounts(self.ingredients)
+
+    @property
+    def food_keys(self) -> set[str]:
+        return {get_food_key(ingredient.name) for ingredient in self.ingredients}
+
 
 def find_ingredient_lists(lines: list[Line]) -> list[IngredientList]:
     """Return the recipe's list, and any later one that adds to it, such as a sauce after the first steps."""
     candidates = [candidate for indexes in find_runs(lines) if is_plausible(candidate := read_list(lines, indexes))]
-    min_size = MIN_MAIN_LIST_SHARE * max((len(candidate.ingredients) for candidate in candidates), default=0)
-    if any(candidate.has_heading and len(candidate.ingredients) >= min_size for candidate in candidates):
-        candidates = [candidate for candidate in candidates if candidate.has_heading]
-    selected = []
-    listed_keys: set[str] = set()
+    max_amount_count = max((candidate.amount_count for candidate in candidates), default=0)
+    major = [candidate for candidate in candidates if candidate.amount_count >= MIN_MAIN_LIST_SHARE * max_amount_count]
+    main = next((candidate for candidate in major if candidate.has_heading), major[0] if major else None)
+    if main is None:
+        return []
+    selected = [main]
+    listed_keys = main.food_keys
     for candidate in candidates:
-        keys = {get_food_key(ingredient.name) for ingredient in candidate.ingredients}
-        if len(keys & listed_keys) <= MAX_REPEATED_SHARE * len(keys):
+        is_new = len(candidate.food_keys & listed_keys) <= MAX_REPEATED_SHARE * len(candidate.food_keys)
+        if is_new and can_extend(main, candidate):
             selected.append(candidate)
-            listed_keys |= keys
-    return selected
+            listed_keys |= candidate.food_keys
+    return sorted(selected, key=lambda candidate: candidate.indexes.start)
+
+
+def can_extend(main: IngredientList, candidate: IngredientList) -> bool:
+    """Next to a list with a heading, another one needs a heading too. Without amounts it must be adjacent."""
+    gap = max(main.indexes.start - candidate.indexes.stop, candidate.indexes.start - main.indexes.stop)
+    return (candidate.has_heading or not main.has_heading) and (candidate.amount_count > 0 or gap <= MAX_ADJACENT_GAP)
 
 
 def is_plausible(candidate: IngredientList) -> bool:
     foods = [ingredient for ingredient in candidate.ingredients if is_food(ingredient.name)]
-    measured_count = sum(ingredient.amount is not None for ingredient in foods)
+    measured_count = count_amounts(foods)
     if len(foods) < MIN_KNOWN_FOOD_SHARE * len(candidate.ingredients):
         return False
     if candidate.has_heading:

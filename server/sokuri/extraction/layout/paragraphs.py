@@ -6,13 +6,14 @@ from itertools import pairwise
 from sokuri.extraction.ingredients.brackets import remove_parentheses
 from sokuri.extraction.layout.line import FOOD_KINDS, Line, LineKind
 from sokuri.extraction.normalization import has_hangul
-from sokuri.extraction.prose.instructions import NOISE, has_cooking_action, is_instruction
+from sokuri.extraction.prose.instructions import ENGLISH_IMPERATIVE, NOISE, has_cooking_action, is_instruction
 from sokuri.extraction.prose.sentences import is_sentence_end, split_sentences
 
 TEXT_KINDS = (*FOOD_KINDS, LineKind.PROSE, LineKind.PHRASE)
 TIP = re.compile(r"[\[(]?(?:tip|note|꿀?팁|참고|주의)(?![a-z가-힣])", re.IGNORECASE)
-# A Korean clause that the next paragraph continues, as around a photo: ...넣고
-OPEN_CLAUSE = re.compile(r"(?:(?<![요다]),|[고서며면에을를]|다가|[후뒤]|다음)$")
+# A clause that the next paragraph continues, as around a photo: ...넣고
+OPEN_CLAUSE = re.compile(r"(?:(?<![요다]),|[고서며면에을를]|다가|[후뒤]|다음| (?:and|then|or|to|the|a|with))$")
+OPEN_CLAUSE_LENGTH = 5
 # ...졸이면 완성! But not 양념장 완성 or 완성된 반죽.
 COMPLETION = re.compile(
     r"(?<!념장 )(?<!소스 )(?<!육수 )(?<!반죽 )완성(?![된한])|끝(?:[!.입이]|$)|\benjoy\b", re.IGNORECASE
@@ -81,11 +82,14 @@ def starts_step(previous: Line, line: Line, *, has_paragraphs: bool) -> bool:
         return not (is_open_clause(previous.text) or previous.kind is LineKind.MEASURED_FOOD)
     if has_paragraphs or line.text.startswith("("):
         return False
-    return is_sentence_end(previous.text) or (not has_hangul(line.text) and line.text[0].isupper())
+    if has_hangul(line.text):
+        return is_sentence_end(previous.text)
+    is_capital_or_verb = line.text[0].isupper() or ENGLISH_IMPERATIVE.match(line.text) is not None
+    return is_sentence_end(previous.text) or (is_capital_or_verb and not is_open_clause(previous.text))
 
 
 def is_open_clause(text: str) -> bool:
-    return OPEN_CLAUSE.search(text[-3:]) is not None
+    return OPEN_CLAUSE.search(text[-OPEN_CLAUSE_LENGTH:]) is not None
 
 
 def join_lines(lines: list[Line]) -> str:

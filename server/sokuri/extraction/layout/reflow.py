@@ -22,7 +22,7 @@ INLINE_NUMBER = re.compile(
 )
 VAGUE_QUANTITY = re.compile(KOREAN_VAGUE)
 # 1 양파를 썬다, 1 Preheat the oven, or the number alone
-BARE_NUMBER = re.compile(rf"^(\d{{1,2}})(?:$| (?=[가-힣]|{ENGLISH_VERB} (?:the|a|an|in|to) ))")
+BARE_NUMBER = re.compile(rf"^(\d{{1,2}})(?:$| (?=[가-힣]|\d+(?:분|도|등분)|{ENGLISH_VERB} (?:the|a|an|in|to) ))")
 # 1. or STEP 1, with the instruction on the next line
 NUMBER_ONLY = re.compile(r"\d{1,2}[.)]|[①-⑳]|(?i:step) ?\d{1,2}[.:]?")
 # Shorter text before a heading is part of it: 양념 재료:

@@ -1,6 +1,7 @@
 """Finds the steps among classified lines."""
 
 import re
+from itertools import takewhile
 
 from sokuri.extraction.layout.headings import is_plain_step_heading
 from sokuri.extraction.layout.ingredient_lists import IngredientList
@@ -44,8 +45,17 @@ def read_marked_steps(lines: list[Line]) -> list[str]:
     for index, line in enumerate(lines):
         if line.kind is LineKind.STEP_HEADING and is_plain_step_heading(line.text):
             section = lines[index + 1 :]
-            return split_single_step(read_line_steps(section) or read_paragraph_steps(section, is_strict=False))
+            steps = read_bulleted_steps(section) or read_line_steps(section)
+            return split_single_step(steps or read_paragraph_steps(section, is_strict=False))
     return []
+
+
+def read_bulleted_steps(lines: list[Line]) -> list[str]:
+    """Return the lines at the start of a section that share a bullet."""
+    marker = lines[0].marker if lines else ""
+    bulleted = list(takewhile(lambda line: line.marker == marker and line.kind in TEXT_KINDS, lines))
+    is_wrapped = any(line.marker == marker for line in lines[len(bulleted) : len(bulleted) + 2])
+    return [line.text for line in bulleted] if marker and len(bulleted) > 1 and not is_wrapped else []
 
 
 def read_line_steps(lines: list[Line]) -> list[str]:
@@ -65,10 +75,11 @@ def split_single_step(steps: list[str]) -> list[str]:
         return steps
     groups: list[list[str]] = []
     for sentence in split_sentences(steps[0]):
-        if not groups or has_cooking_action(sentence):
-            groups.append([])
-        groups[-1].append(sentence)
-    return [" ".join(sentences) for sentences in groups]
+        if has_cooking_action(sentence):
+            groups.append([sentence])
+        elif groups:
+            groups[-1].append(sentence)
+    return [" ".join(sentences) for sentences in groups] or steps
 
 
 def remove_notes(lines: list[Line]) -> list[Line]:

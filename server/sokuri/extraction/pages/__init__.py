@@ -13,6 +13,7 @@ from sokuri.extraction.pages.structured import read_structured_recipe
 def parse_page(html: str, url: str) -> SourceDocument:
     """Return the page's recipe text. A document without blocks means that the post body is missing."""
     root = parse_html(html)
+    url = url or get_meta_content(root, "og:url")
     recipe = read_structured_recipe(root, html, url)
     texts = {
         RecipeField.YIELD: recipe.yield_text,

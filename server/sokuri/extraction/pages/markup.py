@@ -61,21 +61,27 @@ def render_text(root: HtmlElement) -> str:
 
 
 class TextWriter:
+    """Collects lines from the start and end events of a depth-first walk."""
+
     def __init__(self) -> None:
         self.lines: list[str] = []
         self.fragments: list[str] = []
         self.list_marker = ""
         self.item_counts: list[int] = []
         self.cell_depth = 0
+        self.has_paragraph_text = False
 
     def write_text(self, text: str | None) -> None:
         if text:
             self.fragments.append(text)
+            self.has_paragraph_text = self.has_paragraph_text or not text.isspace()
 
     def open_element(self, element: HtmlElement) -> None:
         self.write_boundary(element)
         if element.tag in CELL_TAGS:
             self.cell_depth += 1
+        elif element.tag == "p":
+            self.has_paragraph_text = False
         elif element.tag == "ol":
             self.item_counts.append(0)
         elif element.tag == "li" and self.item_counts:
@@ -92,7 +98,7 @@ class TextWriter:
         elif element.tag == "li":
             self.end_line()
             self.list_marker = ""
-        elif element.tag == "p" and not self.cell_depth and not element.text_content().strip():
+        elif element.tag == "p" and not self.cell_depth and not self.has_paragraph_text:
             self.end_line(keep_empty=True)
         self.write_boundary(element)
 

@@ -4,7 +4,7 @@ import re
 from itertools import groupby
 
 from sokuri.extraction.normalization import collapse_spaces, has_hangul, remove_decoration
-from sokuri.extraction.prose.instructions import has_cooking_action, is_instruction
+from sokuri.extraction.prose.instructions import ENGLISH_IMPERATIVE, has_cooking_action, is_instruction
 from sokuri.extraction.prose.mentions import find_mentions
 from sokuri.extraction.prose.sentences import split_sentences
 from sokuri.extraction.vocabulary import build_alternation, build_word_pattern, get_table
@@ -29,6 +29,8 @@ COOKING_CONDITION = re.compile(
 )
 # An explanation or a remark rather than a direction: ...길어져요, ...다르잖아요
 KOREAN_REMARK = re.compile(r"(?:잖아요?|거든요?|[^어]져요|어져요|[있없]어서?요|[네나까]요|죠|려고요)\W*$")
+# ...눌러 주고
+KOREAN_DIRECTION = re.compile(r"(?:주고요?|주세요|줍니다|줄게요|줘요)\W*$")
 MAX_KOREAN_SENTENCE_LENGTH = 70
 MAX_ENGLISH_SENTENCE_LENGTH = 180
 # Anything longer, even after splitting, is conversation.
@@ -83,8 +85,10 @@ def is_direction(sentence: str) -> bool:
         return False
     if COOKING_CONDITION.search(sentence):
         return not KOREAN_REMARK.search(sentence)
+    if not has_hangul(sentence):
+        return bool(find_mentions(sentence) or ENGLISH_IMPERATIVE.match(sentence))
     ending = " ".join(sentence.split()[-FINAL_WORD_COUNT:])
-    if has_hangul(sentence) and (KOREAN_REMARK.search(sentence) or not has_cooking_action(ending)):
+    if KOREAN_REMARK.search(sentence) or not (has_cooking_action(ending) or KOREAN_DIRECTION.search(ending)):
         return False
     return bool(find_mentions(sentence)) or sentence.endswith("주세요")
 
