@@ -31,6 +31,8 @@ BRINING = re.compile(
 STOCK_MAKING = re.compile(r"육수|채수|국물\s?(?:용|내기)|삶[을는]|stock|broth", re.IGNORECASE)
 # "불린 당면", "soaked chickpeas"
 SOAKING = re.compile(r"불린|soaked", re.IGNORECASE)
+# The note of "당면(불린 것)". In "chickpeas, soaked overnight", the weight is the dry one.
+SOAKED_NOTE = re.compile(r"불린 ?(?:것|거)")
 # "멸치와 다시마로 육수를 내요", "멸치는 건져요"
 ANCHOVY_STRAINING = re.compile(r"멸치.{0,40}(?:육수|우[려린]|건[져지진])")
 
@@ -50,6 +52,11 @@ class WeighedPortion:
     def description(self) -> str:
         return normalize_characters(f"{self.portion.group} {self.portion.name} {self.portion.note}")
 
+    @property
+    def is_soaked(self) -> bool:
+        name, note = normalize_characters(self.portion.name), normalize_characters(self.portion.note)
+        return bool(SOAKING.search(name) or SOAKED_NOTE.match(note))
+
 
 @dataclass(frozen=True)
 class CookingMethod:
@@ -63,10 +70,12 @@ class CookingMethod:
 def detect_cooking_method(portions: Sequence[WeighedPortion], steps: Sequence[str]) -> CookingMethod:
     text = normalize_characters("\n".join(steps))
     solids = (weighed for weighed in portions if weighed.food.role in (Role.INGREDIENT, Role.POWDER))
+    # Without steps, kelp is the evidence: anchovies and kelp together are the usual stock.
+    has_kelp = any(weighed.food.id == "dried_kelp" for weighed in portions)
     return CookingMethod(
         has_steps=bool(steps),
         is_deep_fried=bool(DEEP_FRYING.search(text)),
-        is_anchovy_strained=bool(ANCHOVY_STRAINING.search(text)),
+        is_anchovy_strained=bool(ANCHOVY_STRAINING.search(text)) if steps else has_kelp,
         solid_grams=sum(weighed.edible_grams for weighed in solids),
     )
 
@@ -79,7 +88,7 @@ def compute_eaten_grams(weighed: WeighedPortion, method: CookingMethod) -> float
         return absorbed_grams if weighed.portion.amount is None else min(weighed.grams, absorbed_grams)
     if weighed.food.is_seasoning and BRINING.search(weighed.description):
         return weighed.grams * BRINE_RETENTION_RATE
-    if SOAKING.search(normalize_characters(weighed.portion.name)) and weighed.food.is_dry:
+    if weighed.is_soaked and weighed.food.is_dry:
         return weighed.grams * (SOAKED_RICE_DRY_SHARE if weighed.food.id in RICE_FOOD_IDS else SOAKED_DRY_SHARE)
     return weighed.edible_grams
 

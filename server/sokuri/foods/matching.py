@@ -19,6 +19,7 @@ from sokuri.foods.modifiers import (
 from sokuri.foods.spelling import create_phonetic_key, list_variants
 from sokuri.foods.table import Food, Role, get_foods
 from sokuri.foods.text import create_key, normalize_characters
+from sokuri.foods.units import find_unit
 
 MAX_NAME_LENGTH = 100
 MAX_AFFIX_COUNT = 4
@@ -33,8 +34,10 @@ MIN_PREFIXED_NAME_LENGTH_BY_CATEGORY = {"sauce": 2, "produce": 3, "meat": 3}
 BRACKETED_TEXT = re.compile(r"[(\[]([^()\[\]]*)[)\]]?")
 # "맛술 또는 청주", "butter or margarine", "맛술/청주", "onion, chopped", "oil for frying"
 TRAILING_CLAUSE = re.compile(r"(?:또는|혹은|\s(?:or|for|plus|such as)\s|(?<=[가-힣])or|(?<!\d)/|,).*")
-# "홍고추1개", "스팸 200g", "닭 9호"
-TRAILING_QUANTITY = re.compile(r"(?<=[가-힣])\s*\d[\d./~]*\s*[가-힣a-z]{0,4}$")
+# "홍고추1개", "스팸 200g", "닭 9호", "설탕 1과 1/2큰술"
+TRAILING_QUANTITY = re.compile(r"(?<=[가-힣])\s*\d(?:[\d./⁄~ -]|[과와] ?\d)*[가-힣a-z]{0,4}(?: ?(?:반|정도|분량))?$")
+# "콩나물한줌", "두부반모": what follows the numeral must be a unit.
+NATIVE_QUANTITY = re.compile(r"(?P<name>.+)(?:[한두세네열반]|다섯|여섯)(?P<unit>.{1,4})")
 # "달걀 삶은 것", "표고버섯말린것"
 TRAILING_STATE = re.compile(r"^(.+)(삶은|말린|마른|찐|구운|볶은) ?것$")
 # "all-purpose", "confectioners'", "🧄마늘"
@@ -115,6 +118,8 @@ def remove_one_affix(key: str) -> Iterator[str]:
         yield key[purpose.end() :]
     if key.endswith(PURPOSE_ENDINGS):
         yield from (key[:-length] for length in PURPOSE_SUFFIX_LENGTHS)
+    if (quantity := NATIVE_QUANTITY.fullmatch(key)) and find_unit(quantity["unit"]):
+        yield quantity["name"]
 
 
 def remove_prefixes(key: str, prefixes: tuple[str, ...]) -> list[str]:

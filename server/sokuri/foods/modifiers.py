@@ -49,6 +49,7 @@ NEUTRAL_SUFFIXES = split_words(
     과육 알갱이 살 흰부분 흰대 흰대부분 초록부분 파란부분 푸른부분 작은것 작은거 큰것 큰거 작은 중간
     중간것 중간크기 중사이즈 작은사이즈 큰사이즈 小 中 大 중 크게 듬뿍 약간 조금 적당량 소량 빨강 노랑 주황 초록
     빨간색 노란색 생것 냉동 국용 탕용 찜용 전용 중간사이즈 갈아서 장식 고명 필요량 불린거
+    적당히 넉넉히 취향껏 살짝 정도
     fillet fillets filet slice slices wedges pieces chunks cubes strips halves florets chopped minced diced sliced
     grated shredded melted softened divided optional totaste asneeded
     """
@@ -69,8 +70,10 @@ STATE_WORDS = (
     *POWDER_AFFIXES,
     *split_words(
         """
-        삶은 찐 익힌 튀긴 조린 훈제 양념 반건조 동결건조 발효 절임 말랭이 맛 비건 식물성 대체 통조림
+        삶은 찐 익힌 튀긴 조린 훈제 양념 반건조 동결건조 발효 절임 말랭이 맛 비건 식물성 대체 통조림 제로
+        다이어트 카라멜라이즈 카라멜라이징
         cooked boiled steamed fried smoked pickled candied canned dehydrated vegan imitation sweet sour wild
+        diet caramelized crispy breaded instant
         """
     ),
 )
@@ -82,7 +85,7 @@ CLASS_NAMES = frozenset(
         육수 물 기름 오일 밥 떡 빵 국수 크림 시럽 잼 묵 술 콩 콘 샐러드 채소 야채 과일 과자 쿠키 허브 생선 치킨 갈비
         카레 조미료 송이버섯 치즈 해물 와인 소다 불고기 김밥 라면 우동 파스타 스파게티 토스트 떡볶이
         stock broth water oil cream noodles beans nuts fish fruit herbs vegetables pepper flour starch milk butter
-        cheese wrap tea wine steak jelly curd clove cloves rice berries cookies
+        cheese wrap tea wine steak jelly curd clove cloves rice berries cookies beer
         """
     )
 )

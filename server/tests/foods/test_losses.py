@@ -66,6 +66,12 @@ def test_stir_fried_anchovies_are_eaten():
     assert get_eaten_grams(Portion("멸치", 100, unit="g"), ["멸치를 바삭하게 볶아요."]) == 100
 
 
+def test_anchovies_listed_with_kelp_are_strained():
+    nutrition = compute_nutrition([Portion("멸치", 20, unit="g"), Portion("다시마", 5, unit="g")])
+
+    assert nutrition.portions[0].grams == 0
+
+
 def test_meat_in_a_stock_is_eaten():
     assert get_eaten_grams(Portion("양지", 300, unit="g", group="육수")) == 300
 
@@ -81,3 +87,8 @@ def test_small_weight_of_shellfish_is_its_meat():
 @pytest.mark.parametrize(("name", "expected_grams"), [("불린 당면", 50), ("불린 쌀", 80), ("불린 미역", 100)])
 def test_soaking_water_is_subtracted_from_a_dry_food(name, expected_grams):
     assert get_eaten_grams(Portion(name, 100, unit="g")) == expected_grams
+
+
+@pytest.mark.parametrize(("note", "expected_grams"), [("불린 것", 50), ("soaked overnight", 100)])
+def test_note_can_state_that_the_weight_is_after_soaking(note, expected_grams):
+    assert get_eaten_grams(Portion("병아리콩", 100, unit="g", note=note)) == expected_grams

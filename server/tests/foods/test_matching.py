@@ -89,6 +89,27 @@ def test_bracketed_qualifier_selects_a_part_or_kind(name, expected_id):
     assert get_food_id(name) == expected_id
 
 
+@pytest.mark.parametrize(
+    ("name", "expected_id"),
+    [
+        ("콩나물 한줌", "soybean_sprouts"),
+        ("두부 반모", "tofu"),
+        ("채 썬 양배추 두 줌", "cabbage"),
+        ("설탕 1과 1/2큰술", "sugar"),
+        ("양파 ½개", "onion"),
+        ("우유 1컵 반", "milk"),
+        ("소금 적당히", "salt"),
+    ],
+)
+def test_trailing_quantity_is_ignored(name, expected_id):
+    assert get_food_id(name) == expected_id
+
+
+@pytest.mark.parametrize("name", ["블루베리잼", "소라", "멍게", "율무", "고추참치", "김가루", "저지방우유", "펜네"])
+def test_product_that_a_shop_sells_separately_keeps_its_name(name):
+    assert match_food(name).name_ko == name
+
+
 @pytest.mark.parametrize("name", ["맛술 또는 청주", "맛술/청주", "맛술or청주", "mirin or sake"])
 def test_first_alternative_is_the_food(name):
     assert get_food_id(name) == "cooking_wine"
@@ -135,6 +156,7 @@ def test_name_inside_another_name_keeps_its_own_food(name, expected_id):
             "커스터드",
         ),
         *("mustard oil", "rose water", "coconut flour", "lime leaves", "garlic bread", "", "다진"),
+        *("제로 사이다", "카카오 버터", "caramelized onions", "breaded shrimp", "root beer"),
     ],
 )
 def test_unknown_food_has_no_match(name):

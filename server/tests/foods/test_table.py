@@ -17,7 +17,10 @@ ALCOHOLIC_FOOD_IDS = {
     *("vanilla_extract", "almond_extract"),
 }
 # Their sources apply lower energy factors, because sweeteners, seaweed and cocoa are only partly digested.
-INDIGESTIBLE_FOOD_IDS = {"allulose", "stevia", "cocoa_powder", "dried_laver", "dried_wakame", "maesaengi"}
+INDIGESTIBLE_FOOD_IDS = {
+    *("allulose", "stevia", "erythritol", "saccharin"),
+    *("cocoa_powder", "dried_laver", "gamtae", "dried_wakame", "maesaengi"),
+}
 
 
 @pytest.fixture(scope="module")
