@@ -56,10 +56,11 @@ def find_alternatives(*, name: str, brand: str, grams: float) -> Alternatives:
     named_brand = match_brand(brand, brand_names)
     relation_by_brand = {brand_name: get_relation(brand_name, named_brand) for brand_name in brand_names}
     is_unavailable = bool(brand) and set(relation_by_brand.values()) <= {Relation.OTHER}
+    alternatives = [] if is_unavailable else rank_products(products, relation_by_brand, grams)
     return Alternatives(
         brand=named_brand.name if named_brand else None,
         suggested_brands=brand_names[:MAX_SUGGESTED_BRANDS],
-        products=[] if is_unavailable else rank_products(products, relation_by_brand, grams),
+        products=alternatives if brand else sort_by_brand(alternatives, brand_names),
     )
 
 
@@ -91,6 +92,11 @@ def rank_products(
         if relation != Relation.OTHER or count_by_brand[product.brand] <= MAX_PRODUCTS_PER_OTHER_BRAND:
             groups[relation].append(Alternative(product, relation, get_coverage(product, grams) != Coverage.TOO_SMALL))
     return [alternative for group in groups.values() for alternative in group[:MAX_PRODUCTS_PER_RELATION]]
+
+
+def sort_by_brand(alternatives: list[Alternative], brand_names: list[str]) -> list[Alternative]:
+    """Order by the index in `brand_names`, with the packages that are too small last."""
+    return sorted(alternatives, key=lambda item: (not item.covers_need, brand_names.index(item.product.brand)))
 
 
 def create_sort_key(product: Product, grams: float) -> tuple[Coverage, bool, float, int, str]:

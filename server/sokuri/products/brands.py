@@ -22,20 +22,28 @@ class Brand:
 
     name: str
     company: str
-    # The brand printed above this one on the package, as 청정원 is above 순창. Empty if there is none.
+    # The brand printed above this one on the package, as 사조 is above 해표. Empty if there is none.
     parent_brand: str = ""
+    # Names that are not sold without this brand's, and so begin a product's name: 순창 in 청정원 순창 찰고추장.
+    product_lines: tuple[str, ...] = ()
     aliases: tuple[str, ...] = ()
 
     @property
     def spellings(self) -> tuple[str, ...]:
-        return (self.name, *self.aliases)
+        return (self.name, *self.product_lines, *self.aliases)
 
 
 @cache
 def get_brands() -> Mapping[str, Brand]:
     """Return the listed brands by name."""
     return {
-        row["name"]: Brand(row["name"], row["company"], row["parent_brand"], tuple(split_cell(row["aliases"])))
+        row["name"]: Brand(
+            name=row["name"],
+            company=row["company"],
+            parent_brand=row["parent_brand"],
+            product_lines=tuple(split_cell(row["product_lines"])),
+            aliases=tuple(split_cell(row["aliases"])),
+        )
         for row in read_product_data("brands.csv")
     }
 

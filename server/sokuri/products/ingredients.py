@@ -16,7 +16,7 @@ class Ingredient:
     food_id: str
     # The words that select this variety of the food. Empty for the ingredient that the food means in general.
     keywords: tuple[str, ...]
-    # The words that name a different product with the same food, as 소라 does for 골뱅이.
+    # The words that name a different product with the same food, as 막장 does for 된장.
     excluded_keywords: tuple[str, ...]
     # The ingredients whose products also serve as this one, as 진간장 and 양조간장 serve as 간장.
     kinds: tuple[str, ...]

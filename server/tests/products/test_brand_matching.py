@@ -59,7 +59,12 @@ def test_ambiguous_prefix_prefers_a_brand_that_makes_the_ingredient(preferred_na
 
 
 def test_exact_name_beats_a_preferred_longer_name():
-    assert match_brand("순창", ["순창궁"]).name == "순창"
+    assert match_brand("삼양", ["삼양사"]).name == "삼양"
+
+
+@pytest.mark.parametrize(("text", "expected_name"), [("순창", "청정원"), ("순창궁", "해표"), ("행복한콩", "CJ")])
+def test_product_line_resolves_to_its_brand(text, expected_name):
+    assert match_brand(text).name == expected_name
 
 
 @pytest.mark.parametrize(
@@ -69,7 +74,7 @@ def test_exact_name_beats_a_preferred_longer_name():
         ("오뚜기 제품", "오뚜기"),
         ("백설표", "백설"),
         ("CJ 백설", "백설"),
-        ("청정원순창", "순창"),
+        ("대상청정원", "청정원"),
     ],
 )
 def test_brand_is_found_at_the_start_of_a_phrase(text, expected_name):

@@ -71,13 +71,26 @@ def test_no_food_has_two_general_ingredients():
         ("고추장", "CJ", "해찬들"),
         ("고추장", "씨제이", "해찬들"),
         ("설탕", "제일제당", "백설"),
-        ("고추장", "대상", "순창"),
-        ("고추장", "청정원", "순창"),
+        ("고추장", "대상", "청정원"),
+        ("고추장", "순창", "청정원"),
         ("참기름", "ottogi", "오뚜기"),
     ],
 )
 def test_first_product_is_from_the_typed_brand(name, brand, expected_brand):
     assert find_products(name, brand)[0].brand == expected_brand
+
+
+@pytest.mark.parametrize(
+    ("name", "brand", "expected_name"),
+    [
+        ("고추장", "청정원", "순창 100% 현미 태양초 찰고추장"),
+        ("된장", "해찬들", "재래식 된장"),
+        ("우유", "서울우유", "흰우유"),
+        ("스팸", "스팸", "클래식"),
+    ],
+)
+def test_everyday_product_is_first_for_a_small_need(name, brand, expected_name):
+    assert find_alternatives(name=name, brand=brand, grams=45).products[0].product.name == expected_name
 
 
 @pytest.mark.parametrize("name", ["계란", "Eggs"])
@@ -97,7 +110,10 @@ def test_synonym_finds_the_same_products(name):
         ("참치캔", "동원", {"참치캔"}),
         ("고추참치", "동원", {"고추참치"}),
         ("두부(찌개용)", "풀무원", {"찌개두부"}),
+        ("콩나물 한줌", "CJ", {"콩나물"}),
+        ("만두", "비비고", {"만두"}),
         ("소라", "동원", set()),
+        ("막장", "해찬들", set()),
         ("고추장불고기", "해찬들", set()),
         ("딸기우유", "서울우유", set()),
     ],

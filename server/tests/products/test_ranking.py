@@ -35,15 +35,21 @@ def test_named_brand_precedes_its_company_and_other_brands():
 
 
 def test_company_finds_its_brands():
-    create_brands("순창", "해찬들")
+    create_brands("청정원", "해찬들")
 
-    assert list_relations(find_gochujang("제일제당")) == [("해찬들", "company"), ("순창", "other")]
+    assert list_relations(find_gochujang("제일제당")) == [("해찬들", "company"), ("청정원", "other")]
 
 
-def test_product_line_counts_as_its_parent_brand():
-    create_brands("종가", "순창")
+def test_brand_includes_the_brands_printed_below_it():
+    create_brands("매일", "상하치즈")
 
-    assert list_relations(find_gochujang("청정원")) == [("순창", "brand"), ("종가", "company")]
+    assert list_relations(find_gochujang("상하목장")) == [("상하치즈", "brand"), ("매일", "company")]
+
+
+def test_product_line_finds_its_brand():
+    create_brands("종가", "청정원")
+
+    assert list_relations(find_gochujang("순창")) == [("청정원", "brand"), ("종가", "company")]
 
 
 def test_imported_manufacturer_is_found_by_name():
@@ -91,9 +97,23 @@ def test_curated_product_precedes_a_smaller_imported_one():
 
 
 def test_empty_brand_lists_every_brand_as_other():
-    create_brands("해찬들", "순창")
+    create_brands("해찬들", "청정원")
 
-    assert list_relations(find_gochujang("")) == [("해찬들", "other"), ("순창", "other")]
+    assert list_relations(find_gochujang("")) == [("해찬들", "other"), ("청정원", "other")]
+
+
+def test_best_known_brand_is_first_without_a_named_brand():
+    ProductFactory(brand="해찬들", package_grams=500)
+    ProductFactory(brand="샘표", package_grams=170)
+
+    assert list_package_grams(find_gochujang("", grams=30)) == [500, 170]
+
+
+def test_package_that_is_too_small_is_last_without_a_named_brand():
+    ProductFactory(brand="해찬들", package_grams=500)
+    ProductFactory(brand="샘표", package_grams=1000)
+
+    assert list_package_grams(find_gochujang("", grams=800)) == [1000, 500]
 
 
 @pytest.mark.parametrize(("brand", "expected_brand"), [("nongshim", "농심"), ("우리동네 방앗간", None)])
@@ -119,9 +139,9 @@ def test_ingredient_outside_the_catalog_gives_only_the_brand():
 
 def test_suggestions_list_curated_brands_before_imported_ones():
     ProductFactory.create_batch(3, brand="기순도 전통장", catalog_index=None)
-    create_brands("순창", "해찬들", "해찬들")
+    create_brands("청정원", "해찬들", "해찬들")
 
-    assert find_gochujang("").suggested_brands == ["순창", "해찬들", "기순도 전통장"]
+    assert find_gochujang("").suggested_brands == ["청정원", "해찬들", "기순도 전통장"]
 
 
 def test_named_brand_is_limited_to_its_best_products():
@@ -132,9 +152,9 @@ def test_named_brand_is_limited_to_its_best_products():
 
 
 def test_one_other_brand_does_not_fill_the_list():
-    create_brands(*["순창"] * 20, "샘표")
+    create_brands(*["청정원"] * 20, "샘표")
 
-    assert [brand for brand, _ in list_relations(find_gochujang(""))] == ["순창", "순창", "샘표"]
+    assert [brand for brand, _ in list_relations(find_gochujang(""))] == ["청정원", "청정원", "샘표"]
 
 
 def test_other_brands_are_limited():

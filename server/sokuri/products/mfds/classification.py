@@ -55,15 +55,16 @@ def classify_ingredient(name: str, category: str) -> str | None:
 def identify_brand(name: str, business_name: str) -> tuple[str, str]:
     """Return the brand and the rest of the product's `name`, given the business that sells or makes it.
 
-    The file has no brand column. The brand is the listed company's brand that begins `name`, else that company, else
-    the business itself.
+    The file has no brand column. The brand is the listed company's brand whose name or product line begins `name`,
+    else that company, else the business itself.
     """
     business_name = PLANT_NAME_PATTERN.sub("", " ".join(split_brand_words(business_name)))
     company = find_company(business_name.split())
     if company is None:
         return business_name, name
-    brand_names = [brand.name for brand in get_brands().values() if brand.company == company]
-    brand_name = max(filter(name.startswith, brand_names), key=len, default=company)
+    brands = [brand for brand in get_brands().values() if brand.company == company]
+    brand_names = [brand.name for brand in brands if name.startswith((brand.name, *brand.product_lines))]
+    brand_name = max(brand_names, key=len, default=company)
     return brand_name, name.removeprefix(brand_name).strip() or name
 
 
