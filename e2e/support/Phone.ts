@@ -79,8 +79,12 @@ export class Phone {
       .filter({ visible: true });
   }
 
+  /** Skips the screens that another covers, which navigation marks as aria-hidden. */
   getByText(text) {
-    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+    return this.page
+      .getByText(text, { exact: true })
+      .and(this.page.locator(':not([aria-hidden="true"] *)'))
+      .filter({ visible: true });
   }
 
   /** An open sheet or dialog is last in the document, so its button is preferred. */

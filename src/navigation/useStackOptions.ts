@@ -10,6 +10,8 @@ export function useStackOptions(): Record<
   return {
     pageOptions: {
       headerShown: false,
+      // A detached screen has no layout, so a FlashList on it measures its rows as 0 high and renders all of them.
+      detachPreviousScreen: false,
       cardStyle: { flex: 1 },
       animation: isMotionReduced ? 'none' : 'default',
     },
