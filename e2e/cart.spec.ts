@@ -42,7 +42,7 @@ test('양파 in the fridge leaves onion unchecked and marked', async ({
   await expect(phone.getByRole('checkbox', /tofu/)).toBeChecked();
 });
 
-test('a typed brand leads to a product of its sub-brand at the retailer, across a restart', async ({
+test('a typed brand leads to a product of its product line at the retailer, across a restart', async ({
   account,
   openPhone,
 }) => {
@@ -66,13 +66,15 @@ test('a typed brand leads to a product of its sub-brand at the retailer, across 
   const secondUrl = await pressLinkButton(phone, 'Open in Coupang');
   await phone.pressButton('Add to fridge');
 
-  expect(firstUrl).toMatch(/coupang\.com\/np\/search\?q=순창 .*고추장 \d+g$/);
+  expect(firstUrl).toMatch(
+    /coupang\.com\/np\/search\?q=청정원 순창 .*고추장 \d+g$/,
+  );
   expect(secondUrl).toBe('https://www.coupang.com/np/search?q=대파');
   await expect(phone.getByText('You have everything you need.')).toBeVisible();
   await expect
     .poll(() => account.getRecords('cart-handoffs'))
     .toMatchObject([{ items: [expect.stringContaining('순창'), '대파'] }]);
   expect(await account.getRecords('brand-prefs')).toMatchObject([
-    { ingredientKey: 'gochujang', brand: '순창' },
+    { ingredientKey: 'gochujang', brand: '청정원' },
   ]);
 });

@@ -15,12 +15,12 @@ import book from '../../assets/illustrations/book.webp';
 import bowl from '../../assets/illustrations/bowl.webp';
 import bread from '../../assets/illustrations/bread.webp';
 import broccoli from '../../assets/illustrations/broccoli.webp';
+import brownMushroom from '../../assets/illustrations/brownMushroom.webp';
 import burger from '../../assets/illustrations/burger.webp';
 import butter from '../../assets/illustrations/butter.webp';
 import cake from '../../assets/illustrations/cake.webp';
 import calendar from '../../assets/illustrations/calendar.webp';
 import camera from '../../assets/illustrations/camera.webp';
-import can from '../../assets/illustrations/can.webp';
 import candy from '../../assets/illustrations/candy.webp';
 import carrot from '../../assets/illustrations/carrot.webp';
 import cart from '../../assets/illustrations/cart.webp';
@@ -37,7 +37,6 @@ import corn from '../../assets/illustrations/corn.webp';
 import crab from '../../assets/illustrations/crab.webp';
 import cucumber from '../../assets/illustrations/cucumber.webp';
 import curry from '../../assets/illustrations/curry.webp';
-import custard from '../../assets/illustrations/custard.webp';
 import dumpling from '../../assets/illustrations/dumpling.webp';
 import egg from '../../assets/illustrations/egg.webp';
 import eggplant from '../../assets/illustrations/eggplant.webp';
@@ -56,8 +55,8 @@ import herb from '../../assets/illustrations/herb.webp';
 import honey from '../../assets/illustrations/honey.webp';
 import ice from '../../assets/illustrations/ice.webp';
 import iceCream from '../../assets/illustrations/iceCream.webp';
-import jar from '../../assets/illustrations/jar.webp';
 import juice from '../../assets/illustrations/juice.webp';
+import kabocha from '../../assets/illustrations/kabocha.webp';
 import kiwi from '../../assets/illustrations/kiwi.webp';
 import leaf from '../../assets/illustrations/leaf.webp';
 import leafyGreen from '../../assets/illustrations/leafyGreen.webp';
@@ -69,10 +68,10 @@ import meatOnBone from '../../assets/illustrations/meatOnBone.webp';
 import melon from '../../assets/illustrations/melon.webp';
 import memo from '../../assets/illustrations/memo.webp';
 import milk from '../../assets/illustrations/milk.webp';
-import mushroom from '../../assets/illustrations/mushroom.webp';
 import noodles from '../../assets/illustrations/noodles.webp';
 import notebook from '../../assets/illustrations/notebook.webp';
 import octopus from '../../assets/illustrations/octopus.webp';
+import oil from '../../assets/illustrations/oil.webp';
 import olive from '../../assets/illustrations/olive.webp';
 import onion from '../../assets/illustrations/onion.webp';
 import oyster from '../../assets/illustrations/oyster.webp';
@@ -93,7 +92,7 @@ import plate from '../../assets/illustrations/plate.webp';
 import potato from '../../assets/illustrations/potato.webp';
 import poultry from '../../assets/illustrations/poultry.webp';
 import pouring from '../../assets/illustrations/pouring.webp';
-import pumpkin from '../../assets/illustrations/pumpkin.webp';
+import radish from '../../assets/illustrations/radish.webp';
 import rice from '../../assets/illustrations/rice.webp';
 import riceBall from '../../assets/illustrations/riceBall.webp';
 import riceCake from '../../assets/illustrations/riceCake.webp';
@@ -101,6 +100,7 @@ import sake from '../../assets/illustrations/sake.webp';
 import salad from '../../assets/illustrations/salad.webp';
 import salt from '../../assets/illustrations/salt.webp';
 import sandwich from '../../assets/illustrations/sandwich.webp';
+import sauce from '../../assets/illustrations/sauce.webp';
 import sausage from '../../assets/illustrations/sausage.webp';
 import search from '../../assets/illustrations/search.webp';
 import seedling from '../../assets/illustrations/seedling.webp';
@@ -110,11 +110,13 @@ import shoppingBags from '../../assets/illustrations/shoppingBags.webp';
 import shrimp from '../../assets/illustrations/shrimp.webp';
 import skewer from '../../assets/illustrations/skewer.webp';
 import softDrink from '../../assets/illustrations/softDrink.webp';
+import soySauce from '../../assets/illustrations/soySauce.webp';
 import speech from '../../assets/illustrations/speech.webp';
 import squid from '../../assets/illustrations/squid.webp';
 import steak from '../../assets/illustrations/steak.webp';
 import stew from '../../assets/illustrations/stew.webp';
 import strawberry from '../../assets/illustrations/strawberry.webp';
+import sugar from '../../assets/illustrations/sugar.webp';
 import sushi from '../../assets/illustrations/sushi.webp';
 import sweetPotato from '../../assets/illustrations/sweetPotato.webp';
 import taco from '../../assets/illustrations/taco.webp';
@@ -145,12 +147,12 @@ export const illustrations = {
   bowl,
   bread,
   broccoli,
+  brownMushroom,
   burger,
   butter,
   cake,
   calendar,
   camera,
-  can,
   candy,
   carrot,
   cart,
@@ -167,7 +169,6 @@ export const illustrations = {
   crab,
   cucumber,
   curry,
-  custard,
   dumpling,
   egg,
   eggplant,
@@ -186,8 +187,8 @@ export const illustrations = {
   honey,
   ice,
   iceCream,
-  jar,
   juice,
+  kabocha,
   kiwi,
   leaf,
   leafyGreen,
@@ -199,10 +200,10 @@ export const illustrations = {
   melon,
   memo,
   milk,
-  mushroom,
   noodles,
   notebook,
   octopus,
+  oil,
   olive,
   onion,
   oyster,
@@ -223,7 +224,7 @@ export const illustrations = {
   potato,
   poultry,
   pouring,
-  pumpkin,
+  radish,
   rice,
   riceBall,
   riceCake,
@@ -231,6 +232,7 @@ export const illustrations = {
   salad,
   salt,
   sandwich,
+  sauce,
   sausage,
   search,
   seedling,
@@ -240,11 +242,13 @@ export const illustrations = {
   shrimp,
   skewer,
   softDrink,
+  soySauce,
   speech,
   squid,
   steak,
   stew,
   strawberry,
+  sugar,
   sushi,
   sweetPotato,
   taco,

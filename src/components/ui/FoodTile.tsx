@@ -15,7 +15,7 @@ const ILLUSTRATION_BY_CATEGORY: Record<FridgeCategory, IllustrationName> = {
   produce: 'leafyGreen',
   meat: 'steak',
   dairy: 'milk',
-  sauce: 'jar',
+  sauce: 'sauce',
   other: 'basket',
 };
 
