@@ -1,4 +1,4 @@
-"""Thumbnails, recipe cards and videos, drawn from the app's fonts and illustrations."""
+"""Thumbnails and videos, drawn from the app's fonts and illustrations."""
 
 from collections.abc import Sequence
 from functools import cache
@@ -42,12 +42,6 @@ def draw_thumbnail(dish: str, garnishes: tuple[str, ...], center_color: str, edg
         paste_illustration(canvas, name, center, side, angle)
     paste_illustration(canvas, dish, (600, 450), 520)
     return encode_jpeg(canvas)
-
-
-def draw_card(text: str, *, color: str = "#202020", background: str = "#F7F3EA", font_size: int = 44) -> Image.Image:
-    card = Image.new("RGB", (1500, 2000), background)
-    ImageDraw.Draw(card).multiline_text((120, 120), text, color, load_font(font_size), spacing=font_size * 0.6)
-    return card
 
 
 def encode_video(

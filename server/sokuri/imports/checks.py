@@ -8,7 +8,8 @@ from django.core import checks
 
 SPEECH_MODEL_FILE_NAME = "model.int8.onnx"
 SPEECH_TOKENS_FILE_NAME = "tokens.txt"
-OCR_LANGUAGES = ("Hangul", "eng")
+KOREAN_LANGUAGE = "Hangul"
+ENGLISH_LANGUAGE = "eng"
 HINT = "See docs/importing.md."
 
 
@@ -21,9 +22,9 @@ def check_speech_model(**kwargs: Any) -> list[checks.CheckMessage]:
 
 
 def check_tesseract(**kwargs: Any) -> list[checks.CheckMessage]:
-    if set(OCR_LANGUAGES) <= list_tesseract_languages():
+    if {KOREAN_LANGUAGE, ENGLISH_LANGUAGE} <= list_tesseract_languages():
         return []
-    message = f"Tesseract with the languages {OCR_LANGUAGES} is not installed, so photo imports fail."
+    message = f"Tesseract with {KOREAN_LANGUAGE} and {ENGLISH_LANGUAGE} is not installed, so photo imports fail."
     return [checks.Warning(message, HINT, id="imports.W001")]
 
 

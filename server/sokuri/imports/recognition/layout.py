@@ -25,7 +25,9 @@ Row = list[Phrase]
 
 
 def arrange_text(phrases: list[Phrase]) -> str:
-    return "\n\n".join(format_rows(group_rows(block)) for block in split_blocks(phrases))
+    # A digit that is alone in its row is a page number or a stain.
+    rows = [row for row in group_rows(phrases) if len(row) > 1 or not re.fullmatch(r"\d\W?", row[0].text)]
+    return "\n\n".join(format_rows(group_rows(block)) for block in split_blocks(join_rows(rows)))
 
 
 def split_blocks(phrases: list[Phrase]) -> list[list[Phrase]]:

@@ -1,17 +1,27 @@
-"""Reads each line with the Korean and the English model, and merges the two readings."""
+"""Reads each line with the Korean model, and again with the English model where that may read it better."""
 
 import re
 from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
-from dataclasses import replace
 from functools import partial
 
-from sokuri.imports.checks import OCR_LANGUAGES
+from sokuri.extraction.normalization import has_hangul
+from sokuri.imports.checks import ENGLISH_LANGUAGE, KOREAN_LANGUAGE
+from sokuri.imports.recognition.corrections import correct_english_words, correct_text
+from sokuri.imports.recognition.fractions import expand_fractions
 from sokuri.imports.recognition.regions import GrayImage
 from sokuri.imports.recognition.tesseract import Reading, run_tesseract
 
-MIN_CONFIDENCE = 50
-HANGUL_PATTERN = re.compile("[가-힣]")
+PROCESS_COUNT = 2
+CERTAIN_CONFIDENCE = 88
+MIN_CONFIDENCE = 40
+# A stain or a piece of a picture often reads as a few characters.
+MIN_FRAGMENT_CONFIDENCE = 70
+MIN_KOREAN_LINE_RATIO = 0.2
+WORD_PATTERN = re.compile(r"[가-힣]{2}|[가-힣] ?\d|[A-Za-z]{5}|\d ?[A-Za-z가-힣]")
+FRAGMENT_PATTERN = re.compile(r"[가-힣\d]|[A-Za-z]{3}")
+# A number that is neither a step number nor followed by a Korean unit: "2009", "5001"
+BARE_NUMBER_PATTERN = re.compile(r"\d(?![\d/~.가-힣])")
 # 200g, 1/2 T, 500ml
 LATIN_QUANTITY_PATTERN = re.compile(
     r"(?<![\d./])(?P<number>\d+([./]\d+)?) ?(?P<unit>kg|g|m[lL]|cc|cm|L|[Tt](bsp|sp|s)?)(?![a-z])"
@@ -20,25 +30,53 @@ LATIN_QUANTITY_PATTERN = re.compile(
 
 def read_lines(line_images: Sequence[GrayImage]) -> list[Reading]:
     """Return a reading for each image. It is empty where the image is not legible text."""
+    line_images = [expand_fractions(image) for image in line_images]
+    readings = run_in_parallel(line_images, KOREAN_LANGUAGE)
+    certain_texts = [reading.text for reading in readings if reading.confidence > MIN_FRAGMENT_CONFIDENCE]
+    is_korean = sum(map(has_hangul, certain_texts)) > len(certain_texts) * MIN_KOREAN_LINE_RATIO
+    indexes = [index for index, reading in enumerate(readings) if needs_second_pass(reading)]
+    english_readings = run_in_parallel([line_images[index] for index in indexes], ENGLISH_LANGUAGE)
+    for index, english_reading in zip(indexes, english_readings, strict=True):
+        readings[index] = merge_readings(readings[index], english_reading, is_korean=is_korean)
+    return [reading if is_legible(reading) else Reading() for reading in readings]
+
+
+def run_in_parallel(line_images: Sequence[GrayImage], language: str) -> list[Reading]:
+    batches = [line_images[index::PROCESS_COUNT] for index in range(PROCESS_COUNT)]
     with ThreadPoolExecutor() as executor:
-        korean_readings, english_readings = executor.map(partial(run_tesseract, line_images), OCR_LANGUAGES)
-    readings = map(merge_readings, korean_readings, english_readings)
-    return [reading if reading.confidence >= MIN_CONFIDENCE else Reading() for reading in readings]
+        results = list(executor.map(partial(run_tesseract, language=language), batches))
+    readings = (results[index % PROCESS_COUNT][index // PROCESS_COUNT] for index in range(len(line_images)))
+    return [Reading(correct_text(reading.text), reading.confidence) for reading in readings]
 
 
-def merge_readings(korean: Reading, english: Reading) -> Reading:
-    if HANGUL_PATTERN.search(korean.text) and korean.confidence > english.confidence - 10:
-        return replace(korean, text=restore_latin_units(korean.text, english.text))
-    return english
+def needs_second_pass(reading: Reading) -> bool:
+    is_doubtful_english = reading.confidence < CERTAIN_CONFIDENCE and not has_hangul(reading.text)
+    return is_doubtful_english or BARE_NUMBER_PATTERN.search(reading.text) is not None
+
+
+def merge_readings(korean: Reading, english: Reading, *, is_korean: bool) -> Reading:
+    """The English model is as confident about its garbling of a short Korean word, so the page's language decides."""
+    if is_korean and has_hangul(korean.text):
+        return Reading(restore_latin_units(korean.text, english.text), max(korean.confidence, english.confidence))
+    if english.confidence < MIN_CONFIDENCE < korean.confidence:
+        return korean
+    is_doubtful = english.confidence < CERTAIN_CONFIDENCE
+    return Reading(correct_english_words(english.text), english.confidence) if is_doubtful else english
 
 
 def restore_latin_units(korean_text: str, english_text: str) -> str:
     """The Korean model confidently reads a Latin unit as digits: 200g as 2009, 1T as 17, 500ml as 5001."""
     start = 0
     for quantity in LATIN_QUANTITY_PATTERN.finditer(english_text):
-        misread_unit = rf"[^\s가-힣(),]{{1,{len(quantity['unit']) + 1}}}"
-        pattern = re.compile(rf"(?<![\d./]){re.escape(quantity['number'])} ?{misread_unit}(?![^\s(),])")
+        misread_unit = rf"[^\s가-힣(),]{{0,{len(quantity['unit']) + 1}}}"
+        pattern = re.compile(rf"(?<![\d./]){re.escape(quantity['number'])}{misread_unit}(?![^\s(),]| [A-Za-z])")
         if match := pattern.search(korean_text, start):
             korean_text = korean_text[: match.start()] + quantity[0] + korean_text[match.end() :]
             start = match.start() + len(quantity[0])
     return korean_text
+
+
+def is_legible(reading: Reading) -> bool:
+    if WORD_PATTERN.search(reading.text):
+        return reading.confidence >= MIN_CONFIDENCE
+    return FRAGMENT_PATTERN.search(reading.text) is not None and reading.confidence >= MIN_FRAGMENT_CONFIDENCE

@@ -1,5 +1,6 @@
 """Finds lines of text in an ink image, in which text is bright and everything else is black."""
 
+from collections import defaultdict
 from dataclasses import dataclass
 from functools import reduce
 from typing import Any
@@ -13,17 +14,18 @@ GrayImage = NDArray[Any]
 MIN_GLYPH_PIXELS = 6
 # These are multiples of the glyph size.
 MAX_GLYPH_HEIGHT = 5
-MAX_WORD_GAP = 1.1
-MAX_STROKE_GAP = 0.14
-MIN_LINE_HEIGHT = 0.5
+MIN_LINE_HEIGHT = 0.6
+WORD_REACH = 0.85
+BAND_REACH = 0.28
+# A line of Hangul is about as high as its larger strokes are long.
+MAX_SYLLABLE_HEIGHT = 1.45
+MAX_GROUP_COUNT = 500
 # Tesseract is most accurate near this line height, in pixels.
 LINE_HEIGHT = 40
 LINE_MARGIN = 12
 MAX_LINE_WIDTH = 4000
-# A multiple of the text height.
-MAX_BLOB_GAP = 0.6
 # A shorter line has too few glyphs to show its slope.
-MIN_SLOPED_ASPECT = 8
+MIN_SLOPED_ASPECT = 6
 
 
 @dataclass(frozen=True)
@@ -44,6 +46,15 @@ class Box:
     @property
     def slices(self) -> tuple[slice, slice]:
         return slice(self.top, self.bottom), slice(self.left, self.right)
+
+    @property
+    def center(self) -> tuple[int, int]:
+        """The row and the column."""
+        return (self.top + self.bottom) // 2, (self.left + self.right) // 2
+
+    def expand(self, horizontal_margin: float, vertical_margin: float) -> "Box":
+        x, y = round(horizontal_margin), round(vertical_margin)
+        return Box(max(self.left - x, 0), max(self.top - y, 0), self.right + x, self.bottom + y)
 
     def is_in_row_of(self, other: "Box") -> bool:
         return min(self.bottom, other.bottom) - max(self.top, other.top) > min(self.height, other.height) / 2
@@ -66,10 +77,16 @@ class TextRegion:
     """A run of words without a wide gap. A row of a table or of a two-column page has several."""
 
     box: Box
-    # Of the text. It is less than the box's if the line slopes.
-    line_height: float
     # Level, black on white, and scaled to LINE_HEIGHT.
     image: GrayImage
+
+
+@dataclass(frozen=True)
+class Group:
+    labels: list[int]
+    box: Box
+    # The longer side of its larger components.
+    glyph_extent: int
 
 
 def label_components(mask: GrayImage) -> tuple[GrayImage, GrayImage]:
@@ -104,41 +121,70 @@ def remove_non_glyphs(mask: GrayImage, glyph_size: float) -> GrayImage:
 
 def find_regions(ink: GrayImage, mask: GrayImage, glyph_size: float) -> list[TextRegion]:
     """`mask` marks the pixels of `ink` that belong to glyphs."""
-    kernel = np.ones((int(glyph_size * MAX_STROKE_GAP) | 1, int(glyph_size * MAX_WORD_GAP) | 1), np.uint8)
-    labels, statistics = label_components(cv2.dilate(mask.astype(np.uint8), kernel))
+    labels, statistics = label_components(mask)
+    boxes = {label: create_box(row) for label, row in enumerate(statistics) if label}
+    groups = group_into_lines(boxes, mask.shape, glyph_size)
+    is_in_line = np.zeros(len(statistics), bool)
+    is_in_line[[label for group in groups for label in group.labels]] = True
     regions = []
-    for run in group_blobs(statistics, glyph_size):
-        box = reduce(Box.join, (create_box(statistics[label]) for label in run))
-        is_own_pixel = np.isin(labels[box.slices], run)
-        region = crop_region(box, ink[box.slices] * is_own_pixel, mask[box.slices] & is_own_pixel)
-        if MIN_LINE_HEIGHT <= region.line_height / glyph_size <= MAX_GLYPH_HEIGHT:
-            regions.append(region)
+    for group in groups:
+        box = group.box.expand(glyph_size * 0.4, glyph_size * 0.2)
+        nearby_labels = labels[box.slices]
+        is_own = np.isin(nearby_labels, group.labels)
+        # Dots and commas belong to no group, and stay in the image of the line that they are near.
+        is_visible = is_own | (mask[box.slices] & ~is_in_line[nearby_labels])
+        visible_ink = ink[box.slices] * cv2.dilate(is_visible.astype(np.uint8), np.ones((5, 5), np.uint8))
+        regions.append(crop_region(box, visible_ink, is_own))
     return regions
 
 
-def group_blobs(statistics: GrayImage, glyph_size: float) -> list[list[int]]:
-    """Return the labels of each region. Large or monospaced text has wider spaces than the dilation bridges."""
-    runs: list[list[int]] = []
-    boxes = {label: create_box(row) for label, row in enumerate(statistics) if label and row[3] > glyph_size / 3}
-    thickness = statistics[:, 4] / statistics[:, 2]
+def group_into_lines(boxes: dict[int, Box], shape: tuple[int, ...], glyph_size: float) -> list[Group]:
+    """Return the components of each region.
 
-    def is_adjacent(previous: int, label: int) -> bool:
-        thinner, thicker = sorted(thickness[[previous, label]])
-        return (
-            -glyph_size < boxes[previous].measure_gap(boxes[label]) < thinner * MAX_BLOB_GAP
-            and thicker < 2 * thinner
-            and boxes[previous].is_in_row_of(boxes[label])
-        )
+    Each component paints a band through its centre, in proportion to its size. Neighbouring glyphs' bands overlap,
+    while the bands of two lines stay apart even where a descender meets an ascender.
+    """
+    bands = np.zeros(shape, np.uint8)
+    for box in boxes.values():
+        extent = min(max(box.width, box.height), max(box.height, 1.3 * glyph_size))
+        row, column = box.center
+        reach = max(extent, glyph_size) if extent > glyph_size / 3 else 0
+        bands[Box(box.left, row, box.right, row + 1).expand(reach * WORD_REACH, extent * BAND_REACH).slices] = 1
+    band_labels, _ = label_components(bands)
+    labels_by_band = defaultdict(list)
+    for label, box in boxes.items():
+        labels_by_band[band_labels[box.center]].append(label)
+    groups = [create_group(labels, boxes) for labels in labels_by_band.values()]
+    widest_groups = sorted(groups, key=lambda group: -group.box.width)[:MAX_GROUP_COUNT]
+    return [group for group in join_stacked_groups(widest_groups) if group.box.height > MIN_LINE_HEIGHT * glyph_size]
 
-    for label in sorted(boxes, key=lambda label: boxes[label].left):
-        run = next(
-            (run for run in runs if boxes[run[-1]].is_in_row_of(boxes[label]) and is_adjacent(run[-1], label)), None
-        )
-        if run is None:
-            runs.append([label])
+
+def create_group(labels: list[int], boxes: dict[int, Box]) -> Group:
+    extents = sorted(max(boxes[label].width, boxes[label].height) for label in labels)
+    return Group(labels, reduce(Box.join, (boxes[label] for label in labels)), extents[len(extents) * 4 // 5])
+
+
+def join_stacked_groups(groups: list[Group]) -> list[Group]:
+    """The letters of syllables such as 우 and 드 are stacked, so their bands may miss each other."""
+    lines: list[Group] = []
+    for group in groups:
+        index = next((index for index, line in enumerate(lines) if are_one_line(line, group)), None)
+        if index is None:
+            lines.append(group)
         else:
-            run.append(label)
-    return runs
+            line = lines[index]
+            extent = max(line.glyph_extent, group.glyph_extent)
+            lines[index] = Group(line.labels + group.labels, line.box.join(group.box), extent)
+    return lines
+
+
+def are_one_line(line: Group, group: Group) -> bool:
+    extent = max(line.glyph_extent, group.glyph_extent)
+    if group.box.top > line.box.bottom + extent / 2 or line.box.top > group.box.bottom + extent / 2:
+        return False
+    is_part = min(line.box.height, group.box.height) < 0.8 * extent or line.box.is_in_row_of(group.box)
+    max_height = max(MAX_SYLLABLE_HEIGHT * extent, line.box.height * 1.1)
+    return is_part and line.box.measure_gap(group.box) < extent and line.box.join(group.box).height <= max_height
 
 
 def crop_region(box: Box, ink: GrayImage, mask: GrayImage) -> TextRegion:
@@ -152,4 +198,4 @@ def crop_region(box: Box, ink: GrayImage, mask: GrayImage) -> TextRegion:
     size = (min(int(box.width * scale), MAX_LINE_WIDTH) + 2 * LINE_MARGIN, LINE_HEIGHT + 2 * LINE_MARGIN)
     smooth_ink = cv2.GaussianBlur(ink, (0, 0), 0.4 / scale) if scale < 0.7 else ink
     image = cv2.warpAffine(smooth_ink, transform, size, flags=cv2.INTER_CUBIC)
-    return TextRegion(box, line_height, 255 - cv2.convertScaleAbs(image, alpha=255 / np.percentile(ink[mask], 90)))
+    return TextRegion(box, 255 - cv2.convertScaleAbs(image, alpha=255 / np.percentile(ink[mask], 90)))

@@ -31,7 +31,7 @@ def run_tesseract(line_images: Sequence[GrayImage], language: str) -> list[Readi
     tiff = BytesIO()
     first_page.save(tiff, "TIFF", save_all=True, append_images=other_pages, dpi=(300, 300))
     # Only txt has the spaces of Korean text, and only tsv has confidences.
-    options = ["-l", language, "--psm", "6", "-c", "preserve_interword_spaces=1", "-c", "tessedit_do_invert=0"]
+    options = ["-l", language, "--psm", "7", "-c", "preserve_interword_spaces=1", "-c", "tessedit_do_invert=0"]
     try:
         process = subprocess.run(
             ["tesseract", "stdin", "stdout", *options, "txt", "tsv"],

@@ -1,0 +1,73 @@
+"""Corrects Tesseract's systematic misreadings of cooking vocabulary."""
+
+import re
+from functools import cache
+
+from sokuri.foods.table import get_foods
+from sokuri.foods.units import get_units
+
+# The Korean model has about 1,100 syllables, and substitutes a similar one for 끓, 썰, 숟, 껑 and the others below.
+REPLACEMENT_BY_PATTERN = {
+    r"끊(?=[여이인는으어고을였입])": "끓",  # 끊여요
+    r"(?<=\S )(?<![을를] )(?<!대신 )써(?=요|\s?[주줍준둔놓넣])": "썰어",  # 잘게 써요
+    r"(?<=채)( ?)(써(?!는)|[쓸썸찔]어)": r"\1썰어",  # 채쓸어
+    r"(?<=[게로] )쏘(?!\S)": "썰고",  # 한입 크기로 쏘
+    r"[술순](?=가락|갈)": "숟",  # 2순가락
+    r"(?<=\d)( ?)순(?![가-힣])": r"\1숟",  # 된장 1순
+    r"뚜[펑낌껄명정](?=[을은이]?(?!\S))": "뚜껑",  # 뚜펑을
+    r"뚜[끌껄](?= [덮닫열])": "뚜껑을",  # 뚜끌 덮고
+    r"(?<!\S)[압얄입알]게(?= [채썰써저슬펴부])": "얇게",  # 압게 썰어
+    r"(?<!\S)[곰움굴]은(?= ?(소금|고))": "굵은",  # 굴은 소금
+    r"(?<!\S)(고[즈츠촛]|곳|고)(?=가루)": "고춧",  # 고촛가루
+    r"(?<!\S)후촛?(?=가루)": "후춧",  # 후가루
+    r"(새우|액|명란)[저섯첫전](?![가-힣])": r"\1젓",  # 새우섯
+    r"달갈": "달걀",
+    r"[껏팬]잎": "깻잎",
+    r"[참잡]쌀": "찹쌀",
+    r"(레몬|라임|배|생강|양파|사과)즘": r"\1즙",  # 레몬즘
+    r"(?<!\S)행[귀궈]": "헹궈",  # 행귀 주세요
+    r"(?<!\S)행(?=[군구])": "헹",  # 행군 뒤
+    r"(?<!\S)봇(?=[고는])": "붓",  # 물을 봇고
+    r"(?<=에 )없(?=[어고는])": "얹",  # 위에 없어
+    r"(?<!\S)[녁닉]?[녁닉](?=[히하])": "넉넉",  # 녁닉히
+    r"(?<=깨끗이 )[써씨](?![가-힣])": "씻어",  # 깨끗이 써
+    r"(?<=깨끗이 )[씬쓴](?![가-힣])": "씻은",  # 깨끗이 씬 뒤
+    # Letters and digits that look alike.
+    r"(?<=\d)( ?)m[!|1Ii]?(?!\w)": r"\1ml",  # 500m!
+    r"(?<=[\d ])[I1|](?=bs?\b)": "l",  # 1 Ib
+    r"\bthsp\b": "tbsp",
+    r"^[lIi|\]](?=\.? [A-Za-z]{3})": "1",  # l onion
+    # expand_fractions also redraws a percent sign.
+    r" ?[0oO°]/[0oO°]": "%",
+}
+# Worn type and blur fill the openings that distinguish these letters.
+SHAPE_TABLE = str.maketrans("ecz", "oos")
+
+
+def correct_text(text: str) -> str:
+    for pattern, replacement in REPLACEMENT_BY_PATTERN.items():
+        text = re.sub(pattern, replacement, text)
+    return text
+
+
+def correct_english_words(text: str) -> str:
+    """Replace each word that differs from one food or unit word only in similar letters: enien, mushreem, eup."""
+    words_by_shape = get_words_by_shape()
+
+    def correct_word(match: re.Match[str]) -> str:
+        candidates = words_by_shape.get(match[0].lower().translate(SHAPE_TABLE), set())
+        return min(candidates) if len(candidates) == 1 and match[0].lower() not in candidates else match[0]
+
+    return re.sub(r"[A-Za-z]{3,}", correct_word, text)
+
+
+@cache
+def get_words_by_shape() -> dict[str, set[str]]:
+    names = [
+        *(alias for food in get_foods().values() for alias in food.aliases),
+        *(spelling for unit in get_units().values() for spelling in unit.spellings),
+    ]
+    words_by_shape: dict[str, set[str]] = {}
+    for word in re.findall(r"[a-z]{3,}", " ".join(names).lower()):
+        words_by_shape.setdefault(word.translate(SHAPE_TABLE), set()).add(word)
+    return words_by_shape
