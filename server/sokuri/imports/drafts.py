@@ -2,7 +2,8 @@
 
 import re
 import unicodedata
-from dataclasses import asdict
+from collections.abc import Sequence
+from dataclasses import asdict, replace
 from typing import Any
 
 from rest_framework import serializers
@@ -49,6 +50,21 @@ def build_recipe(job: ImportJob, extracted: ExtractedRecipe) -> Recipe:
     recipe.servings = min(servings, MAX_SERVINGS)
     recipe.is_servings_estimated = recipe.servings != extracted.servings
     return recipe
+
+
+def flag_doubtful_amounts(extracted: ExtractedRecipe, doubtful_phrases: Sequence[str]) -> ExtractedRecipe:
+    """Mark for review each amount that comes from a phrase whose number OCR was unsure of."""
+
+    def is_doubtful(text: str) -> bool:
+        return bool(text) and any(text in phrase or text.endswith(f" {phrase}") for phrase in doubtful_phrases)
+
+    ingredients = [
+        replace(ingredient, needs_review=True)
+        if ingredient.amount is not None and is_doubtful(ingredient.original_text)
+        else ingredient
+        for ingredient in extracted.ingredients
+    ]
+    return replace(extracted, ingredients=ingredients)
 
 
 def build_draft(recipe: Recipe) -> dict[str, Any] | None:

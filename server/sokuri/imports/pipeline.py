@@ -1,13 +1,10 @@
 """From a job's source to a saved recipe. Origins are read cheapest first, until the recipe is complete."""
 
-from collections.abc import Iterable
-from dataclasses import replace
 from datetime import timedelta
 
 from sokuri.extraction.document import Origin, SourceDocument, TextBlock
-from sokuri.extraction.recipe import extract_recipe
 from sokuri.imports.attempts import Attempt
-from sokuri.imports.drafts import build_draft, build_recipe, remove_unstorable_characters
+from sokuri.imports.collector import RecipeCollector
 from sokuri.imports.errors import ImportFailedError
 from sokuri.imports.links import Link
 from sokuri.imports.models import ImportErrorCode, ImportStatus
@@ -21,68 +18,40 @@ from sokuri.imports.sources.short_links import resolve_short_link
 from sokuri.imports.sources.thumbnails import store_thumbnail
 from sokuri.imports.sources.videos import VideoPost, download_video
 from sokuri.media.images import open_image
-from sokuri.recipes.models import Platform, Recipe
+from sokuri.recipes.models import Platform
 
 # Recognition stops this long before the deadline, which leaves time to extract and save what it has read.
 SAVE_MARGIN = timedelta(seconds=10)
-
-
-class RecipeCollector:
-    """Extracts again as each origin arrives, and keeps the result as the job's draft in case the attempt fails."""
-
-    recipe: Recipe
-
-    def __init__(self, attempt: Attempt, document: SourceDocument) -> None:
-        self.attempt = attempt
-        self.document = replace(document, title=remove_unstorable_characters(document.title), blocks=[])
-        self.add_blocks(document.blocks)
-
-    @property
-    def is_complete(self) -> bool:
-        return bool(self.recipe.ingredients and self.recipe.steps)
-
-    def add_text(self, origin: Origin, text: str) -> None:
-        if text.strip():
-            self.add_blocks([TextBlock(origin, text)])
-
-    def add_blocks(self, blocks: Iterable[TextBlock]) -> None:
-        new_blocks = [replace(block, text=remove_unstorable_characters(block.text)) for block in blocks]
-        self.document = replace(self.document, blocks=[*self.document.blocks, *new_blocks])
-        self.recipe = build_recipe(self.attempt.job, extract_recipe(self.document))
-        self.attempt.update(title=self.recipe.title, draft=build_draft(self.recipe))
-
-    def save_recipe(self) -> None:
-        self.attempt.update(status=ImportStatus.EXTRACTING)
-        if not self.is_complete:
-            raise ImportFailedError(ImportErrorCode.NO_RECIPE)
-        # A photo often crops the dish name, and the first ingredient is usually the main one.
-        self.recipe.title = self.recipe.title or self.recipe.ingredients[0]["name"]
-        self.attempt.complete(self.recipe)
 
 
 def import_source(attempt: Attempt) -> SourceDocument | None:
     """Finish `attempt`, or return the text found so far if it has to continue with `import_video_file`."""
     job = attempt.job
     if job.platform == Platform.TEXT:
-        document = SourceDocument(job.title, [TextBlock(Origin.DESCRIPTION, job.text)])
+        RecipeCollector(attempt, SourceDocument(job.title, [TextBlock(Origin.DESCRIPTION, job.text)])).save_recipe()
     elif job.platform == Platform.PHOTO:
-        document = read_photo(attempt)
+        import_photo(attempt)
     else:
         link = resolve_link(attempt)
         client = HttpClient(link.url, job.deadline_at)
         if link.platform != Platform.BLOG:
             return import_video_post(attempt, link, client)
-        document = fetch_blog_post(link.url, client)
-        attach_thumbnail(attempt, document, client)
-    RecipeCollector(attempt, document).save_recipe()
+        import_blog_post(attempt, link, client)
     return None
 
 
-def read_photo(attempt: Attempt) -> SourceDocument:
-    if attempt.job.photo_id is None:
-        raise ImportFailedError(ImportErrorCode.SOURCE_REMOVED)
-    text = read_photo_text(open_image(attempt.job.photo_id))
-    return SourceDocument("", [TextBlock(Origin.PHOTO_TEXT, text)])
+def import_photo(attempt: Attempt) -> None:
+    assert attempt.job.photo_id is not None
+    recognized = read_photo_text(open_image(attempt.job.photo_id))
+    collector = RecipeCollector(attempt, SourceDocument("", []))
+    collector.add_recognized_text(Origin.PHOTO_TEXT, recognized)
+    collector.save_recipe()
+
+
+def import_blog_post(attempt: Attempt, link: Link, client: HttpClient) -> None:
+    document = fetch_blog_post(link.url, client)
+    attach_thumbnail(attempt, document, client)
+    RecipeCollector(attempt, document).save_recipe()
 
 
 def resolve_link(attempt: Attempt) -> Link:
@@ -145,5 +114,5 @@ def import_video_file(attempt: Attempt, document: SourceDocument) -> None:
     if not any(block.origin == Origin.SUBTITLES for block in document.blocks):
         collector.add_text(Origin.SPEECH, transcribe_speech(video.audio_file, stop_at))
     if not collector.is_complete:
-        collector.add_text(Origin.ON_SCREEN_TEXT, read_on_screen_text(video.video_file, stop_at))
+        collector.add_recognized_text(Origin.ON_SCREEN_TEXT, read_on_screen_text(video.video_file, stop_at))
     collector.save_recipe()

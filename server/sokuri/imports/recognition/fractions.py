@@ -1,46 +1,69 @@
-"""Neither model knows the glyphs ½, ¼ or ⅓, so each is redrawn as full-size digits around a slash."""
+"""Neither model knows the glyphs ½, ¼ or ⅓, so each is found by its shape and replaced with full-size figures."""
 
+import re
+from collections.abc import Sequence
 from itertools import product
 
 import cv2
 import numpy as np
+from PIL import Image, ImageDraw, ImageFont
 
-from sokuri.imports.recognition.regions import LINE_HEIGHT, Box, GrayImage, create_box, label_components
+from sokuri.imports.checks import ENGLISH_LANGUAGE
+from sokuri.imports.recognition.components import Box, GrayImage, create_box, label_components
+from sokuri.imports.recognition.regions import LINE_HEIGHT, LINE_MARGIN
+from sokuri.imports.recognition.tesseract import run_tesseract
 
-DARK_LEVEL = 110
+SOLID_LEVEL = 80
+DARK_LEVEL = 130
+# The slash is a hairline, which is lighter than the figures.
+HAIRLINE_LEVEL = 175
 MIN_HEIGHT = LINE_HEIGHT * 0.55
 # Horizontal pixels per vertical pixel.
 SLASH_SLANTS = np.arange(0.45, 1.0, 0.05)
 MIN_SLASH_COVERAGE = 0.85
 # These are multiples of the fraction's height.
-SLASH_HALF_WIDTH = 0.1
+SLASH_HALF_WIDTH = 0.09
 MIN_DIGIT_HEIGHT = 0.4
 MAX_DIGIT_HEIGHT = 0.72
+# Wider than this, a numerator is not a 1, which Tesseract misreads when it stands alone.
+MAX_ONE_ASPECT = 0.55
+FRACTION_PATTERN = re.compile(r"1/[2348]|2/3|3/[48]")
 
 
-def expand_fractions(line_image: GrayImage) -> GrayImage:
-    is_dark = line_image < DARK_LEVEL
-    for box in reversed(find_compound_glyphs(is_dark)):
-        if digits := split_fraction(line_image[box.slices]):
-            replacement = draw_fraction(digits, box, len(line_image))
-            line_image = np.hstack([line_image[:, : max(box.left - 1, 0)], replacement, line_image[:, box.right + 1 :]])
-    return line_image
-
-
-def find_compound_glyphs(is_dark: GrayImage) -> list[Box]:
-    """Return, from left to right, each roughly square group of components that overlap horizontally."""
-    components = sorted(map(create_box, label_components(is_dark)[1][1:]), key=lambda box: box.left)
-    glyphs: list[tuple[Box, bool]] = []
-    for component in components:
-        if glyphs and component.left <= glyphs[-1][0].right:
-            glyphs[-1] = (glyphs[-1][0].join(component), True)
-        else:
-            glyphs.append((component, False))
-    return [
-        box
-        for box, is_compound in glyphs
-        if is_compound and box.height > MIN_HEIGHT and 0.6 < box.width / box.height < 1.6
+def expand_fractions(line_images: Sequence[GrayImage]) -> list[GrayImage]:
+    candidates = [
+        (index, box, digits)
+        for index, image in enumerate(line_images)
+        for box in find_square_glyphs(image)
+        if (digits := split_fraction(image[box.slices]))
     ]
+    readings = run_tesseract([draw_digits(digits) for _, _, digits in candidates], ENGLISH_LANGUAGE)
+    expanded_images = list(line_images)
+    # From right to left, so that a replacement does not move the next one.
+    for (index, box, digits), reading in reversed(list(zip(candidates, readings, strict=True))):
+        if fraction := parse_fraction(reading.text, numerator_image=digits[0]):
+            image = expanded_images[index]
+            # The space separates it from a whole number: 1½ becomes 1 1/2.
+            replacement = draw_text(f" {fraction}", box, len(image))
+            expanded_images[index] = np.hstack(
+                [image[:, : max(box.left - 1, 0)], replacement, image[:, box.right + 1 :]]
+            )
+    return expanded_images
+
+
+def find_square_glyphs(line_image: GrayImage) -> list[Box]:
+    """Return, from left to right, each roughly square group of components that overlap horizontally."""
+    # Only pixels with no solid neighbour count as hairline; the others are blur, which would join adjacent glyphs.
+    is_hairline = (line_image < HAIRLINE_LEVEL) & (cv2.erode(line_image, np.ones((3, 3), np.uint8)) > SOLID_LEVEL)
+    is_dark = (line_image < DARK_LEVEL) | is_hairline
+    glyphs: list[Box] = []
+    for component in sorted(map(create_box, label_components(is_dark)[1][1:]), key=lambda box: box.left):
+        is_small = glyphs and min(glyphs[-1].height, component.height) < MIN_HEIGHT
+        if glyphs and component.left < glyphs[-1].right + (1 if is_small else -1):
+            glyphs[-1] = glyphs[-1].join(component)
+        else:
+            glyphs.append(component)
+    return [box for box in glyphs if box.height > MIN_HEIGHT and 0.6 < box.width / box.height < 1.6]
 
 
 def split_fraction(glyph: GrayImage) -> list[GrayImage] | None:
@@ -52,7 +75,7 @@ def split_fraction(glyph: GrayImage) -> list[GrayImage] | None:
     darkness = np.pad(255.0 - glyph, ((0, 0), (1, 1)))
     strokes = darkness[rows, np.clip(np.round(slashes).astype(int) + 1, 0, width + 1)]
     best_index = strokes.sum(axis=1).argmax()
-    if (strokes[best_index] > DARK_LEVEL).mean() < MIN_SLASH_COVERAGE:
+    if (strokes[best_index] > 255 - HAIRLINE_LEVEL).mean() < MIN_SLASH_COVERAGE:
         return None
     offsets = (np.arange(width) - slashes[best_index][:, np.newaxis]) / height
     digits = []
@@ -68,13 +91,26 @@ def split_fraction(glyph: GrayImage) -> list[GrayImage] | None:
     return digits
 
 
-def draw_fraction(digits: list[GrayImage], box: Box, image_height: int) -> GrayImage:
-    """A leading space separates the fraction from a whole number: 1½ becomes 1 1/2."""
+def draw_digits(digits: list[GrayImage]) -> GrayImage:
+    """Return the numerator, a slash and the denominator side by side, at the size of a line."""
+    height = LINE_HEIGHT * 3 // 4
     numerator, denominator = (
-        cv2.resize(digit, (digit.shape[1] * box.height // len(digit), box.height), interpolation=cv2.INTER_CUBIC)
+        cv2.resize(digit, (digit.shape[1] * height // len(digit), height), interpolation=cv2.INTER_CUBIC)
         for digit in digits
     )
-    space = np.full((box.height, box.height // 2), 255, np.uint8)
-    slash = cv2.line(space.copy(), (2, box.height), (space.shape[1] - 3, 0), (0,), 2, cv2.LINE_AA)
-    fraction = np.hstack([space, numerator, slash, denominator, space[:, :3]])
-    return np.pad(fraction, ((box.top, image_height - box.bottom), (0, 0)), constant_values=255)
+    slash = cv2.line(np.full((height, 22), 255, np.uint8), (4, height), (17, 0), (0,), 2, cv2.LINE_AA)
+    return np.pad(np.hstack([numerator, slash, denominator]), LINE_MARGIN, constant_values=255)
+
+
+def parse_fraction(text: str, *, numerator_image: GrayImage) -> str | None:
+    figures = re.sub(r"\D", "", text)
+    is_one = numerator_image.shape[1] - 2 < MAX_ONE_ASPECT * len(numerator_image) and len(figures) < 2
+    fraction = f"{'1' if is_one else figures[:-1]}/{figures[-1:]}"
+    return fraction if FRACTION_PATTERN.fullmatch(fraction) else None
+
+
+def draw_text(text: str, box: Box, image_height: int) -> GrayImage:
+    font = ImageFont.load_default(box.height * 1.3)
+    image = Image.new("L", (int(font.getlength(text)) + 3, image_height), 255)
+    ImageDraw.Draw(image).text((0, box.bottom - 1), text, 0, font, anchor="ls")
+    return np.asarray(image)

@@ -7,9 +7,10 @@ import cv2
 import numpy as np
 from django.utils import timezone
 
+from sokuri.imports.recognition.components import GrayImage, label_components
 from sokuri.imports.recognition.containers import decode_frames
-from sokuri.imports.recognition.passes import read_lines
-from sokuri.imports.recognition.regions import GrayImage, TextRegion, find_regions, label_components
+from sokuri.imports.recognition.passes import RecognizedText, list_doubtful_phrases, read_lines
+from sokuri.imports.recognition.regions import TextRegion, find_regions
 
 SAMPLE_INTERVAL_SECONDS = 0.45
 SHORT_SIDE = 720
@@ -24,10 +25,10 @@ MIN_LINE_ASPECT = 1.8
 # The share of a line's pixels that two samples have in common if both show that line.
 MIN_SHARED_RATIO = 0.85
 MAX_LINE_COUNT = 300
-MIN_CONFIDENCE = 70
+MIN_CONFIDENCE = 60
 
 
-def read_on_screen_text(file: bytes, stop_at: datetime) -> str:
+def read_on_screen_text(file: bytes, stop_at: datetime) -> RecognizedText:
     """Return each distinct caption line that appears before `stop_at`, in order."""
     trackers = [CaptionTracker(), CaptionTracker()]
     line_images: list[GrayImage] = []
@@ -37,8 +38,9 @@ def read_on_screen_text(file: bytes, stop_at: datetime) -> str:
         # The second tracker follows dark text on a light box.
         regions = [*trackers[0].find_new_lines(frame), *trackers[1].find_new_lines(255 - frame)]
         line_images += [region.image for region in sorted(regions, key=lambda region: region.box.top)]
-    lines = [reading.text for reading in read_lines(line_images) if reading.confidence >= MIN_CONFIDENCE]
-    return "\n".join({"".join(line.split()): line for line in lines}.values())
+    readings = [reading for reading in read_lines(line_images) if reading.confidence >= MIN_CONFIDENCE]
+    distinct_lines = {reading.text.replace(" ", ""): reading.text for reading in readings}.values()
+    return RecognizedText("\n".join(distinct_lines), list_doubtful_phrases(readings))
 
 
 def sample_frames(file: bytes) -> Iterator[GrayImage]:

@@ -4,7 +4,7 @@ import cv2
 import numpy as np
 from PIL import Image
 
-from sokuri.imports.recognition.regions import GrayImage
+from sokuri.imports.recognition.components import GrayImage
 
 # The background is estimated on a copy with this long side, over a window that is wider than any stroke.
 BACKGROUND_SIDE = 512
@@ -12,6 +12,8 @@ BACKGROUND_WINDOW = 21
 # Keeps sensor noise on a nearly black or white background from counting as contrast.
 MIN_CONTRAST_RANGE = 90
 MIN_INK = 45
+MIN_NEARBY_INK_RATIO = 0.45
+MIN_PAGE_INK_RATIO = 0.42
 MAX_SAMPLED_PIXELS = 20_000
 
 
@@ -32,9 +34,11 @@ def extract_ink(gray: GrayImage) -> GrayImage:
 
 
 def threshold_ink(ink: GrayImage) -> GrayImage:
-    """Keep what is at least half as strong as the ink near it, so that grey text survives beside black text."""
+    """Keep what is about half as strong as the ink near it, so that grey text survives beside black text."""
     nearby_peak = cv2.dilate(ink, np.ones((15, 15), np.uint8))
-    mask: GrayImage = (ink > MIN_INK) & (ink > nearby_peak * 0.45)
+    # The edge of a shadow leaves faint ink too.
+    floor = max(MIN_INK, np.percentile(np.append(ink[ink > MIN_INK], 0), 90) * MIN_PAGE_INK_RATIO)
+    mask: GrayImage = (ink > MIN_INK) & (nearby_peak > floor) & (ink > nearby_peak * MIN_NEARBY_INK_RATIO)
     return mask
 
 

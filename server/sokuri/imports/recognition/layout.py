@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from itertools import pairwise
 from statistics import median_low
 
-from sokuri.imports.recognition.regions import Box
+from sokuri.imports.recognition.components import Box
 
 # "200g", "1/2 큰술", "2 cups", "약간", and a step number such as "3."
 QUANTITY_PATTERN = re.compile(

@@ -3,16 +3,18 @@
 import re
 from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
+from dataclasses import dataclass, replace
 from functools import partial
 
 from sokuri.extraction.normalization import has_hangul
 from sokuri.imports.checks import ENGLISH_LANGUAGE, KOREAN_LANGUAGE
+from sokuri.imports.recognition.components import GrayImage
 from sokuri.imports.recognition.corrections import correct_english_words, correct_text
 from sokuri.imports.recognition.fractions import expand_fractions
-from sokuri.imports.recognition.regions import GrayImage
 from sokuri.imports.recognition.tesseract import Reading, run_tesseract
 
 PROCESS_COUNT = 2
+MIN_NUMBER_CONFIDENCE = 70
 CERTAIN_CONFIDENCE = 88
 MIN_CONFIDENCE = 40
 # A stain or a piece of a picture often reads as a few characters.
@@ -28,9 +30,24 @@ LATIN_QUANTITY_PATTERN = re.compile(
 )
 
 
+@dataclass(frozen=True)
+class RecognizedText:
+    text: str
+    # The lines or phrases in which a number may be misread.
+    doubtful_phrases: Sequence[str]
+
+
+def list_doubtful_phrases(readings: Sequence[Reading]) -> list[str]:
+    return [
+        reading.text
+        for reading in readings
+        if reading.number_confidence is not None and reading.number_confidence < MIN_NUMBER_CONFIDENCE
+    ]
+
+
 def read_lines(line_images: Sequence[GrayImage]) -> list[Reading]:
     """Return a reading for each image. It is empty where the image is not legible text."""
-    line_images = [expand_fractions(image) for image in line_images]
+    line_images = expand_fractions(line_images)
     readings = run_in_parallel(line_images, KOREAN_LANGUAGE)
     certain_texts = [reading.text for reading in readings if reading.confidence > MIN_FRAGMENT_CONFIDENCE]
     is_korean = sum(map(has_hangul, certain_texts)) > len(certain_texts) * MIN_KOREAN_LINE_RATIO
@@ -46,7 +63,7 @@ def run_in_parallel(line_images: Sequence[GrayImage], language: str) -> list[Rea
     with ThreadPoolExecutor() as executor:
         results = list(executor.map(partial(run_tesseract, language=language), batches))
     readings = (results[index % PROCESS_COUNT][index // PROCESS_COUNT] for index in range(len(line_images)))
-    return [Reading(correct_text(reading.text), reading.confidence) for reading in readings]
+    return [replace(reading, text=correct_text(reading.text)) for reading in readings]
 
 
 def needs_second_pass(reading: Reading) -> bool:
@@ -57,11 +74,14 @@ def needs_second_pass(reading: Reading) -> bool:
 def merge_readings(korean: Reading, english: Reading, *, is_korean: bool) -> Reading:
     """The English model is as confident about its garbling of a short Korean word, so the page's language decides."""
     if is_korean and has_hangul(korean.text):
-        return Reading(restore_latin_units(korean.text, english.text), max(korean.confidence, english.confidence))
+        text = restore_latin_units(korean.text, english.text)
+        is_confirmed = any(quantity[0] in text for quantity in LATIN_QUANTITY_PATTERN.finditer(english.text))
+        number_confidence = None if is_confirmed else korean.number_confidence
+        return Reading(text, max(korean.confidence, english.confidence), number_confidence)
     if english.confidence < MIN_CONFIDENCE < korean.confidence:
         return korean
     is_doubtful = english.confidence < CERTAIN_CONFIDENCE
-    return Reading(correct_english_words(english.text), english.confidence) if is_doubtful else english
+    return replace(english, text=correct_english_words(english.text)) if is_doubtful else english
 
 
 def restore_latin_units(korean_text: str, english_text: str) -> str:

@@ -3,11 +3,11 @@
 import numpy as np
 from PIL import Image
 
+from sokuri.imports.recognition.components import GrayImage
 from sokuri.imports.recognition.ink import extract_ink, measure_text_angle, rotate_image, threshold_ink
 from sokuri.imports.recognition.layout import Phrase, arrange_text
-from sokuri.imports.recognition.passes import read_lines
+from sokuri.imports.recognition.passes import RecognizedText, list_doubtful_phrases, read_lines
 from sokuri.imports.recognition.regions import (
-    GrayImage,
     TextRegion,
     find_regions,
     measure_glyph_size,
@@ -20,7 +20,7 @@ PROBE_LINE_COUNT = 4
 PROBE_WIDTH = 500
 
 
-def read_photo_text(photo: Image.Image) -> str:
+def read_photo_text(photo: Image.Image) -> RecognizedText:
     ink = extract_ink(np.asarray(photo.convert("L")))
     mask = threshold_ink(ink)
     glyph_size = measure_glyph_size(mask)
@@ -29,9 +29,10 @@ def read_photo_text(photo: Image.Image) -> str:
     if is_upside_down(regions):
         regions = find_longest_regions(rotate_image(ink, 180), glyph_size)
     readings = read_lines([region.image for region in regions])
-    return arrange_text(
-        [Phrase(region.box, reading.text) for region, reading in zip(regions, readings, strict=True) if reading.text]
-    )
+    phrases = [
+        Phrase(region.box, reading.text) for region, reading in zip(regions, readings, strict=True) if reading.text
+    ]
+    return RecognizedText(arrange_text(phrases), list_doubtful_phrases(readings))
 
 
 def find_longest_regions(ink: GrayImage, glyph_size: float) -> list[TextRegion]:

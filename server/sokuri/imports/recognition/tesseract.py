@@ -11,7 +11,7 @@ from PIL import Image
 
 from sokuri.imports.errors import ImportFailedError
 from sokuri.imports.models import ImportErrorCode
-from sokuri.imports.recognition.regions import GrayImage
+from sokuri.imports.recognition.components import GrayImage
 
 TIMEOUT_SECONDS = 40
 
@@ -21,6 +21,14 @@ class Reading:
     text: str = ""
     # 0 to 100: the mean over characters.
     confidence: float = 0
+    # Of the least certain word that has a digit, if there is one.
+    number_confidence: float | None = None
+
+
+@dataclass(frozen=True)
+class Word:
+    text: str
+    confidence: float
 
 
 def run_tesseract(line_images: Sequence[GrayImage], language: str) -> list[Reading]:
@@ -50,13 +58,19 @@ def run_tesseract(line_images: Sequence[GrayImage], language: str) -> list[Readi
 def parse_output(output: str, page_count: int) -> list[Reading]:
     """`output` has a tsv header, and then for each page its tsv rows followed by its text."""
     texts: list[list[str]] = [[] for _ in range(page_count)]
-    confidences: list[list[float]] = [[] for _ in range(page_count)]
+    words: list[list[Word]] = [[] for _ in range(page_count)]
     page_index = 0
     for line in output.splitlines()[1:]:
         match line.split("\t"):
-            case [_, page_number, *_, confidence, word]:
+            case [_, page_number, *_, confidence, text]:
                 page_index = int(page_number) - 1
-                confidences[page_index] += [float(confidence)] * len(word.strip())
-            case _ if line.strip():
-                texts[page_index].append(" ".join(line.split()))
-    return [Reading("\n".join(lines), fmean(values or [0])) for lines, values in zip(texts, confidences, strict=True)]
+                words[page_index].append(Word(text.strip(), float(confidence)))
+            case _:
+                texts[page_index] += line.split()
+    return list(map(create_reading, map(" ".join, texts), words))
+
+
+def create_reading(text: str, words: list[Word]) -> Reading:
+    character_confidences = [word.confidence for word in words for _ in word.text]
+    number_confidences = [word.confidence for word in words if any(map(str.isdigit, word.text))]
+    return Reading(text, fmean(character_confidences or [0]), min(number_confidences, default=None))
