@@ -74,7 +74,7 @@ def draw_dark_screenshot(card: Card) -> Image.Image:
 
 
 def photograph_page(page: Image.Image, angle: float) -> bytes:
-    """Return a 12-megapixel JPEG of `page` on a table: rotated by `angle`, tilted, half in shadow, blurred and noisy."""
+    """Return a 12-megapixel JPEG of `page`: rotated by `angle`, tilted, half in shadow, blurred and noisy."""
     width, height = page.size
     corners = (-160, -120, -60, height + 80, width + 60, height + 80, width + 160, -120)
     scene = page.transform(page.size, Image.Transform.QUAD, corners, Image.Resampling.BICUBIC, fillcolor="#6B5340")

@@ -1,8 +1,12 @@
 from uuid import uuid4
 
 import pytest
+from celery.app.task import Task
 
 from config.celery import app as celery_app
+from dev.samples.platforms import Post, build_naver_routes
+from sokuri.recipes.models import Recipe
+from tests.imports.posts import RECIPE, create_jpeg
 from tests.imports.transport import FixtureNetwork, FixtureTransport
 
 
@@ -31,3 +35,30 @@ def import_source(owner_client, run_tasks):
         return client.get(f"/imports/{response.json()['id']}").json()
 
     return post_and_run
+
+
+@pytest.fixture
+def import_recipe(import_source):
+    """Like `import_source`, for an import that succeeds. The function returns the saved recipe."""
+
+    def import_and_load(**source):
+        job = import_source(**source)
+        assert (job["status"], job["error"]) == ("done", None)
+        return Recipe.objects.get(id=job["recipeId"])
+
+    return import_and_load
+
+
+@pytest.fixture
+def naver_post(network):
+    network.routes.update(build_naver_routes(Post(title="두부조림", description=RECIPE, create_thumbnail=create_jpeg)))
+
+
+@pytest.fixture
+def enqueued_tasks(monkeypatch):
+    """Replace the broker with a list of (task name, queue)."""
+    messages = []
+    monkeypatch.setattr(
+        Task, "apply_async", lambda task, arguments, queue=None, **options: messages.append((task.__name__, queue))
+    )
+    return messages

@@ -1,5 +1,5 @@
 from dev.samples.routes import PUBLIC_ADDRESS, answer_request
-from sokuri.imports.sources.transport import Transport
+from sokuri.imports.sources.transport import OutboundResponse, Transport
 
 
 class FixtureNetwork:
@@ -26,3 +26,7 @@ class FixtureTransport(Transport):
     def send(self, request, address):
         self.network.requests.append(request)
         return answer_request(self.network.routes, request)
+
+
+def build_redirect(location):
+    return OutboundResponse("", 302, {"location": location})

@@ -13,7 +13,6 @@ from sokuri.imports.recognition.components import Box, GrayImage, create_box, la
 from sokuri.imports.recognition.regions import LINE_HEIGHT, LINE_MARGIN
 from sokuri.imports.recognition.tesseract import run_tesseract
 
-SOLID_LEVEL = 80
 DARK_LEVEL = 130
 # The slash is a hairline, which is lighter than the figures.
 HAIRLINE_LEVEL = 175
@@ -34,7 +33,7 @@ def expand_fractions(line_images: Sequence[GrayImage]) -> list[GrayImage]:
     candidates = [
         (index, box, digits)
         for index, image in enumerate(line_images)
-        for box in find_square_glyphs(image)
+        for box in find_candidate_boxes(image)
         if (digits := split_fraction(image[box.slices]))
     ]
     readings = run_tesseract([draw_digits(digits) for _, _, digits in candidates], ENGLISH_LANGUAGE)
@@ -51,11 +50,16 @@ def expand_fractions(line_images: Sequence[GrayImage]) -> list[GrayImage]:
     return expanded_images
 
 
-def find_square_glyphs(line_image: GrayImage) -> list[Box]:
+def find_candidate_boxes(line_image: GrayImage) -> list[Box]:
+    """A dark threshold breaks the slash, and a light one joins blurred neighbours, so both are tried."""
+    boxes = find_square_glyphs(line_image < HAIRLINE_LEVEL)
+    dark_boxes = find_square_glyphs(line_image < DARK_LEVEL)
+    boxes += [box for box in dark_boxes if all(box.measure_gap(other) >= 0 for other in boxes)]
+    return sorted(boxes, key=lambda box: box.left)
+
+
+def find_square_glyphs(is_dark: GrayImage) -> list[Box]:
     """Return, from left to right, each roughly square group of components that overlap horizontally."""
-    # Only pixels with no solid neighbour count as hairline; the others are blur, which would join adjacent glyphs.
-    is_hairline = (line_image < HAIRLINE_LEVEL) & (cv2.erode(line_image, np.ones((3, 3), np.uint8)) > SOLID_LEVEL)
-    is_dark = (line_image < DARK_LEVEL) | is_hairline
     glyphs: list[Box] = []
     for component in sorted(map(create_box, label_components(is_dark)[1][1:]), key=lambda box: box.left):
         is_small = glyphs and min(glyphs[-1].height, component.height) < MIN_HEIGHT
@@ -69,7 +73,7 @@ def find_square_glyphs(line_image: GrayImage) -> list[Box]:
 def split_fraction(glyph: GrayImage) -> list[GrayImage] | None:
     """Return the numerator and the denominator, if `glyph` is a slash with a small figure above and below it."""
     height, width = glyph.shape
-    is_dark = glyph < DARK_LEVEL
+    is_dark = glyph < HAIRLINE_LEVEL
     rows = np.arange(height)
     slashes = [center + slant * (height / 2 - rows) for center, slant in product(range(width), SLASH_SLANTS)]
     darkness = np.pad(255.0 - glyph, ((0, 0), (1, 1)))

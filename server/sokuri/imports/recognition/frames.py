@@ -7,7 +7,7 @@ import cv2
 import numpy as np
 from django.utils import timezone
 
-from sokuri.imports.recognition.components import GrayImage, label_components
+from sokuri.imports.recognition.components import GrayImage, create_box, label_components
 from sokuri.imports.recognition.containers import decode_frames
 from sokuri.imports.recognition.passes import RecognizedText, list_doubtful_phrases, read_lines
 from sokuri.imports.recognition.regions import TextRegion, find_regions
@@ -19,6 +19,8 @@ MAX_ASPECT_RATIO = 3
 GLYPH_SIZE = 30
 MAX_GLYPH_SIZE = 110
 MAX_STROKE_WIDTH = 21
+MIN_STROKE_AREA = 8
+MIN_NEW_PIXEL_COUNT = 200
 MIN_BRIGHTNESS = 170
 MIN_EDGE_CONTRAST = 90
 MIN_LINE_ASPECT = 1.8
@@ -56,42 +58,45 @@ class CaptionTracker:
     """Reports each line of light text once: at the second consecutive sample that shows it."""
 
     def __init__(self) -> None:
-        self.previous_mask: GrayImage | None = None
-        self.previous_steady_mask: GrayImage | None = None
+        self.previous_mask: GrayImage = np.zeros(0, bool)
+        self.previous_steady_mask: GrayImage = np.zeros(0, bool)
 
     def find_new_lines(self, frame: GrayImage) -> list[TextRegion]:
-        mask = mask_light_strokes(frame)
-        if self.previous_mask is None or self.previous_steady_mask is None or self.previous_mask.shape != mask.shape:
-            self.previous_mask = self.previous_steady_mask = np.zeros_like(mask)
-        # Highlights in the picture move between samples, and captions do not.
-        steady_mask = keep_steady_components(mask, self.previous_mask)
+        if self.previous_mask.shape != frame.shape:
+            self.previous_mask = self.previous_steady_mask = np.zeros(frame.shape, bool)
+        mask, steady_mask = mask_light_strokes(frame, self.previous_mask)
+        known_mask = self.previous_steady_mask
+        self.previous_mask, self.previous_steady_mask = mask, steady_mask
+        if np.count_nonzero(steady_mask & ~known_mask) < MIN_NEW_PIXEL_COUNT:
+            return []
         ink = frame * cv2.dilate(steady_mask.astype(np.uint8), np.ones((3, 3), np.uint8))
-        regions = [
+        return [
             region
             for region in find_regions(ink, steady_mask, GLYPH_SIZE)
             if region.box.width > MIN_LINE_ASPECT * region.box.height
             and is_same_line(steady_mask[region.box.slices], mask[region.box.slices])
-            and not is_same_line(steady_mask[region.box.slices], self.previous_steady_mask[region.box.slices])
+            and not is_same_line(steady_mask[region.box.slices], known_mask[region.box.slices])
         ]
-        self.previous_mask, self.previous_steady_mask = mask, steady_mask
-        return regions
 
 
-def mask_light_strokes(frame: GrayImage) -> GrayImage:
-    """Mark the glyph-sized light components that are much lighter than what borders them."""
-    prominence = cv2.morphologyEx(frame, cv2.MORPH_TOPHAT, np.ones((MAX_STROKE_WIDTH, MAX_STROKE_WIDTH), np.uint8))
-    is_light = frame > MIN_BRIGHTNESS
-    labels, statistics = label_components(is_light)
+def mask_light_strokes(frame: GrayImage, previous_mask: GrayImage) -> tuple[GrayImage, GrayImage]:
+    """Mark the glyph-sized components that are much lighter than their surroundings, and those of them that are steady.
+
+    Highlights in the picture move between samples, and captions do not.
+    """
+    labels, statistics = label_components(frame > MIN_BRIGHTNESS)
     _, _, widths, heights, areas = statistics.T
-    mean_prominence = np.bincount(labels[is_light], prominence[is_light], len(areas)) / np.maximum(areas, 1)
-    is_stroke = (mean_prominence > MIN_EDGE_CONTRAST) & (heights < MAX_GLYPH_SIZE) & (widths < 3 * MAX_GLYPH_SIZE)
-    return is_stroke[labels]
-
-
-def keep_steady_components(mask: GrayImage, previous_mask: GrayImage) -> GrayImage:
-    labels, statistics = label_components(mask)
-    shared_areas = np.bincount(labels[mask & previous_mask], minlength=len(statistics))
-    return (shared_areas > statistics[:, 4] * MIN_SHARED_RATIO)[labels]
+    is_glyph_sized = (areas > MIN_STROKE_AREA) & (heights < MAX_GLYPH_SIZE) & (widths < 3 * MAX_GLYPH_SIZE)
+    mask, steady_mask = np.zeros((2, *frame.shape), bool)
+    prominence = cv2.morphologyEx(frame, cv2.MORPH_TOPHAT, np.ones((MAX_STROKE_WIDTH, MAX_STROKE_WIDTH), np.uint8))
+    for label in np.flatnonzero(is_glyph_sized):
+        slices = create_box(statistics[label]).slices
+        is_own = labels[slices] == label
+        if prominence[slices][is_own].mean() > MIN_EDGE_CONTRAST:
+            mask[slices] |= is_own
+            if previous_mask[slices][is_own].mean() > MIN_SHARED_RATIO:
+                steady_mask[slices] |= is_own
+    return mask, steady_mask
 
 
 def is_same_line(first_mask: GrayImage, second_mask: GrayImage) -> bool:

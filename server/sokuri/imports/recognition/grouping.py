@@ -29,7 +29,7 @@ class Group:
 
 def group_into_lines(boxes: dict[int, Box], shape: tuple[int, ...], glyph_size: float) -> list[Group]:
     """`boxes` maps each component's label to its box in an image of `shape`."""
-    # A stain or a corner of the page would join every line that it is next to, so it becomes a group of its own.
+    # A stain or a corner of the page would join every line that it is next to, so it belongs to none.
     outliers = {
         label
         for group in group_by_bands(boxes, shape, glyph_size)
@@ -37,7 +37,6 @@ def group_into_lines(boxes: dict[int, Box], shape: tuple[int, ...], glyph_size: 
         if boxes[label].height > MAX_SIZE_RATIO * max(group.glyph_extent, glyph_size * 0.8)
     }
     groups = group_by_bands({label: box for label, box in boxes.items() if label not in outliers}, shape, glyph_size)
-    groups += [create_group([label], boxes) for label in outliers]
     widest_groups = sorted(groups, key=lambda group: -group.box.width)[:MAX_GROUP_COUNT]
     return [group for group in join_stacked_groups(widest_groups) if group.box.height > MIN_LINE_HEIGHT * glyph_size]
 
