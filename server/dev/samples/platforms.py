@@ -51,6 +51,7 @@ def build_youtube_routes(post: Post, *, refusal_reason: str | None = None) -> Ro
     return {
         **build_file_routes(post),
         "https://www.youtube.com/watch": build_response("<html></html>"),
+        "https://www.youtube.com/embed/": build_response('ytcfg.set({"INNERTUBE_CONTEXT": {"client": {}}});'),
         "https://www.youtube.com/oembed": build_json_response({"title": post.title, "thumbnail_url": THUMBNAIL_URL}),
         "https://www.youtube.com/youtubei/v1/player": answer_player,
         "https://www.youtube.com/youtubei/v1/next": answer_next,

@@ -6,6 +6,7 @@ from dev.samples.drawing import encode_jpeg
 
 INGREDIENTS = "재료 (3인분)\n두부 1모\n간장 2큰술"
 STEPS = "만드는 법\n1. 두부를 썰어요.\n2. 간장을 넣고 5분 조려요."
+SPOKEN_STEPS = ["먼저 두부와 대파를 썰어 주세요", "간장을 넣고 5분 조려 주세요"]
 RECIPE = f"두부조림\n\n{INGREDIENTS}\n\n{STEPS}"
 
 YOUTUBE_URL = "https://www.youtube.com/watch?v=abcdefghijk"

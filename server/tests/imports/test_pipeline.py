@@ -11,7 +11,7 @@ from sokuri.imports.drafts import build_recipe, flag_doubtful_amounts
 from sokuri.imports.links import find_link
 from sokuri.imports.models import ImportJob
 from sokuri.recipes.serializers import RecipeSerializer
-from tests.imports.posts import INGREDIENTS, RECIPE, STEPS, YOUTUBE_URL, create_jpeg
+from tests.imports.posts import INGREDIENTS, RECIPE, SPOKEN_STEPS, STEPS, YOUTUBE_URL, create_jpeg
 
 
 @pytest.fixture
@@ -27,7 +27,7 @@ def published_statuses(monkeypatch):
 
 
 def test_each_state_of_a_video_import_is_published(import_source, network, published_statuses):
-    network.routes.update(build_youtube_routes(Post(description=INGREDIENTS, subtitle_lines=["두부를 썰어 주세요"])))
+    network.routes.update(build_youtube_routes(Post(description=INGREDIENTS, subtitle_lines=SPOKEN_STEPS)))
 
     import_source(url=YOUTUBE_URL)
 

@@ -12,10 +12,10 @@ from dev.samples.drawing import encode_video
 from dev.samples.platforms import Post, build_instagram_routes
 from sokuri.imports.checks import SPEECH_MODEL_FILE_NAME, SPEECH_TOKENS_FILE_NAME, check_speech_model
 from sokuri.imports.recognition.speech import SAMPLE_RATE, split_at_pauses, transcribe_speech
-from tests.imports.posts import INGREDIENTS, INSTAGRAM_URL
+from tests.imports.posts import INGREDIENTS, INSTAGRAM_URL, SPOKEN_STEPS
 
-SENTENCE = "두부를 썰어 간장에 조려 주세요"
-TOKENS = ["<blank>", "<|ko|>", "<|NEUTRAL|>", "<|Speech|>", "<|withitn|>", *(f"▁{word}" for word in SENTENCE.split())]
+TRANSCRIPT = " ".join(SPOKEN_STEPS)
+TOKENS = ["<blank>", "<|ko|>", "<|NEUTRAL|>", "<|Speech|>", "<|withitn|>", TRANSCRIPT.replace(" ", "▁")]
 FEATURE_COUNT = 560
 METADATA = {
     "model_type": "sense_voice_ctc",
@@ -70,7 +70,7 @@ def test_speech_supplies_the_steps(import_recipe, network, speech_model):
 
 
 def test_the_audio_track_is_transcribed(speech_model):
-    assert transcribe_video() == SENTENCE
+    assert transcribe_video() == TRANSCRIPT
 
 
 def test_a_video_without_sound_has_no_transcript(speech_model):

@@ -8,7 +8,7 @@ ROLLING_VTT = """WEBVTT
 Kind: captions
 
 00:00.000 --> 00:01.000 align:start
- 
+\x20
 두부를<00:00:00.500><c> 썰고</c>
 
 00:01.000 --> 00:02.000

@@ -20,13 +20,12 @@ from sokuri.imports.sources.transport import OutboundResponse
 from sokuri.imports.sources.videos import RANGE_BYTES
 from sokuri.imports.tasks import run_import
 from tests.imports.factories import ImportJobFactory
-from tests.imports.posts import INGREDIENTS, INSTAGRAM_URL, RECIPE, TIKTOK_URL, YOUTUBE_URL, create_jpeg
+from tests.imports.posts import INGREDIENTS, INSTAGRAM_URL, RECIPE, SPOKEN_STEPS, TIKTOK_URL, YOUTUBE_URL, create_jpeg
 from tests.imports.transport import build_redirect
 
 YOUTUBE = pytest.param(YOUTUBE_URL, build_youtube_routes, id="youtube")
 INSTAGRAM = pytest.param(INSTAGRAM_URL, build_instagram_routes, id="instagram")
 TIKTOK = pytest.param(TIKTOK_URL, build_tiktok_routes, id="tiktok")
-SPOKEN_STEPS = ["먼저 두부를 썰어 주세요", "간장을 넣고 5분 조려 주세요"]
 INSTAGRAM_QUERY_URL = "https://www.instagram.com/api/graphql"
 INSTAGRAM_RULING_URL = "https://www.instagram.com/api/v1/web/get_ruling_for_content/"
 

@@ -39,7 +39,8 @@ REPLACEMENT_BY_PATTERN = {
     r"(?<=[\d ])[I1|](?=bs?\b)": "l",  # 1 Ib
     r"(?<=\d/\d)\.(?= [a-z])": "",  # 3/4. cup
     r"\bthsp\b": "tbsp",
-    r"^(1\]|[lIi|\]])(?=\.? ([A-Za-z]{3}|\d/))": "1",  # l onion
+    r"^I(?=\. | \d| (cup|tb?sp|t\w+spoon|clove|small|medium|large))": "1",  # I cup
+    r"^(1\]|[li|\]])(?=\.? ([A-Za-z]{3}|\d/))": "1",  # l onion
     r"^[|‘'.,_-]+ ?(?=\w)": "",  # | 제육볶음
 }
 # Worn type and blur fill the openings that distinguish these letters.

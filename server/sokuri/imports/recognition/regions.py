@@ -28,13 +28,14 @@ class TextRegion:
     image: GrayImage
 
 
-def measure_glyph_size(mask: GrayImage) -> float:
-    """Return the median extent of the glyph-shaped components, weighted by extent so that specks do not count."""
-    _, statistics = label_components(mask)
-    sides = np.sort(statistics[1:, 2:4], axis=1)
-    is_glyph = (sides[:, 1] >= MIN_GLYPH_PIXELS) & (sides[:, 1] < 3 * sides[:, 0]) & (sides[:, 1] < max(mask.shape) / 8)
-    extents = sides[is_glyph, 1]
-    return float(np.median(np.repeat(extents, extents))) if len(extents) else MIN_GLYPH_PIXELS
+def find_glyph_pixels(mask: GrayImage) -> tuple[GrayImage, float]:
+    """Return the mask of the components that are shaped and sized like a typical glyph, and that typical size."""
+    labels, statistics = label_components(mask)
+    shorter_sides, extents = np.sort(statistics[:, 2:4], axis=1).T
+    is_glyph = (extents >= MIN_GLYPH_PIXELS) & (extents < 3 * shorter_sides) & (extents < max(mask.shape) / 8)
+    # Weighting the median by extent keeps specks from deciding it.
+    glyph_size = float(np.median(np.append(np.repeat(extents[is_glyph], extents[is_glyph]), MIN_GLYPH_PIXELS)))
+    return (is_glyph & (extents > glyph_size / 3) & (extents < glyph_size * 2))[labels], glyph_size
 
 
 def remove_non_glyphs(mask: GrayImage, glyph_size: float) -> GrayImage:

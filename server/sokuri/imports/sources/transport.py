@@ -3,6 +3,7 @@
 import socket
 from abc import ABC, abstractmethod
 from collections.abc import Mapping
+from contextlib import suppress
 from dataclasses import dataclass, field
 from email.message import Message
 from http import HTTPStatus
@@ -46,8 +47,11 @@ class OutboundResponse:
 
     @property
     def redirect_url(self) -> str | None:
-        is_redirect = self.status in REDIRECT_STATUSES and "location" in self.headers
-        return urljoin(self.url, self.headers["location"]) if is_redirect else None
+        """None unless the response is a well-formed redirect."""
+        if self.status in REDIRECT_STATUSES:
+            with suppress(KeyError, ValueError):
+                return urljoin(self.url, self.headers["location"])
+        return None
 
     @property
     def text(self) -> str:
