@@ -2,12 +2,11 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from io import BytesIO
 
 import numpy as np
 from PIL import Image, ImageDraw, ImageFilter
 
-from dev.samples.drawing import draw_thumbnail, encode_jpeg, load_font
+from dev.samples.drawing import draw_scene, encode_jpeg, load_font
 
 PAPER_COLOR = "#F7F3EA"
 PAGE_SIZE = (1500, 2000)
@@ -65,8 +64,7 @@ def draw_table(card: Card) -> Image.Image:
 
 def draw_dark_screenshot(card: Card) -> Image.Image:
     screen = Image.new("RGB", (1080, 2340), "#101010")
-    picture = Image.open(BytesIO(draw_thumbnail("stew", ("egg", "garlic", "rice", "onion"), "#E8D9C0", "#6B4526")))
-    screen.paste(picture.resize((1080, 810)), (0, 110))
+    screen.paste(draw_scene((1080, 810)), (0, 110))
     draw_lines(screen, ["9:41"], (60, 30), 36, "white")
     lines = [card.title, "", "재료", *card.ingredient_lines, "", "만드는 법", *card.step_lines]
     draw_lines(screen, lines, (44, 960), 38, "#F0F0F0")

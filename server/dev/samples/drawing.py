@@ -44,6 +44,11 @@ def draw_thumbnail(dish: str, garnishes: tuple[str, ...], center_color: str, edg
     return encode_jpeg(canvas)
 
 
+def draw_scene(size: tuple[int, int]) -> Image.Image:
+    thumbnail = draw_thumbnail("stew", ("egg", "garlic", "rice", "onion"), "#E8D9C0", "#6B4526")
+    return Image.open(BytesIO(thumbnail)).resize(size)
+
+
 def encode_video(
     captions: Sequence[str],
     *,
@@ -54,8 +59,7 @@ def encode_video(
     has_sound: bool = False,
 ) -> bytes:
     """Return a 720x1280 MP4 file that pans over food while it shows each caption, outlined or on a box."""
-    scene = Image.open(BytesIO(draw_thumbnail("stew", ("egg", "garlic", "rice", "onion"), "#E8D9C0", "#6B4526")))
-    scene = scene.resize((1800, 1350))
+    scene = draw_scene((1800, 1350))
     frames_per_caption = seconds_per_caption * frame_rate
     output = BytesIO()
     with av.open(output, "w", format="mp4") as container:

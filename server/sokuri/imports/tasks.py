@@ -11,6 +11,7 @@ from typing import Any
 from celery import shared_task
 from celery.exceptions import SoftTimeLimitExceeded
 from celery.signals import worker_init
+from django.conf import settings
 from django.utils import timezone
 from kombu.exceptions import OperationalError
 
@@ -40,7 +41,7 @@ def warm_up_worker(**kwargs: Any) -> None:
 
 
 def enqueue_job(job: ImportJob) -> None:
-    queue = MEDIA_QUEUE if job.platform == Platform.PHOTO else None
+    queue = MEDIA_QUEUE if job.platform == Platform.PHOTO else settings.CELERY_TASK_DEFAULT_QUEUE
     try:
         run_import.apply_async((str(job.id), job.attempt_count), queue=queue, retry=False)
     except OperationalError:

@@ -34,9 +34,9 @@ def test_each_format_yields_only_the_spoken_lines(content, subtitle_format):
     ("title", "manual_languages", "automatic_languages", "expected_url"),
     [
         ("두부조림", ["en", "ko"], ["ko-orig"], "ko.json3"),
-        ("두부조림", ["en"], ["ko", "ko-orig"], "ko-orig.json3"),
+        ("두부조림", ["en"], ["ko-orig"], "ko-orig.json3"),
         ("Braised tofu", ["kor-KR", "eng-US"], [], "eng-US.json3"),
-        ("Braised tofu", [], ["en", "ko-orig"], "ko-orig.json3"),
+        ("Braised tofu", [], ["ko"], "ko.json3"),
     ],
 )
 def test_the_track_in_the_posts_language_is_chosen(title, manual_languages, automatic_languages, expected_url):
@@ -50,4 +50,6 @@ def test_the_track_in_the_posts_language_is_chosen(title, manual_languages, auto
 
 
 def test_live_chat_and_machine_translations_are_not_subtitles():
-    assert choose_track({"subtitles": build_tracks("live_chat"), "automatic_captions": build_tracks("ko")}) is None
+    translations = {"ko": [{"ext": "json3", "url": "https://www.youtube.com/api/timedtext?lang=ja&tlang=ko"}]}
+
+    assert choose_track({"subtitles": build_tracks("live_chat"), "automatic_captions": translations}) is None

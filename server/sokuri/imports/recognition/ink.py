@@ -14,6 +14,7 @@ MIN_CONTRAST_RANGE = 90
 MIN_INK = 45
 MIN_NEARBY_INK_RATIO = 0.45
 MIN_PAGE_INK_RATIO = 0.42
+MIN_RIVAL_ANGLE_RATIO = 0.3
 MAX_SAMPLED_PIXELS = 20_000
 
 
@@ -42,11 +43,14 @@ def threshold_ink(ink: GrayImage) -> GrayImage:
     return mask
 
 
-def measure_text_angle(mask: GrayImage, glyph_size: float) -> float:
-    """Return the counterclockwise rotation, in degrees, that levels the lines. It may leave them upside down."""
+def find_text_angles(mask: GrayImage, glyph_size: float) -> list[float]:
+    """Return the counterclockwise rotation, in degrees, that levels the lines, perhaps upside down.
+
+    The columns of a table look like lines too, so a second rotation follows if it fits nearly as well.
+    """
     rows, columns = np.nonzero(mask)
     if len(rows) == 0:
-        return 0
+        return [0]
     step = len(rows) // MAX_SAMPLED_PIXELS + 1
     rows, columns = rows[::step], columns[::step]
 
@@ -55,7 +59,9 @@ def measure_text_angle(mask: GrayImage, glyph_size: float) -> float:
         profile = np.bincount(((offsets - offsets.min()) * 4 / glyph_size).astype(int))
         return float(np.square(np.diff(profile, prepend=0, append=0)).sum())
 
-    return float(max(np.arange(-45, 135, 0.5), key=measure_row_contrast))
+    angles = [float(max(np.arange(start, start + 90, 0.5), key=measure_row_contrast)) for start in (-45, 45)]
+    best_contrast = max(map(measure_row_contrast, angles))
+    return [angle for angle in angles if measure_row_contrast(angle) >= best_contrast * MIN_RIVAL_ANGLE_RATIO]
 
 
 def rotate_image(image: GrayImage, angle: float) -> GrayImage:

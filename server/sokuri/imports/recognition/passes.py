@@ -11,6 +11,7 @@ from sokuri.imports.checks import ENGLISH_LANGUAGE, KOREAN_LANGUAGE
 from sokuri.imports.recognition.components import GrayImage
 from sokuri.imports.recognition.corrections import correct_english_words, correct_text
 from sokuri.imports.recognition.fractions import expand_fractions
+from sokuri.imports.recognition.regions import split_last_word
 from sokuri.imports.recognition.tesseract import Reading, run_tesseract
 
 PROCESS_COUNT = 2
@@ -24,6 +25,8 @@ WORD_PATTERN = re.compile(r"[가-힣]{2}|[가-힣] ?\d|[A-Za-z]{5}|\d ?[A-Za-z�
 FRAGMENT_PATTERN = re.compile(r"[가-힣\d]|[A-Za-z]{3}")
 # A number that is neither a step number nor followed by a Korean unit: "2009", "5001"
 BARE_NUMBER_PATTERN = re.compile(r"\d(?![\d/~.가-힣])")
+# "간장 1T", "양파 1개", or a sentence
+COMPLETE_LINE_PATTERN = re.compile(r".*[가-힣].*\d ?[A-Za-z가-힣].*|.{18,}")
 # 200g, 1/2 T, 500ml
 LATIN_QUANTITY_PATTERN = re.compile(
     r"(?<![\d./])(?P<number>\d+([./]\d+)?) ?(?P<unit>kg|g|m[lL]|cc|cm|L|[Tt](bsp|sp|s)?)(?![a-z])"
@@ -55,6 +58,8 @@ def read_lines(line_images: Sequence[GrayImage]) -> list[Reading]:
     english_readings = run_in_parallel([line_images[index] for index in indexes], ENGLISH_LANGUAGE)
     for index, english_reading in zip(indexes, english_readings, strict=True):
         readings[index] = merge_readings(readings[index], english_reading, is_korean=is_korean)
+    if is_korean:
+        readings = reread_last_words(line_images, readings)
     return [reading if is_legible(reading) else Reading() for reading in readings]
 
 
@@ -94,6 +99,30 @@ def restore_latin_units(korean_text: str, english_text: str) -> str:
             korean_text = korean_text[: match.start()] + quantity[0] + korean_text[match.end() :]
             start = match.start() + len(quantity[0])
     return korean_text
+
+
+def reread_last_words(line_images: Sequence[GrayImage], readings: list[Reading]) -> list[Reading]:
+    """Where a short line yielded no quantity, read its name in Korean and its last word in English, separately.
+
+    The Korean model drops a narrow "1t" after Hangul, and loses the Hangul before "50ml".
+    """
+    parts_by_index = {
+        index: parts
+        for index, reading in enumerate(readings)
+        if not COMPLETE_LINE_PATTERN.fullmatch(reading.text) or not is_legible(reading)
+        if (parts := split_last_word(line_images[index]))
+    }
+    with ThreadPoolExecutor() as executor:
+        names = executor.submit(run_tesseract, [name for name, _ in parts_by_index.values()], KOREAN_LANGUAGE)
+        quantities = run_tesseract([quantity for _, quantity in parts_by_index.values()], ENGLISH_LANGUAGE)
+    readings = list(readings)
+    for index, name, quantity in zip(parts_by_index, names.result(), quantities, strict=True):
+        quantity_text = correct_text(quantity.text)
+        if has_hangul(name.text) and LATIN_QUANTITY_PATTERN.fullmatch(quantity_text):
+            readings[index] = Reading(
+                f"{correct_text(name.text)} {quantity_text}", name.confidence, quantity.confidence
+            )
+    return readings
 
 
 def is_legible(reading: Reading) -> bool:

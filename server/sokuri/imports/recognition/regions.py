@@ -14,6 +14,7 @@ MAX_GLYPH_HEIGHT = 5
 # Tesseract is most accurate near this line height, in pixels.
 LINE_HEIGHT = 40
 LINE_MARGIN = 12
+MIN_SPACE_WIDTH = 10
 MAX_LINE_WIDTH = 4000
 # A shorter line has too few glyphs to show its slope.
 MIN_SLOPED_ASPECT = 6
@@ -45,7 +46,7 @@ def remove_non_glyphs(mask: GrayImage, glyph_size: float) -> GrayImage:
     is_rule = (widths > MAX_GLYPH_HEIGHT * glyph_size) & (areas < widths * glyph_size / 4)
     is_glyph = (areas >= max(3, (glyph_size / 12) ** 2)) & (heights < MAX_GLYPH_HEIGHT * glyph_size) & ~is_rule
     is_glyph[0] = False
-    return is_glyph[labels]
+    return np.asarray(is_glyph[labels])
 
 
 def find_regions(ink: GrayImage, mask: GrayImage, glyph_size: float) -> list[TextRegion]:
@@ -79,3 +80,17 @@ def crop_region(box: Box, ink: GrayImage, mask: GrayImage) -> TextRegion:
     smooth_ink = cv2.GaussianBlur(ink, (0, 0), 0.4 / scale) if scale < 0.7 else ink
     image = cv2.warpAffine(smooth_ink, transform, size, flags=cv2.INTER_CUBIC)
     return TextRegion(box, 255 - cv2.convertScaleAbs(image, alpha=255 / np.percentile(ink[mask], 90)))
+
+
+def split_last_word(line_image: GrayImage) -> tuple[GrayImage, GrayImage] | None:
+    """Return the images before and after the last space of a TextRegion's image, if it has a space."""
+    inked_columns = np.flatnonzero(line_image.min(axis=0) < 128)
+    space_indexes = np.flatnonzero(np.diff(inked_columns) > MIN_SPACE_WIDTH)
+    if len(space_indexes) == 0:
+        return None
+    middle = int(inked_columns[space_indexes[-1] :][:2].mean())
+    head, tail = (
+        np.pad(part, ((0, 0), (LINE_MARGIN, LINE_MARGIN)), constant_values=255)
+        for part in np.hsplit(line_image, [middle])
+    )
+    return head, tail

@@ -49,10 +49,10 @@ class ClientRH(ImpersonateRequestHandler):
         outbound_request = OutboundRequest(
             request.url,
             method=request.method,
-            headers=self._get_impersonate_headers(request),
+            headers=self._get_impersonate_headers(request),  # type: ignore[attr-defined]
             body=cast(bytes | None, request.data),
-            cookie_jar=self._get_cookiejar(request),
-            is_impersonated=self._get_request_target(request) is not None,
+            cookie_jar=self.downloader.cookiejar,
+            is_impersonated=request.extensions.get("impersonate") is not None,
         )
         try:
             result = self.downloader.client.fetch(outbound_request)

@@ -7,26 +7,28 @@ from collections.abc import Mapping
 from itertools import groupby
 from typing import Any
 
+from sokuri.extraction.normalization import has_hangul
+
 # In order of preference. YouTube's automatic VTT repeats each line across rolling cues; its json3 does not.
 SUBTITLE_FORMATS = ["json3", "vtt", "srt"]
-HANGUL_PATTERN = re.compile("[가-힣]")
+# Marks a machine translation, which is less accurate and often rate-limited.
+TRANSLATION_PARAMETER = "tlang="
 # "<c>", "<00:00:01.200>" and sound labels such as "[음악]"
 MARKUP_PATTERN = re.compile(r"<[^<>]*>|\[[^\[\]]{1,20}\]|♪|>>")
 
 
 def choose_track(info: Mapping[str, Any]) -> dict[str, Any] | None:
     """Prefer the language of the post's text, and within it the creator's track over the automatic one."""
-    is_korean = HANGUL_PATTERN.search(f"{info.get('title')} {info.get('description')}")
-    # An automatic track without this suffix is a machine translation, which is often rate-limited too.
-    automatic_tracks = [pair for pair in (info.get("automatic_captions") or {}).items() if pair[0].endswith("-orig")]
+    is_korean = has_hangul(f"{info.get('title')} {info.get('description')}")
+    tracks_by_language = [*(info.get("subtitles") or {}).items(), *(info.get("automatic_captions") or {}).items()]
     candidates = (
         track
         for language_prefix in (("ko", "en") if is_korean else ("en", "ko"))
-        for language, tracks in [*(info.get("subtitles") or {}).items(), *automatic_tracks]
+        for language, tracks in tracks_by_language
         if language.startswith(language_prefix)
         for subtitle_format in SUBTITLE_FORMATS
         for track in tracks
-        if track.get("ext") == subtitle_format
+        if track.get("ext") == subtitle_format and TRANSLATION_PARAMETER not in track.get("url", "")
     )
     return next(candidates, None)
 

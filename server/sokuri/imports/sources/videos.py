@@ -5,9 +5,7 @@ from http import HTTPStatus
 from io import BytesIO
 from typing import Any, cast
 
-from yt_dlp.extractor.instagram import InstagramIE
-from yt_dlp.extractor.tiktok import TikTokIE
-from yt_dlp.extractor.youtube import YoutubeIE
+from yt_dlp.extractor import get_info_extractor
 from yt_dlp.networking import Request
 from yt_dlp.networking.impersonate import ImpersonateTarget
 from yt_dlp.utils import YoutubeDLError
@@ -23,7 +21,11 @@ from sokuri.imports.sources.subtitles import choose_track, parse_subtitles
 from sokuri.imports.sources.transport import OutboundRequest
 from sokuri.recipes.models import Platform
 
-EXTRACTOR_BY_PLATFORM = {Platform.YOUTUBE: YoutubeIE, Platform.INSTAGRAM: InstagramIE, Platform.TIKTOK: TikTokIE}
+EXTRACTOR_BY_PLATFORM = {
+    Platform.YOUTUBE: get_info_extractor("Youtube"),
+    Platform.INSTAGRAM: get_info_extractor("Instagram"),
+    Platform.TIKTOK: get_info_extractor("TikTok"),
+}
 SKIPPED_YOUTUBE_DATA = ["dash", "hls", "translated_subs"]
 TEXT_OPTIONS = {
     "getcomments": True,
@@ -109,7 +111,7 @@ class VideoPost:
 
     def fetch_track(self, url: str) -> str:
         request = Request(url, headers=self.info.get("http_headers"), extensions={"impersonate": ImpersonateTarget()})
-        return self.downloader.urlopen(request).read().decode(errors="replace")
+        return self.downloader.urlopen(cast(Any, request)).read().decode(errors="replace")
 
     def check_duration(self) -> None:
         if (self.info.get("duration") or 0) > MAX_VIDEO_SECONDS or self.info.get("live_status") == "is_live":
