@@ -5,6 +5,7 @@ from pathlib import Path
 from typing import Any
 
 import environ
+from botocore.config import Config
 
 env = environ.Env()
 
@@ -114,7 +115,14 @@ STORAGES: dict[str, dict[str, Any]] = {
 }
 if bucket_name := env.str("MEDIA_BUCKET", ""):
     # boto3 reads AWS_ACCESS_KEY_ID, AWS_SECRET_ACCESS_KEY and AWS_ENDPOINT_URL itself.
-    STORAGES["default"] = {"BACKEND": "storages.backends.s3.S3Storage", "OPTIONS": {"bucket_name": bucket_name}}
+    STORAGES["default"] = {
+        "BACKEND": "storages.backends.s3.S3Storage",
+        "OPTIONS": {
+            "bucket_name": bucket_name,
+            # With the default timeouts, an unresponsive store occupies an API thread for five minutes.
+            "client_config": Config(connect_timeout=3, read_timeout=8, retries={"total_max_attempts": 2}),
+        },
+    }
 
 # No result backend: ImportJob holds the result, and a Redis backend blocks for 20 s when Redis is down.
 CELERY_BROKER_URL = REDIS_URL
