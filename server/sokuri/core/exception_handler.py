@@ -44,7 +44,9 @@ def handle_exception(exception: Exception, context: dict[str, Any]) -> Response 
 
 def format_detail(exception: APIException) -> str:
     detail = exception.detail
-    return detail if isinstance(detail, str) else json.dumps(detail, ensure_ascii=False)
+    text = detail if isinstance(detail, str) else json.dumps(detail, ensure_ascii=False)
+    # A message can quote the input, and UTF-8 cannot encode a lone surrogate in it.
+    return text.encode(errors="backslashreplace").decode()
 
 
 def build_error_response(code: ErrorCode, detail: str, status: int) -> Response:

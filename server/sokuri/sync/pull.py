@@ -19,6 +19,8 @@ def pull_changes(user: User, model: type[SyncedModel], *, since: int) -> ChangeP
     """Return the user's changes to `model` after revision `since`, oldest first."""
     # The upper bound keeps the two queries consistent: a write that commits between them belongs to the next pull.
     latest_revision = RevisionCounter.objects.filter(user=user).values_list("revision", flat=True).first() or 0
+    if since >= latest_revision:
+        return ChangePage(records=[], deletions=[], cursor=str(latest_revision), has_more=False)
     revision_filter = {"user": user, "revision__gt": since, "revision__lte": latest_revision}
     records = model._default_manager.filter(**revision_filter).order_by("revision")
     tombstones = Tombstone.objects.filter(entity=model.entity, **revision_filter).order_by("revision")

@@ -35,3 +35,9 @@ def test_oversized_body_is_refused(owner_client):
     response = owner_client.patch("/me", {"displayName": "a" * 3_000_000})
 
     assert (response.status_code, response.json()["code"]) == (413, "request_too_large")
+
+
+def test_error_that_quotes_a_lone_surrogate_has_the_error_format(owner_client):
+    response = owner_client.patch("/me", rb'{"preferredRetailer": "\ud800"}', content_type="application/json")
+
+    assert (response.status_code, response.json()["code"]) == (400, "invalid_input")

@@ -41,6 +41,14 @@ def test_query_count_does_not_grow_with_the_page(owner_client, user, record_coun
         pull_changes(owner_client, "recipes")
 
 
+def test_pull_without_changes_reads_only_the_session_and_the_revision(owner_client, user, django_assert_num_queries):
+    RecipeFactory(user=user)
+    cursor = pull_changes(owner_client, "recipes")["cursor"]
+
+    with django_assert_num_queries(2):
+        assert pull_changes(owner_client, "recipes", cursor)["cursor"] == cursor
+
+
 @pytest.mark.parametrize("since", ["-1", "yesterday", "9" * 30])
 def test_malformed_cursor_is_refused(owner_client, since):
     assert pull_changes(owner_client, "recipes", since)["code"] == "invalid_input"
