@@ -60,6 +60,7 @@ export function usePullState(entity: Entity) {
       query.errorUpdateCount === 0,
     isPulling: query.isFetching,
     hasFailed: query.isError,
+    hasFirstPullFailed: hasNothing && query.isError,
     pullChanges: query.refetch,
   };
 }
