@@ -1,3 +1,4 @@
+from contextlib import suppress
 from datetime import timedelta
 
 from celery import shared_task
@@ -5,6 +6,7 @@ from django.db import transaction
 from django.db.models import Exists, ManyToOneRel, OuterRef, QuerySet
 from django.utils import timezone
 
+from sokuri.core.errors import ApiError
 from sokuri.media.models import MediaFile
 
 # A device uploads an image first and refers to it in a later request.
@@ -14,7 +16,8 @@ UNUSED_MEDIA_RETENTION = timedelta(days=1)
 @shared_task
 def delete_unused_media() -> None:
     for key in list(find_unused_media().values_list("key", flat=True)):
-        with transaction.atomic():
+        # A file store failure is logged where it occurs, and keeps the row for the next run.
+        with suppress(ApiError), transaction.atomic():
             # The row lock blocks a new reference, and the second query sees any that was committed before the lock.
             if MediaFile.objects.select_for_update().filter(key=key).first():
                 find_unused_media().filter(key=key).delete()

@@ -1,5 +1,4 @@
 from http import HTTPStatus
-from typing import Any
 
 from django.http import HttpResponse
 from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
@@ -10,6 +9,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from sokuri.accounts.authentication import get_user
+from sokuri.core.downloads import DownloadView
 from sokuri.core.errors import ApiError, ErrorCode
 from sokuri.core.rate_limits import enforce_rate_limit
 from sokuri.core.validation import validate_input
@@ -39,11 +39,7 @@ class MediaUploadView(APIView):
         return Response(MediaFileSerializer(media_file).data, status=HTTPStatus.CREATED)
 
 
-class MediaFileView(APIView):
-    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
-        """Serve clients that accept only images; the JSON renderer is for errors."""
-        return super().perform_content_negotiation(request, force=True)
-
+class MediaFileView(DownloadView):
     @extend_schema(
         operation_id="get_media",
         parameters=[

@@ -84,6 +84,12 @@ def test_copy_and_its_thumbnail_outlast_the_author(user, entry, other_client):
     assert other_client.get(f"/media/{copy['thumbnailKey']}").status_code == 200
 
 
+def test_recipe_whose_thumbnail_file_is_missing_is_saved_without_it(user, other_client):
+    recipe = RecipeFactory(user=user, thumbnail=MediaFile.objects.create(user=user))
+
+    assert save_recipe(other_client, publish_entry(user=user, recipe=recipe))["thumbnailKey"] is None
+
+
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_saves_make_one_copy_and_one_thumbnail(entry, other_user):
     copies = run_concurrently([partial(save_recipe, create_client(other_user), entry) for _ in range(5)])

@@ -9,7 +9,7 @@ from sokuri.media.images import open_image
 from sokuri.media.models import MediaFile
 from sokuri.media.processing import MAX_BYTE_COUNT
 from tests.clients import create_client, run_concurrently
-from tests.media.images import download_image, encode_image, list_stored_files, upload_file
+from tests.media.images import download_image, encode_image, list_stored_files, upload_file, use_storage
 
 
 class FillingDiskStorage(FileSystemStorage):
@@ -144,11 +144,24 @@ def test_refuses_an_anonymous_upload(anonymous_client):
 
 
 def test_reports_a_failing_file_store(owner_client, broken_file_store):
-    assert_refused(upload_file(owner_client, encode_image()), 503, "service_unavailable")
+    response = upload_file(owner_client, encode_image())
+
+    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
+
+
+@pytest.mark.parametrize("broken_file_store", ["disk"], indirect=True)
+def test_upload_succeeds_when_it_is_repeated_after_a_failure(owner_client, broken_file_store, settings, tmp_path):
+    upload_id = uuid4()
+    upload_file(owner_client, encode_image(), uploadId=upload_id)
+    settings.MEDIA_ROOT = str(tmp_path / "repaired")
+
+    key = upload_file(owner_client, encode_image(), uploadId=upload_id).json()["key"]
+
+    assert download_image(owner_client, key).size == (60, 40)
 
 
 def test_failure_after_the_first_size_leaves_no_file(owner_client, settings):
-    settings.STORAGES = {**settings.STORAGES, "default": {"BACKEND": f"{__name__}.FillingDiskStorage"}}
+    use_storage(settings, FillingDiskStorage)
 
     assert_refused(upload_file(owner_client, encode_image()), 503, "service_unavailable")
     assert list_stored_files() == []
