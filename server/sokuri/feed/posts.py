@@ -10,7 +10,8 @@ from sokuri.feed.access import select_visible_posts
 from sokuri.feed.likes import select_counted_likes, select_visible_likes
 from sokuri.feed.models import Like, Post
 from sokuri.feed.paging import FETCH_SIZE, PAGE_SIZE, Page, get_next_cursor
-from sokuri.feed.search_text import compute_query_keys, normalize_search_text
+from sokuri.feed.search_text import compute_query_keys
+from sokuri.foods.text import create_key
 from sokuri.recipes.models import Recipe
 
 SEARCH_SCAN_SIZE = 10_000
@@ -18,7 +19,7 @@ SEARCH_SCAN_SIZE = 10_000
 
 def list_feed(viewer: User, *, query: str, cursor: int) -> Page[Post]:
     posts = select_visible_posts(viewer)
-    if normalized_query := normalize_search_text(query):
+    if normalized_query := create_key(query):
         post_ids = search_post_ids(posts, normalized_query, cursor)
     else:
         post_ids = scan_newest_ids(posts.filter(id__lt=cursor))

@@ -4,14 +4,15 @@ from typing import Any
 
 from sokuri.diary.models import DiaryEntry
 from sokuri.feed.models import Post
-from sokuri.feed.search_text import compute_index_keys, normalize_search_text
+from sokuri.feed.search_text import compute_index_keys
+from sokuri.foods.text import create_key
 
 
 def build_post(entry: DiaryEntry) -> Post:
     """Return the unsaved Post of `entry`. An unlisted one has no searchable text."""
     is_listed = entry.is_public and not entry.hidden
     # A normalized query has no whitespace, so it cannot match across the line break.
-    search_text = "\n".join(map(normalize_search_text, [entry.dish_name, entry.note])) if is_listed else ""
+    search_text = "\n".join(map(create_key, [entry.dish_name, entry.note])) if is_listed else ""
     return Post(
         entry=entry,
         author_id=entry.user_id,

@@ -1,17 +1,8 @@
 """Substring search keys. pg_trgm cannot index the one- and two-syllable words that are common in Korean."""
 
-import unicodedata
 from collections.abc import Iterable
 from itertools import pairwise
 from zlib import crc32
-
-
-def normalize_search_text(text: str) -> str:
-    """Remove the differences of case, width, composition, spacing and zero-width characters from `text`."""
-    folded_text = unicodedata.normalize("NFKC", text).casefold()
-    return "".join(
-        character for character in folded_text if not character.isspace() and unicodedata.category(character) != "Cf"
-    )
 
 
 def compute_index_keys(search_text: str) -> list[int]:

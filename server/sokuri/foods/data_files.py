@@ -7,8 +7,8 @@ DATA_DIRECTORY = Path(__file__).parent / "data"
 LIST_SEPARATOR = "|"
 
 
-def read_rows(file_name: str) -> list[dict[str, str]]:
-    with (DATA_DIRECTORY / file_name).open(encoding="utf-8", newline="") as data_file:
+def read_rows(file_name: str, directory: Path = DATA_DIRECTORY) -> list[dict[str, str]]:
+    with (directory / file_name).open(encoding="utf-8", newline="") as data_file:
         return list(csv.DictReader(data_file))
 
 

@@ -2,6 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from sokuri.foods.units import Dimension
 from sokuri.fridge.models import FridgeCategory
 
 
@@ -25,7 +26,7 @@ class FoodSerializer(serializers.Serializer[Any]):
 
 class UnitSerializer(serializers.Serializer[Any]):
     id = serializers.CharField()
-    dimension = serializers.ChoiceField(["mass", "volume", "count", "vague"])
+    dimension = serializers.ChoiceField([dimension.value for dimension in Dimension])
     size = serializers.FloatField(allow_null=True, help_text="Grams of a mass unit, or milliliters of a volume unit.")
     name_ko = serializers.CharField()
     name_en = serializers.CharField()

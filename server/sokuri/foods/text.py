@@ -1,13 +1,16 @@
-"""Normalization of food names and unit spellings."""
+"""Normalization of text for lookups and comparisons."""
 
 import unicodedata
 
-ZERO_WIDTH_CHARACTERS = dict.fromkeys(map(ord, "\u200b\u200c\u200d\u2060\ufeff"))
+# The soft hyphen, zero-width characters, and the direction marks that phones put around copied text.
+INVISIBLE_CHARACTERS = dict.fromkeys(
+    [0x00AD, *range(0x200B, 0x2010), *range(0x202A, 0x202F), *range(0x2060, 0x2070), 0xFEFF]
+)
 
 
 def normalize_characters(text: str) -> str:
-    """Compose Hangul, convert full-width forms and remove zero-width characters."""
-    return unicodedata.normalize("NFKC", text.translate(ZERO_WIDTH_CHARACTERS))
+    """Compose Hangul, convert full-width forms and remove invisible characters."""
+    return unicodedata.normalize("NFKC", text.translate(INVISIBLE_CHARACTERS))
 
 
 def create_key(text: str) -> str:

@@ -3,11 +3,11 @@ from functools import cache
 from django.http import HttpResponse
 from django.utils.cache import patch_vary_headers
 from django.utils.text import compress_string
-from djangorestframework_camel_case.render import CamelCaseJSONRenderer
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.views import APIView
 
+from sokuri.core.renderers import JsonRenderer
 from sokuri.foods.modifiers import PREPARATION_WORDS
 from sokuri.foods.serializers import LexiconSerializer
 from sokuri.foods.table import get_foods
@@ -29,8 +29,7 @@ class LexiconView(APIView):
 @cache
 def render_lexicon() -> bytes:
     lexicon = {"foods": get_foods().values(), "units": get_units().values(), "preparation_words": PREPARATION_WORDS}
-    content: bytes = CamelCaseJSONRenderer().render(LexiconSerializer(lexicon).data)
-    return content
+    return JsonRenderer().render(LexiconSerializer(lexicon).data)
 
 
 @cache

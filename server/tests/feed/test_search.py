@@ -25,6 +25,7 @@ def search_path(request, monkeypatch):
         "spam",
         "ＳＰＡＭ",
         "김\u200b치",
+        "\u202a김치\u202c",
         unicodedata.normalize("NFD", "김치"),
         "100%",
     ],
