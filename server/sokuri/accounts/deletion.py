@@ -4,6 +4,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from sokuri.accounts.models import DeletionRequest, SignInCode, User
+from sokuri.moderation.moderators import anonymize_action_log
 from sokuri.sync.events import publish_change
 
 
@@ -24,5 +25,6 @@ def request_deletion(user: User) -> None:
 @transaction.atomic
 def purge_user(user_id: UUID) -> None:
     """Delete the user and, by cascade, all their rows and files."""
+    anonymize_action_log(user_id)
     User.objects.filter(pk=user_id).delete()
     DeletionRequest.objects.filter(user_id=user_id).update(completed_at=timezone.now())

@@ -14,12 +14,14 @@ from sokuri.accounts.models import Feedback, User
 from sokuri.accounts.serializers import ProfileSerializer
 from sokuri.feed.models import Block, Like
 from sokuri.imports.models import ImportJob
-from sokuri.media.images import read_image_file
+from sokuri.media.images import find_image_file
 from sokuri.media.models import ImageSize, MediaFile
 from sokuri.moderation.models import Report
 from sokuri.recipes.models import Recipe
 from sokuri.recipes.schema_org import build_schema_org_recipe
 from sokuri.sync.registry import serializer_by_entity
+
+IMPORT_FIELD_NAMES = ["platform", "source_url", "text", "title", "status", "error", "draft", "recipe_id", "created_at"]
 
 
 class ChunkBuffer(RawIOBase):
@@ -46,8 +48,9 @@ def stream_archive(user: User) -> Iterator[bytes]:
             archive.writestr(path, text, ZIP_DEFLATED)
             yield buffer.drain()
         for key in MediaFile.objects.filter(user=user).values_list("key", flat=True):
-            archive.writestr(get_photo_path(key), read_image_file(key, ImageSize.DISPLAY), ZIP_STORED)
-            yield buffer.drain()
+            if jpeg := find_image_file(key, ImageSize.DISPLAY):
+                archive.writestr(get_photo_path(key), jpeg, ZIP_STORED)
+                yield buffer.drain()
     yield buffer.drain()
 
 
@@ -67,9 +70,7 @@ def collect_activity(user: User) -> dict[str, Any]:
     return {
         "blocks": Block.objects.filter(user=user).values(display_name=F("author__display_name")),
         "feedback": Feedback.objects.filter(user=user).values("category", "text", "created_at"),
-        "imports": ImportJob.objects.filter(user=user).values(
-            "platform", "source_url", "text", "title", "status", "error", "recipe_id", "created_at"
-        ),
+        "imports": ImportJob.objects.filter(user=user).values(*IMPORT_FIELD_NAMES, photo_key=F("photo")),
         "likes": Like.objects.filter(user=user).values(entry_id=F("post__entry_id")),
         "reports": Report.objects.filter(reporter=user).values("reason", "created_at", entry_id=F("case__entry_id")),
         "social-identities": user.social_identities.values("issuer", "subject"),

@@ -5,6 +5,7 @@ from rest_framework import serializers
 from sokuri.accounts.models import Feedback, User
 from sokuri.accounts.sign_in_codes import CODE_LENGTH
 from sokuri.core.validation import TextField
+from sokuri.foods.text import normalize_characters
 
 
 class ProfileSerializer(serializers.ModelSerializer[User]):
@@ -27,11 +28,21 @@ class ProfileSerializer(serializers.ModelSerializer[User]):
         read_only_fields = ["id", "email", "created_at"]
 
 
-class SendCodeSerializer(serializers.Serializer[Any]):
-    email = serializers.EmailField(max_length=254)
+class EmailAddressField(serializers.EmailField):
+    """Gives one value for all spellings of a mailbox, so that they share one account and one rate limit."""
 
-    def validate_email(self, email: str) -> str:
-        return email.lower()
+    def to_internal_value(self, data: Any) -> str:
+        email = normalize_characters(super().to_internal_value(data)).strip().lower()
+        local_part, separator, domain = email.rpartition("@")
+        try:
+            # The mail backend encodes the domain as IDNA, which maps several spellings to one and refuses others.
+            return local_part + separator + domain.encode("idna").decode("idna")
+        except UnicodeError:
+            self.fail("invalid")
+
+
+class SendCodeSerializer(serializers.Serializer[Any]):
+    email = EmailAddressField(max_length=254)
 
 
 class VerifyCodeSerializer(SendCodeSerializer):

@@ -27,7 +27,9 @@ def issue_token(session: DeviceSession) -> str:
 
 def find_session(token: Token) -> DeviceSession | None:
     """Return the session of a verified `token`, or None if it was revoked."""
-    return DeviceSession.objects.select_related("user").filter(pk=token.get(SESSION_CLAIM)).first()
+    # A sign-in that races a deletion request can create a session after the request has revoked the others.
+    sessions = DeviceSession.objects.filter(user__deletion_requested_at=None)
+    return sessions.select_related("user").filter(pk=token.get(SESSION_CLAIM)).first()
 
 
 def is_user_deleted(token: Token) -> bool:

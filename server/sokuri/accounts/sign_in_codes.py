@@ -56,9 +56,9 @@ def redeem_sign_in_code(*, email: str, code: str, language: str) -> User:
             raise ApiError(ErrorCode.CODE_EXPIRED, "The address has no valid code.")
         if constant_time_compare(stored_code.code_hash, hash_code(email, code)):
             stored_code.delete()
-            return User.objects.get_or_create(email=email, defaults={"display_name": generate_display_name(language)})[
-                0
-            ]
+            defaults = {"display_name": generate_display_name(language)}
+            user, _ = User.objects.get_or_create(email=email, defaults=defaults)
+            return user
         stored_code.guess_count += 1
         stored_code.save(update_fields=["guess_count"])
     # Raised outside the transaction, so that guess_count is committed.

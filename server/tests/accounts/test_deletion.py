@@ -2,11 +2,13 @@ from pathlib import Path
 
 from django.apps import apps
 
+from sokuri.accounts.deletion import request_deletion
 from sokuri.accounts.models import DeletionRequest, User
 from sokuri.accounts.tasks import purge_deleted_users
 from sokuri.diary.models import DiaryEntry
 from tests.accounts.test_sign_in import request_code, verify_code
 from tests.clients import create_client
+from tests.media.images import create_media_file, make_undeletable
 from tests.sync.requests import build_recipe_body, pull_changes
 
 
@@ -77,3 +79,20 @@ def test_address_starts_an_empty_account_before_the_purge(active_user, owner_cli
 
     anonymous_client.credentials(HTTP_AUTHORIZATION=f"Bearer {session['token']}")
     assert pull_changes(anonymous_client, "recipes")["records"] == []
+
+
+def test_failed_purge_does_not_block_the_other_users(user, other_user):
+    make_undeletable(create_media_file(user))
+    request_deletion(user)
+    request_deletion(other_user)
+
+    purge_deleted_users()
+
+    assert list(User.objects.all()) == [user]
+    assert DeletionRequest.objects.get(completed_at=None).user_id == user.id
+
+
+def test_session_that_starts_after_the_request_is_refused(user):
+    request_deletion(user)
+
+    assert create_client(user).get("/me").json()["code"] == "account_deleted"

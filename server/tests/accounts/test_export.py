@@ -5,9 +5,11 @@ from zipfile import ZipFile
 from PIL import Image
 from recipe_scrapers import scrape_html
 
+from sokuri.imports.models import ImportJob
 from sokuri.media.models import MediaFile
 from tests.clients import create_client
 from tests.factories import RecipeFactory, UserFactory
+from tests.media.images import create_media_file
 
 
 def download_archive(client):
@@ -53,3 +55,24 @@ def test_recipe_is_readable_by_a_schema_org_importer(owner_client, user):
         ["200 g 돼지고기", "1 개 양파"],
         recipe.steps,
     )
+
+
+def test_missing_photo_file_leaves_the_other_photos(owner_client, user):
+    MediaFile.objects.create(user=user)
+    key = create_media_file(user).key
+
+    names = download_archive(owner_client).namelist()
+
+    assert [name for name in names if name.startswith("photos/")] == [f"photos/{key}.jpg"]
+
+
+def test_import_names_its_photo(owner_client, user):
+    job = ImportJob.objects.create(user=user, platform="photo", photo=create_media_file(user))
+
+    [record] = json.loads(download_archive(owner_client).read("records/imports.json"))
+
+    assert record["photoKey"] == job.photo_id
+
+
+def test_client_that_accepts_only_zip_gets_the_archive(owner_client):
+    assert owner_client.get("/me/export", headers={"Accept": "application/zip"}).status_code == 200

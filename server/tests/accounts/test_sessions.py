@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import time_machine
+from django.contrib.sessions.models import Session
 from django.utils import timezone
 
 from sokuri.accounts.models import DeviceSession
@@ -46,3 +47,12 @@ def test_expired_sessions_are_deleted(owner_client):
         delete_expired_credentials()
 
     assert not DeviceSession.objects.exists()
+
+
+def test_expired_staff_sessions_are_deleted(client, user):
+    client.force_login(user)
+
+    with travel_days(1):
+        delete_expired_credentials()
+
+    assert not Session.objects.exists()

@@ -89,6 +89,21 @@ def test_address_ignores_case_and_surrounding_spaces(anonymous_client, user):
     assert verify_code(anonymous_client, code, user.email).json()["profile"]["id"] == str(user.id)
 
 
+@pytest.mark.parametrize(
+    "typed_email",
+    ["haru@example.com\u200b", "\u202aharu@example.com\u202c", "haru@ｅxample。com", "ｈａｒｕ＠example.com"],
+    ids=["zero-width", "direction marks", "full-width domain", "full-width name"],
+)
+def test_address_ignores_width_and_invisible_characters(anonymous_client, typed_email):
+    code = request_code(anonymous_client, typed_email)
+
+    assert verify_code(anonymous_client, code, typed_email).json()["profile"]["email"] == EMAIL
+
+
+def test_domain_that_mail_cannot_encode_is_refused(anonymous_client, smtp_messages):
+    assert anonymous_client.post("/auth/code", {"email": "haru@exam\ufffdple.com"}).json()["code"] == "invalid_input"
+
+
 def test_code_is_stored_hashed(anonymous_client):
     code = request_code(anonymous_client)
 

@@ -12,6 +12,7 @@ from sokuri.accounts.deletion import request_deletion
 from sokuri.accounts.export import stream_archive
 from sokuri.accounts.models import User
 from sokuri.accounts.serializers import ProfileSerializer
+from sokuri.core.downloads import DownloadView
 from sokuri.core.rate_limits import enforce_rate_limit
 from sokuri.sync.events import publish_change
 
@@ -43,7 +44,7 @@ class DeletionView(APIView):
         return Response(status=HTTPStatus.ACCEPTED)
 
 
-class ExportView(APIView):
+class ExportView(DownloadView):
     @extend_schema(operation_id="export_data", responses={(200, "application/zip"): OpenApiTypes.BINARY})
     def get(self, request: Request) -> StreamingHttpResponse:
         """Returns the user's records and photos, with each recipe also as schema.org JSON."""
