@@ -61,11 +61,16 @@ def report_entry(reporter: User, entry_id: UUID, *, reason: str) -> None:
     with lock_post(select_public_posts(), entry_id) as (post, writer):
         if post.author_id == reporter.id:
             raise ApiError(ErrorCode.OWN_ENTRY, f"entry_id={entry_id} belongs to the reporter.")
-        case, _ = Case.objects.update_or_create(
-            author_id=post.author_id, entry_id=entry_id, defaults={"reported_at": timezone.now()}
-        )
-        case.reports.get_or_create(reporter=reporter, defaults={"reason": reason})
-        should_hide = case.reports.filter(status=ReportStatus.OPEN).count() >= AUTO_HIDE_REPORT_COUNT
+        case, _ = Case.objects.get_or_create(author_id=post.author_id, entry_id=entry_id)
+        _, is_new_report = case.reports.get_or_create(reporter=reporter, defaults={"reason": reason})
+        if not is_new_report:
+            return
+        if case.status == CaseStatus.DISMISSED:
+            case.reported_at = timezone.now()
+            case.save(update_fields=["reported_at"])
+        # Deletion releases the address at once, so one person could otherwise report again from each new account.
+        open_reports = case.reports.filter(status=ReportStatus.OPEN, reporter__deletion_requested_at=None)
+        should_hide = open_reports.count() >= AUTO_HIDE_REPORT_COUNT
         set_case_status(case, CaseStatus.AUTO_HIDDEN if should_hide else CaseStatus.OPEN, writer)
 
 

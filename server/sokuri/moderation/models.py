@@ -21,6 +21,7 @@ class Case(models.Model):
     # Not a foreign key: a device can delete an entry and recreate it under the same id, and the case must outlast that.
     entry_id = models.UUIDField()
     status = models.CharField(max_length=20, choices=CaseStatus, default=CaseStatus.OPEN, db_index=True)
+    # When the case was opened or reopened, which orders the queue.
     reported_at = models.DateTimeField(default=timezone.now)
 
     class Meta:

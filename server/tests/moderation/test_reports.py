@@ -2,7 +2,7 @@ from functools import partial
 
 import pytest
 
-from sokuri.accounts.deletion import purge_user
+from sokuri.accounts.deletion import purge_user, request_deletion
 from sokuri.moderation.cases import DISMISS, HIDE, apply_decision
 from sokuri.moderation.models import Case, CaseStatus, Report
 from tests.clients import create_client, run_concurrently
@@ -98,6 +98,25 @@ def test_dismissed_reports_do_not_count_again(entry, new_report_count, expected_
     apply_decision(add_reports(entry, 3), DISMISS)
 
     assert add_reports(entry, new_report_count).status == expected_status
+
+
+def test_report_of_a_user_who_requested_deletion_does_not_count(entry):
+    request_deletion(add_reports(entry, 1).reports.get().reporter)
+
+    assert add_reports(entry, 2).status == CaseStatus.OPEN
+
+
+def test_further_report_keeps_the_queue_position(entry):
+    expected_time = add_reports(entry, 1).reported_at
+
+    assert add_reports(entry, 1).reported_at == expected_time
+
+
+def test_reopened_case_joins_the_end_of_the_queue(entry):
+    apply_decision(add_reports(entry, 1), DISMISS)
+    other_case = add_reports(publish_entry(), 1)
+
+    assert add_reports(entry, 1).reported_at > other_case.reported_at
 
 
 def test_hidden_post_stays_queued_after_its_reporters_are_purged(entry):

@@ -1,7 +1,8 @@
 import pytest
 from pytest_django.asserts import assertContains, assertNotContains
 
-from sokuri.accounts.deletion import request_deletion
+from sokuri.accounts.deletion import purge_user, request_deletion
+from tests.factories import RecipeFactory, UserFactory
 from tests.feed.posts import get_dish_names, publish_entry, push_deletion, push_entry
 from tests.media.images import create_media_file
 from tests.moderation.reports import add_reports, is_hidden, send_report
@@ -22,6 +23,12 @@ def test_queue_shows_the_note_and_counted_reasons(entry, other_client, staff_cli
     assertContains(response, "reported note")
     assertContains(response, "Spam or advertising <small>× 2</small>")
     assertContains(response, "Abuse or hate <small>× 1</small>")
+
+
+def test_queue_shows_the_title_of_the_linked_recipe(user, staff_client):
+    add_reports(publish_entry(user=user, recipe=RecipeFactory(user=user, title="Buy followers")), 1)
+
+    assertContains(staff_client.get(QUEUE_PATH), "Recipe: Buy followers")
 
 
 def test_queue_escapes_the_text_of_users(staff_client):
@@ -99,6 +106,15 @@ def test_decision_is_logged_with_its_moderator(entry, moderator, staff_client):
 
     assertContains(response, '<td class="field-get_message">Hid the post.</td>')
     assertContains(response, f'<td class="field-get_moderator_email">{moderator.email}</td>')
+
+
+def test_logged_decision_outlasts_the_purge_of_its_moderator(entry, moderator, staff_client):
+    decide_case(staff_client, add_reports(entry, 1), "hide")
+
+    purge_user(moderator.id)
+
+    staff_client.force_login(UserFactory(is_staff=True))
+    assertContains(staff_client.get("/staff/admin/logentry/"), ">Deleted moderator</td>")
 
 
 def test_get_request_decides_nothing(entry, staff_client):

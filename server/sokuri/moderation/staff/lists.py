@@ -111,5 +111,5 @@ class ActionLogAdmin(ListOnlyAdmin):
         return log_entry.object_repr
 
     @admin.display(description="Moderator")
-    def get_moderator_email(self, log_entry: LogEntry) -> str | None:
-        return log_entry.user.email
+    def get_moderator_email(self, log_entry: LogEntry) -> str:
+        return log_entry.user.email or "Deleted moderator"

@@ -59,7 +59,7 @@ class CaseAdmin(ListOnlyAdmin):
     def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:
         """Annotate `content`, which is None if the entry is deleted or private."""
         entries = DiaryEntry.objects.filter(id=OuterRef("entry_id"), user=OuterRef("author"), is_public=True)
-        content = JSONObject(dish_name="dish_name", note="note", photo_key="photo")
+        content = JSONObject(dish_name="dish_name", note="note", photo_key="photo", recipe_title="recipe__title")
         return (
             Case.objects.filter(author__deletion_requested_at=None)
             .select_related("author")

@@ -1,17 +1,4 @@
-/* The app's typeface and colours, and the Django admin variables that take them. */
-@font-face {
-  font-family: Pretendard;
-  font-weight: 500;
-  font-display: swap;
-  src: url('fonts/Pretendard-Medium.otf');
-}
-@font-face {
-  font-family: Pretendard;
-  font-weight: 700;
-  font-display: swap;
-  src: url('fonts/Pretendard-Bold.otf');
-}
-
+/* The app's colours, and the Django admin variables that take them. */
 :root {
   color-scheme: light dark;
 
@@ -42,7 +29,7 @@
   --default-button-hover-bg: var(--primary-text);
   --message-success-bg: var(--success-container);
   --message-warning-bg: var(--warning-container);
-  --font-family-primary: Pretendard, system-ui, sans-serif;
+  --font-family-primary: system-ui, sans-serif;
 
   --page-gutter: max(20px, (100vw - 1120px) / 2);
 }

@@ -9,6 +9,7 @@
     {% if case.content %}
       <strong>{{ case.content.dish_name }}</strong>
       <p class="user-text">{{ case.content.note }}</p>
+      {% if case.content.recipe_title %}<p class="user-text">Recipe: {{ case.content.recipe_title }}</p>{% endif %}
     {% else %}
       <strong>Deleted or made private</strong>
       <p>Your decision applies if the cook shares it again.</p>
