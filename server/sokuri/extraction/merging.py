@@ -3,7 +3,7 @@
 from sokuri.extraction.ingredient import ExtractedIngredient
 from sokuri.extraction.lexicon import get_food_key
 from sokuri.extraction.prose.mentions import merge_mentions
-from sokuri.extraction.readers import PartialRecipe, Reliability
+from sokuri.extraction.readers.partial import PartialRecipe, Reliability
 
 
 def merge_ingredients(parts: list[PartialRecipe]) -> list[ExtractedIngredient]:
@@ -35,11 +35,16 @@ def add_stated_amounts(
 
 
 def select_steps(parts: list[PartialRecipe]) -> list[str]:
-    """Prefer written steps, unless there is only one, which is usually a remark, and speech has more."""
+    """Prefer written steps, unless there is only one, which is usually a remark, and speech has more.
+
+    Without any ingredient, transcribed steps are more likely conversation or lyrics, and are dropped.
+    """
 
     def rank_steps(part: PartialRecipe) -> tuple[bool, bool, int]:
         is_written = part.reliability > Reliability.TRANSCRIBED
         min_step_count = 1 if part.reliability is Reliability.STRUCTURED else 2
         return len(part.steps) >= min_step_count, is_written and bool(part.steps), len(part.steps)
 
-    return max(parts, key=rank_steps).steps
+    has_ingredients = any(part.ingredients for part in parts)
+    candidates = (part for part in parts if has_ingredients or part.reliability > Reliability.TRANSCRIBED)
+    return max(candidates, key=rank_steps).steps

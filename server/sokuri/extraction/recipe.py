@@ -3,14 +3,15 @@
 from dataclasses import dataclass
 
 from sokuri.extraction.document import Origin, SourceDocument
-from sokuri.extraction.fields import read_fields
 from sokuri.extraction.ingredient import ExtractedIngredient
 from sokuri.extraction.ingredients.english_names import find_preparation
 from sokuri.extraction.merging import merge_ingredients, select_steps
 from sokuri.extraction.morphology import split_morphemes
 from sokuri.extraction.normalization import normalize_lines
 from sokuri.extraction.prose.instructions import CRAFT_WORD
-from sokuri.extraction.readers import PartialRecipe, read_text
+from sokuri.extraction.readers.fields import read_fields
+from sokuri.extraction.readers.partial import PartialRecipe
+from sokuri.extraction.readers.text import read_text
 from sokuri.extraction.servings import find_servings
 from sokuri.extraction.titles import clean_title, find_title, is_dish_name
 
@@ -36,11 +37,8 @@ def extract_recipe(document: SourceDocument) -> ExtractedRecipe:
     introduction = [line for part in parts for line in part.introduction]
     is_named_by_markup = bool(parts[0].ingredients and parts[0].steps)
     title = clean_title(source_title) if is_named_by_markup else find_title(source_title, introduction)
-    if (
-        not is_dish_name(title)
-        and not is_named_by_markup
-        and CRAFT_WORD.search(" ".join([source_title, *introduction[:1]]))
-    ):
+    is_craft = CRAFT_WORD.search(" ".join([source_title, *introduction[:1]])) and not is_dish_name(title)
+    if is_craft and not is_named_by_markup:
         return ExtractedRecipe(title, None, [], [])
     return ExtractedRecipe(
         title=title,

@@ -108,12 +108,17 @@ def test_splits_line_into_entries(line, expected):
         "두부 1모\n[양념장]\n간장 2큰술",
         "두부 1모\n양념장: 간장 2큰술",
         "두부 1모 [양념장] 간장 2큰술",
+        "두부 1모 양념장: 간장 2큰술",
         "두부 1모\n양념장) 간장 2큰술",
         "두부 1모\n양념장 간장 2큰술",
     ],
 )
 def test_assigns_group(text):
     assert [(item.name, item.group) for item in parse_ingredients(text)] == [("두부", ""), ("간장", "양념장")]
+
+
+def test_reads_bare_name_above_measured_foods_as_group():
+    assert [item.group for item in parse_ingredients("오이냉국\n오이 1개, 물 2컵")] == ["오이냉국", "오이냉국"]
 
 
 def test_keeps_second_quantity_as_note():

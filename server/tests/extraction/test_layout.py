@@ -41,6 +41,17 @@ def test_ignores_text_after_steps(ending):
     assert (len(recipe.ingredients), recipe.steps) == (3, STEPS)
 
 
+@pytest.mark.parametrize("step", ["Mix all the ingredients.", "Add the dressing", "간장과 설탕을 섞어 소스 만들기"])
+def test_keeps_step_that_ends_like_heading(step):
+    assert extract_text(f"Ingredients\n2 eggs\n1 cup milk\n\n{step}").steps == [step]
+
+
+def test_keeps_ingredient_that_ends_like_heading():
+    recipe = extract_text("Ingredients\n200g asparagus tips\n2 eggs")
+
+    assert format_ingredients(recipe.ingredients) == "asparagus tips 200 g, eggs 2"
+
+
 def test_keeps_wrapped_lines_and_notes_in_their_step():
     steps = extract_text(f"{LIST}\n1. 감자를\n큼직하게 썬다.\n※ 껍질은 벗겨요\n2. {STEPS[1]}").steps
 
@@ -68,6 +79,22 @@ def test_assigns_groups_from_headings():
     recipe = extract_text("재료\n두부 1모\n\n간장 드레싱\n간장 2큰술\n식초 1큰술\n[고명]\n통깨 약간")
 
     assert [item.group for item in recipe.ingredients] == ["", "간장 드레싱", "간장 드레싱", "고명"]
+
+
+@pytest.mark.parametrize(
+    ("step", "added_names"),
+    [
+        ("고춧가루 1큰술을 넣는다.", ["고춧가루"]),
+        ("고춧가루를 넣는다.", []),
+        ("취향에 따라 고춧가루 1큰술을 넣는다.", []),
+        ("물 200ml를 붓는다.", []),
+        ("국간장 2큰술을 넣는다.", []),
+    ],
+)
+def test_adds_food_that_only_a_step_measures(step, added_names):
+    ingredients = extract_text(f"{LIST}\n1. {STEPS[0]}\n2. {step}").ingredients
+
+    assert [item.name for item in ingredients[3:]] == added_names
 
 
 def test_prefers_measured_list_to_earlier_overview():

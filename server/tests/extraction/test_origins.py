@@ -62,6 +62,12 @@ def test_takes_list_from_description_and_steps_from_speech():
     assert (format_ingredients(recipe.ingredients), len(recipe.steps)) == ("어묵 200 g, 간장 2 스푼", 5)
 
 
+def test_takes_steps_from_speech_that_names_few_foods():
+    recipe = extract_blocks(description="재료\n두부 1모\n간장 2큰술", subtitles="다 넣고 10분 끓여 주세요")
+
+    assert recipe.steps == ["다 넣고 10분 끓여 주세요"]
+
+
 def test_takes_recipe_from_creator_comment():
     comment = read_sample("caption_two_components")
 
@@ -114,12 +120,24 @@ def test_reads_two_columns_with_misread_names_and_noise(name, expected_names):
         ("돼지고기 200g", False),
         ("소금 약간", False),
         ("2 eggs", False),
+        ("8oz cream cheese", False),
+        ("1 cup 2% milk", False),
     ],
 )
 def test_flags_doubtful_ocr_quantity(origin, line, needs_review):
     recipe = extract_text(f"재료\n양파 1개\n{line}", origin)
 
     assert [item.needs_review for item in recipe.ingredients] == [False, needs_review]
+
+
+@pytest.mark.parametrize(
+    ("line", "expected"),
+    [("% red pepper, diced", "red pepper"), ("1% cups flour", "flour 1 cups"), ("맛술 1%큰술", "맛술 1 큰술")],
+)
+def test_flags_fraction_that_ocr_read_as_percent_sign(line, expected):
+    [_, ingredient] = extract_text(f"Ingredients\n2 eggs\n{line}", Origin.PHOTO_TEXT).ingredients
+
+    assert (format_ingredients([ingredient]), ingredient.needs_review) == (expected, True)
 
 
 def test_trusts_unitless_number_in_typed_text():

@@ -15,7 +15,8 @@ LEADING_NOTE = re.compile(
 )
 # rice cake for topokki, butter or margarine, onion - diced, gochugaru 고춧가루
 TRAILING_NOTE = re.compile(
-    rf" (?:{build_word_pattern('names.purposes_english')}\b|or |and/or |[-–—] |\+ (?=\d))| ?[,;:*/]|\. | ?[가-힣]",
+    rf" (?:{build_word_pattern('names.purposes_english')}\b|or |and/or |[-–—] |\+ (?=\d))"
+    r"| ?(?:[,;:*]|(?<!\d)/)|\. | ?[가-힣]",
     re.IGNORECASE,
 )
 # chicken or vegetable stock, fresh or dried noodles

@@ -4,10 +4,10 @@ import re
 from dataclasses import replace
 
 from sokuri.extraction.ingredient import ExtractedIngredient
-from sokuri.extraction.ingredients.brackets import mask_parentheses, remove_parentheses, unwrap_parentheses
+from sokuri.extraction.ingredients.brackets import MASK, mask_parentheses, remove_parentheses, unwrap_parentheses
 from sokuri.extraction.ingredients.english import parse_english_list
 from sokuri.extraction.ingredients.korean import parse_korean_list
-from sokuri.extraction.lexicon import find_exact_food, is_food
+from sokuri.extraction.lexicon import MAX_NAME_LENGTH, find_exact_food, is_food
 from sokuri.extraction.normalization import has_hangul, remove_decoration
 from sokuri.extraction.quantities import LATIN_UNIT, NUMBER, find_quantities, standardize_numbers
 from sokuri.extraction.servings import SERVINGS
@@ -19,6 +19,8 @@ BULLET = re.compile(r"^(?:[-–—*+:>·.,_=#→ㄴㅇㅁ°] ?(?!(?<=\.)\d))+")
 BRACKETED_LABEL = re.compile(r"[\[<《〈【{]([^\[\]<>《》〈〉【】{}]{1,40})[\]>》〉】}]")
 # 소스: 간장 1큰술, 양념) 간장 1큰술, 양념장 - 간장 1큰술
 COLON_LABEL = re.compile(r"([^:,]{1,40}?) ?(?::|(?<=[가-힣])\)| [-–=](?= )) ?(?=\S)")
+# 물 100g 드레싱: 홍시 30g
+INNER_LABEL = re.compile(r"(\d[^\s\d:]{1,4},?) ([가-힣]{2,12}) ?: ?(?=[가-힣])")
 # 양념장 간장 1큰술, (양념) 간장 1큰술
 LABEL_WORD = build_word_pattern("headings.ingredients", "headings.groups")
 BARE_LABEL = re.compile(rf"\(?((?:[가-힣]{{1,6}} ?)??{LABEL_WORD}(?: ?재료)?)\)?(?: ?\([^()]{{1,20}}\))? (?=[가-힣])")
@@ -30,7 +32,7 @@ def parse_ingredient_line(line: str, group: str = "") -> list[ExtractedIngredien
     """Return the ingredients of a normalized `line`. A label within the line replaces `group`."""
     text = standardize_numbers(remove_bullet(line[:MAX_LINE_LENGTH]))
     ingredients = []
-    for label, entries in split_labelled_parts(unwrap_parentheses(text)):
+    for label, entries in split_labelled_parts(INNER_LABEL.sub(bracket_label, unwrap_parentheses(text))):
         group = label or group
         is_korean = has_hangul(remove_parentheses(entries)) and not ENGLISH_START.match(entries)
         parsed = parse_korean_list(entries) if is_korean else parse_english_list(entries)
@@ -38,6 +40,12 @@ def parse_ingredient_line(line: str, group: str = "") -> list[ExtractedIngredien
             replace(ingredient, group=group) for ingredient in parsed if is_ingredient_name(ingredient.name)
         ]
     return ingredients
+
+
+def bracket_label(match: re.Match[str]) -> str:
+    entries = match.string[match.end() : match.end() + MAX_NAME_LENGTH]
+    is_outside_parentheses = MASK not in mask_parentheses(match.string[: match.end()])[-1]
+    return f"{match[1]} [{match[2]}] " if is_outside_parentheses and is_group_label(match[2], entries) else match[0]
 
 
 def remove_bullet(line: str) -> str:

@@ -5,7 +5,8 @@ import re
 from sokuri.extraction.ingredients.brackets import remove_parentheses
 from sokuri.extraction.layout.line import LineKind
 from sokuri.extraction.lexicon import is_food
-from sokuri.extraction.normalization import collapse_spaces
+from sokuri.extraction.normalization import collapse_spaces, has_hangul
+from sokuri.extraction.prose.instructions import ENGLISH_IMPERATIVE, has_cooking_action
 from sokuri.extraction.servings import SERVINGS
 from sokuri.extraction.vocabulary import build_word_pattern
 
@@ -20,6 +21,9 @@ QUALIFIER = re.compile(
     rf"\[[^\[\]]*=[^\[\]]*\]|(?:약 ?)?(?:{SERVINGS.pattern})(?: ?(?:기준|분량))?| for \d+\b|\S{{1,12}} ?기준$",
     re.IGNORECASE,
 )
+# 넣고, 섞어, 볶아서
+KOREAN_CONNECTIVE = re.compile(r"[고어아서] ")
+# [양념], Sauce:
 BRACKETED = re.compile(r"[\[<《〈【{(][^\d]{1,30}[\]>》〉】})]:?|[^\d]{1,40}:")
 
 
@@ -34,6 +38,7 @@ STEP_HEADING = compile_heading("headings.steps")
 NOTE_HEADING = compile_heading("headings.notes")
 # For the sauce, To serve
 FOR_THE = re.compile(r"for (?:the )?\w+(?: \w+){0,3}$|to (?:serve|garnish|finish)$|ingredients for ", re.IGNORECASE)
+FOR_THE_PREFIX = re.compile(r"^(?:ingredients )?for (?:the )?", re.IGNORECASE)
 
 
 def get_heading_text(text: str) -> str:
@@ -43,7 +48,7 @@ def get_heading_text(text: str) -> str:
 
 def classify_heading(text: str) -> LineKind | None:
     heading = get_heading_text(text)
-    if not heading or len(heading) > MAX_HEADING_LENGTH:
+    if not heading or len(heading) > MAX_HEADING_LENGTH or (is_content(heading) and not BRACKETED.fullmatch(text)):
         return None
     if INGREDIENT_HEADING.search(heading):
         return LineKind.INGREDIENT_HEADING
@@ -52,6 +57,13 @@ def classify_heading(text: str) -> LineKind | None:
     if STEP_HEADING.search(heading):
         return LineKind.STEP_HEADING
     return LineKind.GROUP_HEADING if is_group_heading(text, heading) else None
+
+
+def is_content(heading: str) -> bool:
+    """These only end like a heading: Mix all ingredients, 200g asparagus tips, 간장 넣고 소스 만들기."""
+    if has_hangul(heading):
+        return KOREAN_CONNECTIVE.search(heading) is not None and has_cooking_action(heading.rpartition(" ")[0])
+    return heading[0].isdigit() or (" " in heading and ENGLISH_IMPERATIVE.match(heading) is not None)
 
 
 def is_group_heading(text: str, heading: str) -> bool:
@@ -80,9 +92,8 @@ def is_plain_step_heading(text: str) -> bool:
 
 def get_group_name(text: str) -> str:
     """Return the group that a heading names, or "" for the main list: 양념 재료 is 양념."""
-    heading = re.sub(r"^(?:ingredients )?for (?:the )?", "", get_heading_text(text), flags=re.IGNORECASE)
-    name = STEP_HEADING.sub("", heading).strip() or heading
-    if match := INGREDIENT_HEADING.search(name):
+    name = STEP_HEADING.sub("", FOR_THE_PREFIX.sub("", get_heading_text(text))).strip()
+    if (match := INGREDIENT_HEADING.search(name)) and not GROUP_HEADING.fullmatch(name):
         prefix = name[: match.start()].strip()
-        name = prefix if GROUP_HEADING.search(prefix) else name if prefix in ("주", "부") else ""
-    return "" if STEP_HEADING.fullmatch(name) else name[:1].upper() + name[1:]
+        name = prefix if GROUP_HEADING.search(prefix) else ""
+    return name[:1].upper() + name[1:]

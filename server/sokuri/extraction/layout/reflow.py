@@ -47,10 +47,14 @@ def punctuate_numbers(lines: list[str]) -> list[str]:
     indexes: list[int] = []
     for index, line in enumerate(lines):
         match = BARE_NUMBER.match(line)
-        if match and int(match[1]) == len(indexes) + 1 and not any(item.unit for item in find_quantities(line[:6])):
+        if match and int(match[1]) == len(indexes) + 1 and not starts_with_unit(line):
             indexes.append(index)
     numbered = set(indexes) if len(indexes) > 1 else set()
     return [BARE_NUMBER.sub(r"\1. ", line) if index in numbered else line for index, line in enumerate(lines)]
+
+
+def starts_with_unit(line: str) -> bool:
+    return any(item.start == 0 and item.unit for item in find_quantities(line[:MAX_NAME_LINE_LENGTH]))
 
 
 def is_continuation(previous: str, line: str) -> bool:

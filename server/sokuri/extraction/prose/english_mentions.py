@@ -15,6 +15,8 @@ CONTEXT_LENGTH = 40
 WORD = re.compile(r"[A-Za-zÀ-ÿ]+(?:-[A-Za-z]+)?")
 # honey instead of sugar, butter or oil
 NON_USE = re.compile(r"\b(?:instead of|without|no|don't have|don't use|never use|like|or) (?:\w+ )?$", re.IGNORECASE)
+# Mushroom soup is not a mushroom, even if the food table lacks it.
+HEAD_NOUN = re.compile(r" (?:soup|powder|paste|extract|juice|stock|broth|syrup)\b")
 QUANTITY_START = re.compile(r"(?<![\d/.])\d|\b(?:an?|one|two|three|four|half|pinch)\b", re.IGNORECASE)
 # Pork 120g, but not the first number in `flour 2 tsp baking soda`
 FOLLOWING_QUANTITY = re.compile(rf" \(?({NUMBER} ?{LATIN_UNIT})(?= ?(?:[,.()]|$))")
@@ -41,7 +43,10 @@ def match_name(words: list[re.Match[str]]) -> str:
     """Return the longest food name that starts with the first of `words`."""
     phrases = (last.string[words[0].start() : last.end()] for last in reversed(words))
     name = next(filter(find_exact_food, phrases), "")
-    return "" if name.lower() in get_words("names.homonyms_english") else name
+    if not name or name.lower() in get_words("names.homonyms_english"):
+        return ""
+    head_noun = HEAD_NOUN.match(words[0].string, words[0].start() + len(name))
+    return name + (head_noun[0] if head_noun else "")
 
 
 def read_preceding_quantity(preceding: str) -> Quantity:

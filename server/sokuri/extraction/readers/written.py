@@ -1,9 +1,7 @@
-"""Reads the text of one origin."""
+"""Reads captions, comments, posts and photos, whose line breaks are layout."""
 
-from dataclasses import dataclass, field, replace
-from enum import IntEnum
+from dataclasses import replace
 
-from sokuri.extraction.document import Origin
 from sokuri.extraction.ingredient import ExtractedIngredient, count_amounts
 from sokuri.extraction.layout.classification import classify_lines
 from sokuri.extraction.layout.ingredient_lists import IngredientList, find_ingredient_lists
@@ -11,59 +9,23 @@ from sokuri.extraction.layout.line import FOOD_KINDS, HEADING_KINDS, NAME_KINDS,
 from sokuri.extraction.layout.paragraphs import split_paragraphs
 from sokuri.extraction.layout.steps import find_steps
 from sokuri.extraction.lexicon import get_food_key
-from sokuri.extraction.normalization import has_hangul, normalize_lines
-from sokuri.extraction.ocr import review_ingredients
+from sokuri.extraction.normalization import has_hangul
 from sokuri.extraction.prose.instructions import is_review
 from sokuri.extraction.prose.mentions import find_ingredients, find_mentions, merge_mentions
 from sokuri.extraction.prose.sentences import split_sentences
-from sokuri.extraction.prose.speech import COOKING_CONDITION, select_spoken_steps, split_spoken_sentences
+from sokuri.extraction.prose.unlisted import find_unlisted_ingredients
+from sokuri.extraction.readers.partial import (
+    MAX_INTRODUCTION_LINE_COUNT,
+    MIN_MENTIONED_AMOUNT_COUNT,
+    PartialRecipe,
+    Reliability,
+    describes_recipe,
+)
 from sokuri.extraction.servings import find_servings
 from sokuri.extraction.titles import HASHTAG, is_dish_name
 
-MAX_INTRODUCTION_LINE_COUNT = 40
-MIN_MENTIONED_FOOD_COUNT = 3
-MIN_MENTIONED_AMOUNT_COUNT = 2
-MIN_UNMEASURED_STEP_COUNT = 2
 # With this many amounts, a text is a recipe even if it also mentions a restaurant.
 MIN_AMOUNT_COUNT_IN_REVIEW = 6
-
-
-class Reliability(IntEnum):
-    TRANSCRIBED = 1
-    PROSE = 2
-    LIST = 3
-    STRUCTURED = 4
-
-
-@dataclass(frozen=True)
-class PartialRecipe:
-    reliability: Reliability
-    ingredients: list[ExtractedIngredient] = field(default_factory=list)
-    steps: list[str] = field(default_factory=list)
-    servings: int | None = None
-    # The lines that can name the dish.
-    introduction: list[str] = field(default_factory=list)
-    # The foods named in sentences, which supply amounts that a list omits.
-    mentions: list[ExtractedIngredient] = field(default_factory=list)
-
-
-def read_text(origin: Origin, text: str) -> PartialRecipe:
-    texts = normalize_lines(text)
-    match origin:
-        case Origin.SUBTITLES | Origin.SPEECH:
-            return read_speech(texts)
-        case Origin.ON_SCREEN_TEXT:
-            return review_ocr(read_on_screen_text(texts))
-        case Origin.PHOTO_TEXT:
-            return review_ocr(read_written_text(texts))
-        case _:
-            return read_written_text(texts)
-
-
-def review_ocr(recipe: PartialRecipe) -> PartialRecipe:
-    return replace(
-        recipe, ingredients=review_ingredients(recipe.ingredients), mentions=review_ingredients(recipe.mentions)
-    )
 
 
 def read_written_text(texts: list[str]) -> PartialRecipe:
@@ -74,6 +36,9 @@ def read_written_text(texts: list[str]) -> PartialRecipe:
         recipe = select_unheaded_recipe(recipe, read_prose_recipe(lines))
         if is_review(" ".join(texts)) and count_amounts(recipe.ingredients) < MIN_AMOUNT_COUNT_IN_REVIEW:
             recipe = PartialRecipe(Reliability.PROSE)
+    if recipe.reliability is Reliability.LIST:
+        unlisted = find_unlisted_ingredients(recipe.ingredients, split_all(recipe.steps))
+        recipe = replace(recipe, ingredients=recipe.ingredients + unlisted)
     # A Korean last step often names the dish: ...뿌리면 감자볶음 완성
     introduction = [*find_introduction(texts, lines, ingredient_lists), *filter(has_hangul, recipe.steps[-1:])]
     return replace(recipe, servings=find_written_servings(lines), introduction=introduction)
@@ -143,43 +108,6 @@ def find_written_servings(lines: list[Line]) -> int | None:
     """Prefer headings and legends. In `국수 2인분` the servings are an amount."""
     ordered = sorted(lines, key=lambda line: line.kind not in (LineKind.INGREDIENT_HEADING, LineKind.LEGEND))
     return find_servings(line.text for line in ordered if line.kind not in FOOD_KINDS)
-
-
-def read_on_screen_text(texts: list[str]) -> PartialRecipe:
-    """Captions appear one at a time, so foods and instructions alternate and repeat."""
-    lines = classify_lines(list(dict.fromkeys(texts)))
-    mentions = [
-        ingredient
-        for line in lines
-        for ingredient in (line.ingredients if line.kind in FOOD_KINDS else find_ingredients([line.text]))
-    ]
-    ingredients = merge_mentions(mentions, keep_repeated_amounts=False)
-    return PartialRecipe(
-        Reliability.TRANSCRIBED,
-        ingredients if len(ingredients) > 1 else [],
-        select_spoken_steps([line.text for line in lines if line.kind is LineKind.PROSE]),
-        find_written_servings(lines),
-        [line.text for line in lines if line.kind not in FOOD_KINDS][:MAX_INTRODUCTION_LINE_COUNT],
-        mentions,
-    )
-
-
-def read_speech(texts: list[str]) -> PartialRecipe:
-    sentences = split_spoken_sentences(texts)
-    mentions = find_ingredients(sentences)
-    ingredients = merge_mentions(mentions, keep_repeated_amounts=False)
-    steps = select_spoken_steps(sentences)
-    introduction = sentences[:MAX_INTRODUCTION_LINE_COUNT]
-    if not describes_recipe(ingredients, steps) or (is_review(" ".join(texts)) and not count_amounts(ingredients)):
-        return PartialRecipe(Reliability.TRANSCRIBED, introduction=introduction)
-    return PartialRecipe(Reliability.TRANSCRIBED, ingredients, steps, find_servings(sentences), introduction, mentions)
-
-
-def describes_recipe(ingredients: list[ExtractedIngredient], steps: list[str]) -> bool:
-    """Without a list, a few foods and one cooking verb also occur in a teaser or a diary."""
-    is_measured = count_amounts(ingredients) >= MIN_MENTIONED_AMOUNT_COUNT
-    is_detailed = len(steps) >= MIN_UNMEASURED_STEP_COUNT or len(COOKING_CONDITION.findall(" ".join(steps))) > 1
-    return len(ingredients) >= MIN_MENTIONED_FOOD_COUNT and (is_measured or is_detailed)
 
 
 def split_all(paragraphs: list[str]) -> list[str]:

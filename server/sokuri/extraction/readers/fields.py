@@ -3,14 +3,14 @@
 from dataclasses import replace
 
 from sokuri.extraction.document import RecipeField, TextBlock
-from sokuri.extraction.ingredient import ExtractedIngredient
+from sokuri.extraction.ingredient import ExtractedIngredient, count_amounts
 from sokuri.extraction.ingredients.lines import parse_ingredient_line
 from sokuri.extraction.layout.headings import get_group_name, is_field_heading
 from sokuri.extraction.layout.markers import take_marker
 from sokuri.extraction.layout.reflow import split_numbered_items
 from sokuri.extraction.layout.steps import split_single_step
-from sokuri.extraction.normalization import normalize_lines
-from sokuri.extraction.readers import PartialRecipe, Reliability
+from sokuri.extraction.normalization import has_hangul, normalize_lines
+from sokuri.extraction.readers.partial import PartialRecipe, Reliability
 from sokuri.extraction.servings import parse_yield
 
 
@@ -29,13 +29,20 @@ def get_entries(blocks: list[TextBlock], field: RecipeField) -> list[str]:
 
 
 def read_ingredients(entries: list[str]) -> list[ExtractedIngredient]:
+    parsed_entries = [parse_ingredient_line(entry) for entry in entries]
     ingredients = []
     group = ""
-    for entry in entries:
-        if is_field_heading(entry):
+    for entry, parsed, following in zip(entries, parsed_entries, [*parsed_entries[1:], []], strict=False):
+        if is_field_heading(entry) or is_title_of(entry, parsed, following):
             group = get_group_name(entry)
             continue
-        for ingredient in parse_ingredient_line(entry):
+        for ingredient in parsed:
             group = get_group_name(ingredient.group) if ingredient.group else group
             ingredients.append(replace(ingredient, group=group))
     return ingredients
+
+
+def is_title_of(entry: str, parsed: list[ExtractedIngredient], following: list[ExtractedIngredient]) -> bool:
+    """A bare name above a line of several measured foods names their group."""
+    is_bare_name = "," not in entry and not any(ingredient.has_quantity for ingredient in parsed)
+    return is_bare_name and has_hangul(entry) and count_amounts(following) > 1

@@ -1,0 +1,1 @@
+"""The text of one origin to a `PartialRecipe`."""

@@ -1,0 +1,31 @@
+"""Selects the reader for an origin."""
+
+from dataclasses import replace
+
+from sokuri.extraction.document import Origin
+from sokuri.extraction.normalization import normalize_lines
+from sokuri.extraction.ocr import review_ingredients
+from sokuri.extraction.readers.partial import (
+    PartialRecipe,
+)
+from sokuri.extraction.readers.transcribed import read_on_screen_text, read_speech
+from sokuri.extraction.readers.written import read_written_text
+
+
+def read_text(origin: Origin, text: str) -> PartialRecipe:
+    texts = normalize_lines(text)
+    match origin:
+        case Origin.SUBTITLES | Origin.SPEECH:
+            return read_speech(texts)
+        case Origin.ON_SCREEN_TEXT:
+            return review_ocr(read_on_screen_text(texts))
+        case Origin.PHOTO_TEXT:
+            return review_ocr(read_written_text(texts))
+        case _:
+            return read_written_text(texts)
+
+
+def review_ocr(recipe: PartialRecipe) -> PartialRecipe:
+    return replace(
+        recipe, ingredients=review_ingredients(recipe.ingredients), mentions=review_ingredients(recipe.mentions)
+    )
