@@ -21,7 +21,7 @@ KOREAN_FILLER = re.compile(build_word_pattern("titles.fillers_korean"))
 FILLER_PLACEHOLDER = "|"
 # 김치찌개를, 두부조림입니다
 KOREAN_DISH = re.compile(
-    rf"([가-힣]{{0,14}}?{build_word_pattern('titles.dishes_korean')})(?:[은는이가을를도]|입니다|이에요|예요|인데요?|이?죠)?"
+    rf"([가-힣]{{0,14}}?{build_word_pattern('titles.dishes_korean')})(?:[은는이가을를도과와]|입니다|이에요|예요|인데요?|이?죠)?"
 )
 ENGLISH_FILLER = re.compile(
     rf"\b{build_word_pattern('titles.fillers_english')}(?![\w'])|\b(?:only )?\d+ ?(?:g|k?cals?|calories)\b.*",

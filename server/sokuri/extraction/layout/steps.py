@@ -7,7 +7,7 @@ from sokuri.extraction.layout.headings import is_plain_step_heading
 from sokuri.extraction.layout.ingredient_lists import IngredientList
 from sokuri.extraction.layout.line import Line, LineKind
 from sokuri.extraction.layout.numbered_steps import read_numbered_steps
-from sokuri.extraction.layout.paragraphs import TEXT_KINDS, TIP, read_paragraph_steps, remove_closing
+from sokuri.extraction.layout.paragraphs import COMPLETION, TEXT_KINDS, TIP, read_paragraph_steps, remove_closing
 from sokuri.extraction.prose.instructions import has_cooking_action
 from sokuri.extraction.prose.mentions import find_mentions
 from sokuri.extraction.prose.sentences import split_sentences
@@ -40,7 +40,8 @@ def find_steps(lines: list[Line], ingredient_lists: list[IngredientList]) -> lis
 
 def read_marked_steps(lines: list[Line]) -> list[str]:
     """Return the steps that have numbers or a heading."""
-    if len(numbered := read_numbered_steps(lines)) > 1:
+    numbered = read_numbered_steps(lines)
+    if len(numbered) > 1 or any(map(COMPLETION.search, numbered)):
         return numbered
     for index, line in enumerate(lines):
         if line.kind is LineKind.STEP_HEADING and is_plain_step_heading(line.text):
