@@ -24,7 +24,7 @@ class Morpheme(NamedTuple):
 
 @cache
 def get_analyzer() -> Kiwi:
-    return Kiwi(load_multi_dict=False, num_workers=0)
+    return Kiwi(load_multi_dict=False, num_workers=1)
 
 
 @lru_cache(maxsize=2048)
