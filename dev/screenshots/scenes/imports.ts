@@ -1,0 +1,54 @@
+import { SAMPLE_LINKS } from '../../../e2e/support/samples';
+
+const JOB_TITLE_BY_STATE = {
+  queued: '소고기 미역국',
+  fetching: '연어 덮밥',
+  transcribing: '고기 만두',
+  extracting: '들기름 막국수',
+  timeout: '된장찌개',
+  'no-recipe': '바삭한 감자전',
+  blocked: '국물 떡볶이',
+};
+
+export const importScenes = [
+  {
+    name: 'import',
+    async run(app) {
+      await app.pressButton('imports.history');
+      for (const [state, title] of Object.entries(JOB_TITLE_BY_STATE)) {
+        await app.pressText(title);
+        await app.capture(state);
+        await app.pressButton('common.close');
+      }
+      await app.pressText(JOB_TITLE_BY_STATE.blocked);
+      await app.pressButton('imports.pasteText');
+      await app.capture('paste-text');
+    },
+  },
+  {
+    name: 'link',
+    condition: 'empty',
+    async run(app) {
+      await app.fillField('imports.link', 'https://example.com/recipe');
+      await app.pressButton('imports.submit');
+      await app.waitForText(app.t('errors.source_unsupported'));
+      await app.capture('unsupported');
+      await app.phone.setAirplaneMode(true);
+      await app.fillField('imports.link', SAMPLE_LINKS.youtube);
+      await app.pressButton('imports.submit');
+      await app.capture('offline-queue');
+    },
+  },
+  {
+    name: 'photo',
+    async run(app) {
+      await app.pressButton('imports.fromPhoto');
+      await app.capture('sources');
+      await app.phone.writePreviewState('permission.photos', 'denied');
+      await app.pressButton('photos.chooseFromLibrary');
+      await app.capture('denied');
+      await app.pressButton('photos.takePhoto');
+      await app.capture('camera');
+    },
+  },
+];

@@ -1,0 +1,105 @@
+async function openRecipe(app, title) {
+  await app.pressButton('recipes.search');
+  await app.fillField('recipes.search', title);
+  await app.phone.getByRole('button', new RegExp(title)).last().click();
+}
+
+export const recipeScenes = [
+  {
+    name: 'recipe',
+    async run(app) {
+      await openRecipe(app, '김치찌개');
+      await app.capture('ingredients');
+      await app.scrollToText('참기름');
+      await app.capture('scrolled');
+      await app.pressTab('recipes.tabs.steps', { total: 5 });
+      await app.capture('steps');
+      await app.pressTab('recipes.tabs.nutrition');
+      await app.capture('nutrition');
+      await app.pressTab('recipes.tabs.reviews');
+      await app.waitForText('집밥연습');
+      await app.capture('reviews');
+      await app.pressButton('recipes.addToPlan');
+      await app.capture('add-to-plan');
+      await app.closeSheet();
+      await app.pressButton('common.more');
+      await app.capture('menu');
+      await app.pressButton('common.delete');
+      await app.capture('delete');
+    },
+  },
+  {
+    name: 'estimate',
+    async run(app) {
+      await openRecipe(app, '비빔국수');
+      await app.capture('servings');
+      await app.pressTab('recipes.tabs.nutrition');
+      await app.capture('nutrition');
+    },
+  },
+  {
+    name: 'edit',
+    async run(app) {
+      await app.pressButton('imports.writeOwn');
+      await app.capture('new');
+      await app.pressButton('common.save');
+      await app.capture('errors');
+      await app.pressButton('common.close');
+      await openRecipe(app, '닭볶음탕');
+      await app.capture('long-title');
+      await app.pressButton('common.review');
+      await app.capture('filled');
+      await app.scrollToText(app.t('recipes.edit.confirmAmount'));
+      await app.capture('review');
+      await app.fillField('recipes.edit.title', '닭볶음탕');
+      await app.pressButton('common.close');
+      await app.capture('discard');
+    },
+  },
+  {
+    name: 'cook',
+    async run(app) {
+      await openRecipe(app, '김치찌개');
+      await app.pressButton('recipes.startCooking');
+      for (let stepIndex = 0; stepIndex < 3; stepIndex++) {
+        await app.pressButton('cook.next');
+      }
+      await app.capture('step');
+      await app.pressButton('cook.timer.start', {
+        name: app.t('cook.timer.name', { position: 4, duration: '10분' }),
+      });
+      await app.capture('timer');
+      await app.pressButton('cook.next');
+      await app.capture('last-step');
+      await app.pressButton('cook.allIngredients');
+      await app.capture('ingredients');
+    },
+  },
+  {
+    name: 'cart',
+    async run(app) {
+      const retailer = app.t('common.retailers.coupang');
+      await openRecipe(app, '김치찌개');
+      await app.phone
+        .getByRole('button', new RegExp(`^${app.t('recipes.shop')}`))
+        .click();
+      await app.capture('recipe');
+      await app.pressText(app.t('cart.brand.change'));
+      await app.waitForText(app.t('cart.brand.groups.other'));
+      await app.capture('brands');
+      await app.closeSheet();
+      await app.pressButton('cart.addItem');
+      await app.capture('add-item');
+      await app.closeSheet();
+      await app.phone.getByRole('button', new RegExp(retailer)).last().click();
+      await app.pressButton('cart.handoff.open', { retailer });
+      await app.phone.page.bringToFront();
+      await app.capture('handoff');
+      await app.pressButton('cart.handoff.stop');
+      await app.capture('bought');
+      await app.closeSheet();
+      await app.phone.setAirplaneMode(true);
+      await app.capture('offline');
+    },
+  },
+];

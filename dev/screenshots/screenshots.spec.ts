@@ -1,0 +1,37 @@
+import { test } from '../../e2e/support/fixtures';
+import { OPENERS_BY_CONDITION } from './conditions';
+import { SceneDriver } from './SceneDriver';
+import { accountScenes } from './scenes/account';
+import { importScenes } from './scenes/imports';
+import { kitchenScenes } from './scenes/kitchen';
+import { overviewScenes } from './scenes/overview';
+import { recipeScenes } from './scenes/recipes';
+import { sharingScenes } from './scenes/sharing';
+
+const LOCALE_BY_LANGUAGE = { ko: 'ko-KR', en: 'en-US' };
+
+// No scene changes the demo account on the server, so they can run in any order.
+const SCENES = [
+  ...overviewScenes,
+  ...importScenes,
+  ...recipeScenes,
+  ...kitchenScenes,
+  ...sharingScenes,
+  ...accountScenes,
+];
+
+for (const [language, locale] of Object.entries(LOCALE_BY_LANGUAGE)) {
+  test.describe(() => {
+    test.use({ locale });
+
+    for (const { name, condition = 'content', run } of SCENES) {
+      test(`${name} in ${language}`, async ({ openPhone, createAccount }) => {
+        const phone = await OPENERS_BY_CONDITION[condition]({
+          openPhone,
+          createAccount,
+        });
+        await run(new SceneDriver(phone, language, name));
+      });
+    }
+  });
+}
