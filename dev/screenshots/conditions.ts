@@ -23,11 +23,12 @@ export const OPENERS_BY_CONDITION = {
   content: openSyncedPhone,
   async empty({ openPhone, createAccount }) {
     const phone = await openPhone(await createAccount());
+    await phone.getByRole('tablist').waitFor();
     // Every account shares the feed.
     await phone.page.route(/\/api\/feed(\?|$)/, route =>
       route.fulfill({ json: { results: [], nextCursor: null } }),
     );
-    await phone.page.waitForLoadState('networkidle');
+    await phone.getByRole('progressbar').waitFor({ state: 'detached' });
     return phone;
   },
   loading: ({ openPhone }) => openPhoneWithRoute(openPhone, () => {}),

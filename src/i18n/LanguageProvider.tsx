@@ -14,7 +14,7 @@ import { createRequiredContext } from '../utils/createRequiredContext';
 
 const PREFERENCE_KEY = 'language';
 
-export type LanguagePreference = Language | 'system';
+type LanguagePreference = Language | 'system';
 
 interface LanguageSetting {
   preference: LanguagePreference;

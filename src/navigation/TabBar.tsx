@@ -17,7 +17,10 @@ const ICONS_BY_TAB: Record<
   Fridge: { selected: 'fridge', unselected: 'fridge-outline' },
   Plan: { selected: 'calendar-month', unselected: 'calendar-month-outline' },
   Feed: { selected: 'compass', unselected: 'compass-outline' },
-  Diary: { selected: 'book-open-variant', unselected: 'book-open-outline' },
+  Diary: {
+    selected: 'book-open-variant',
+    unselected: 'book-open-variant-outline',
+  },
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {

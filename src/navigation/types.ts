@@ -35,8 +35,13 @@ export type MainParamList = {
   MyRecipes:
     { shouldFocusSearch?: boolean; fridgeItemIds?: string[] } | undefined;
   RecipeDetail: { recipeId: string };
-  /** Edits `recipeId`, or creates a recipe, prefilled from `failedJob` if given. */
-  RecipeEdit: { recipeId?: string; failedJob?: ImportJob } | undefined;
+  /**
+   * Edits `recipeId`, or creates a recipe, prefilled from `failedJob` if given. `shouldFocusReview` focuses the first
+   * amount that needs review.
+   */
+  RecipeEdit:
+    | { recipeId?: string; failedJob?: ImportJob; shouldFocusReview?: boolean }
+    | undefined;
   CookMode: RecipeSelection;
   /** A recipe that is planned twice is listed twice. Without params, resumes the stored cart. */
   CartBuilder: { recipes: RecipeSelection[] } | undefined;

@@ -23,6 +23,15 @@ export const importScenes = [
       await app.pressText(JOB_TITLE_BY_STATE.blocked);
       await app.pressButton('imports.pasteText');
       await app.capture('paste-text');
+      await app.pressButton('common.close');
+
+      // Without a recipe id, the screen stays open instead of leading on to the recipe.
+      await app.phone.page.route('**/api/imports/*', async route => {
+        const job = await (await route.fetch()).json();
+        await route.fulfill({ json: { ...job, status: 'done' } });
+      });
+      await app.pressText(JOB_TITLE_BY_STATE.extracting);
+      await app.capture('done');
     },
   },
   {

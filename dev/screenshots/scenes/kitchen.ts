@@ -3,6 +3,9 @@ export const kitchenScenes = [
     name: 'fridge',
     async run(app) {
       await app.pressTab('common.tabs.Fridge');
+      await app.pressButton('cart.title');
+      await app.capture('empty-cart');
+      await app.pressButton('common.back');
       await app.pressButton('fridge.addItem');
       await app.capture('add');
       await app.closeSheet();

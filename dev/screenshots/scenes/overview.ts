@@ -2,7 +2,7 @@
 async function captureLists(app, condition) {
   async function captureList(name) {
     if (condition === 'failed') {
-      await app.waitForText(app.t('common.retry'));
+      await app.waitForText(app.t('common.loadFailedTitle'));
     }
     await app.capture(name);
   }

@@ -40,20 +40,20 @@ export const recipeScenes = [
   {
     name: 'edit',
     async run(app) {
-      await app.pressButton('imports.writeOwn');
-      await app.capture('new');
-      await app.pressButton('common.save');
-      await app.capture('errors');
-      await app.pressButton('common.close');
       await openRecipe(app, '닭볶음탕');
       await app.capture('long-title');
       await app.pressButton('common.review');
-      await app.capture('filled');
-      await app.scrollToText(app.t('recipes.edit.confirmAmount'));
+
       await app.capture('review');
       await app.fillField('recipes.edit.title', '닭볶음탕');
       await app.pressButton('common.close');
       await app.capture('discard');
+      await app.pressButton('common.discard');
+      await app.pressButton('common.back');
+      await app.pressButton('recipes.edit.newTitle');
+      await app.capture('new');
+      await app.pressButton('common.save');
+      await app.capture('errors');
     },
   },
   {
@@ -92,7 +92,6 @@ export const recipeScenes = [
       await app.capture('add-item');
       await app.closeSheet();
       await app.phone.getByRole('button', new RegExp(retailer)).last().click();
-      await app.pressButton('cart.handoff.open', { retailer });
       await app.phone.page.bringToFront();
       await app.capture('handoff');
       await app.pressButton('cart.handoff.stop');

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -16,6 +15,7 @@ import type { CartRow, RecipePortion } from '../../utils/cartRows';
 import { Banner } from '../feedback/Banner';
 import { Button } from '../forms/Button';
 import { SectionHeader } from '../layout/SectionHeader';
+import { VirtualList } from '../layout/VirtualList';
 import { Text } from '../ui/Text';
 import { CartRowView } from './CartRowView';
 
@@ -105,7 +105,7 @@ export function CartList({ cartState, onChooseBrand, onAdd }: CartListProps) {
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={entries}
       renderItem={renderEntry}
       keyExtractor={entry =>
@@ -113,8 +113,7 @@ export function CartList({ cartState, onChooseBrand, onAdd }: CartListProps) {
       }
       getItemType={entry => (typeof entry === 'string' ? entry : 'row')}
       ListHeaderComponent={<PortionSummary portions={portions} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
+      paddingBottom={spacing.lg}
     />
   );
 }
@@ -138,7 +137,6 @@ function PortionSummary({ portions }: { portions: RecipePortion[] }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
   notice: { marginTop: spacing.sm },
   addButton: {
     alignSelf: 'flex-start',

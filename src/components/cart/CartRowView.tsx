@@ -100,7 +100,7 @@ function RowSummary({ row, isChecked, showsRecipes }: CartRowViewProps) {
       isMuted={!isChecked}
       caption={row.isInFridge ? comparison : need}>
       {showsRecipes && row.recipeTitles.length > 0 && (
-        <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+        <Text variant="secondary" color="textSecondary" numberOfLines={1}>
           {row.recipeTitles.join(', ')}
         </Text>
       )}

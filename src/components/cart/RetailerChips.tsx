@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../hooks/useProfile';
 import type { Retailer } from '../../services/types';
 import { RETAILERS } from '../../utils/retailers';
-import { Chip, ChipRow } from '../forms/Chip';
+import { Chip } from '../forms/Chip';
+import { ChipRow } from '../forms/ChipRow';
 
 interface RetailerChipsProps {
   value: Retailer;

@@ -11,12 +11,13 @@ import { getMonthStart, groupEntries } from '../../utils/diary';
 import { FLOATING_BUTTON_CLEARANCE } from '../forms/FloatingButton';
 import { MonthGrid } from '../forms/MonthGrid';
 import { Card } from '../layout/Card';
+import { CardList } from '../layout/CardList';
 import { layoutStyles } from '../layout/layoutStyles';
 import { SectionHeader } from '../layout/SectionHeader';
 import { Illustration } from '../ui/Illustration';
 import { Text } from '../ui/Text';
 import { CalendarDay } from './CalendarDay';
-import { EntryList } from './EntryList';
+import { DiaryEntryCard } from './DiaryEntryCard';
 
 interface DiaryCalendarProps {
   /** Newest first. */
@@ -86,9 +87,9 @@ export function DiaryCalendar({
   );
 
   return (
-    <EntryList
-      isDateHidden
-      entries={entriesByDate.get(selectedDate) ?? []}
+    <CardList
+      items={entriesByDate.get(selectedDate) ?? []}
+      renderCard={entry => <DiaryEntryCard entry={entry} isDateHidden />}
       header={header}
       emptyState={<EmptyDay isFirstEntry={entries.length === 0} />}
       paddingBottom={FLOATING_BUTTON_CLEARANCE}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import React, { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,8 +10,8 @@ import { radius, spacing } from '../../theme';
 import { getMonthStart, groupEntries } from '../../utils/diary';
 import { EmptyState } from '../feedback/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE } from '../forms/FloatingButton';
-import { ScrollBody } from '../layout/Screen';
 import { SectionHeader } from '../layout/SectionHeader';
+import { VirtualList } from '../layout/VirtualList';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { EntryCover } from './EntryCover';
@@ -34,19 +33,8 @@ export function PhotoGrid({ entries }: { entries: readonly DiaryEntry[] }) {
     [entries],
   );
 
-  if (entries.length === 0) {
-    return (
-      <ScrollBody contentContainerStyle={styles.emptyBody}>
-        <EmptyState
-          illustration="camera"
-          title={t('diary.empty.photosTitle')}
-          message={t('diary.empty.photosMessage')}
-        />
-      </ScrollBody>
-    );
-  }
   return (
-    <FlashList
+    <VirtualList
       data={items}
       numColumns={COLUMN_COUNT}
       keyExtractor={item => (typeof item === 'string' ? item : item.id)}
@@ -63,8 +51,15 @@ export function PhotoGrid({ entries }: { entries: readonly DiaryEntry[] }) {
           )}
         </View>
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
+      ListEmptyComponent={
+        <EmptyState
+          illustration="camera"
+          title={t('diary.empty.photosTitle')}
+          message={t('diary.empty.photosMessage')}
+        />
+      }
+      paddingHorizontal={spacing.gutter - CELL_PADDING}
+      paddingBottom={FLOATING_BUTTON_CLEARANCE}
     />
   );
 }
@@ -97,11 +92,6 @@ const PhotoTile = memo(function PhotoTileView({
 });
 
 const styles = StyleSheet.create({
-  emptyBody: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
-  content: {
-    paddingHorizontal: spacing.gutter - CELL_PADDING,
-    paddingBottom: FLOATING_BUTTON_CLEARANCE,
-  },
   cell: { paddingHorizontal: CELL_PADDING },
   tile: { gap: spacing.xs, paddingBottom: spacing.md },
   cover: { aspectRatio: 1, borderRadius: radius.tile },

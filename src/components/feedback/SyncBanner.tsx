@@ -1,22 +1,21 @@
-import { useQueryClient } from '@tanstack/react-query';
-import React, { useState } from 'react';
+import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useConnectivity';
 import { usePullState, useRecordCountByStatus } from '../../hooks/useRecords';
 import type { Entity } from '../../services/syncService';
-import { useUserScope } from '../../session/contexts';
 import { spacing } from '../../theme';
-import { ActionSheet } from '../modals/ActionSheet';
 import { Banner } from './Banner';
+import { RejectedChangesBanner } from './RejectedChangesBanner';
+import { useRetrySync } from './useRetrySync';
 
 /** Goes under the header of a screen that shows `entity`. Says why its content may not be in sync, if it may not. */
 export function SyncBanner({ entity }: { entity: Entity }) {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
+  const retrySync = useRetrySync(entity);
   const isOnline = useIsOnline();
-  const { hasFailed, pullChanges } = usePullState(entity);
+  const { hasFailed, hasFirstPullFailed } = usePullState(entity);
   const rejectedCount = useRecordCountByStatus('rejected');
 
   if (!isOnline) {
@@ -28,9 +27,8 @@ export function SyncBanner({ entity }: { entity: Entity }) {
       />
     );
   }
-  if (hasFailed) {
-    const retrySync = () =>
-      Promise.all([pullChanges(), queryClient.invalidateQueries()]);
+  // PullPlaceholder reports a failed first pull.
+  if (hasFailed && !hasFirstPullFailed) {
     return (
       <Banner
         icon="cloud-alert-outline"
@@ -41,53 +39,8 @@ export function SyncBanner({ entity }: { entity: Entity }) {
     );
   }
   return rejectedCount > 0 ? (
-    <RejectedChangesBanner count={rejectedCount} />
+    <RejectedChangesBanner count={rejectedCount} style={styles.banner} />
   ) : null;
-}
-
-function RejectedChangesBanner({ count }: { count: number }) {
-  const { t } = useTranslation();
-  const queryClient = useQueryClient();
-  const { entityStores } = useUserScope().recordStore;
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-
-  async function discardChanges(): Promise<void> {
-    await Promise.all(entityStores.map(store => store.discardRejected()));
-    await queryClient.invalidateQueries();
-  }
-
-  return (
-    <>
-      <Banner
-        tone="warning"
-        icon="cloud-alert-outline"
-        message={t('common.rejectedChanges', { count })}
-        action={{
-          label: t('common.review'),
-          onPress: () => setIsMenuOpen(true),
-        }}
-        style={styles.banner}
-      />
-      <ActionSheet
-        isVisible={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        title={t('common.rejectedTitle')}
-        actions={[
-          {
-            icon: 'refresh',
-            label: t('common.retry'),
-            onPress: () => entityStores.forEach(store => store.retryRejected()),
-          },
-          {
-            icon: 'trash-can-outline',
-            label: t('common.rejectedDiscard'),
-            isDestructive: true,
-            onPress: discardChanges,
-          },
-        ]}
-      />
-    </>
-  );
 }
 
 const styles = StyleSheet.create({

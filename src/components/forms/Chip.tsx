@@ -1,10 +1,11 @@
-import React, { type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import React, { type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { createStyles, radius, sizes, spacing } from '../../theme';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useRevealInChipRow } from './ChipRow';
 
 interface ChipProps {
   label: string;
@@ -23,6 +24,7 @@ export function Chip({
   trailingIcon,
 }: ChipProps) {
   const styles = useStyles();
+  const trackLayout = useRevealInChipRow(isSelected === true);
   const color = isSelected ? 'surface' : 'textSecondary';
   return (
     <Touchable
@@ -30,6 +32,7 @@ export function Chip({
       aria-checked={isSelected}
       aria-label={label}
       onPress={() => onPress()}
+      onLayout={trackLayout}
       style={styles.target}>
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
         {leading}
@@ -43,21 +46,6 @@ export function Chip({
         {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
       </View>
     </Touchable>
-  );
-}
-
-/** A horizontally scrolling row that spans the screen, with the gutter inside it. */
-export function ChipRow({ children }: PropsWithChildren) {
-  const styles = useStyles();
-  return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}>
-      {children}
-    </ScrollView>
   );
 }
 
@@ -78,6 +66,4 @@ const useStyles = createStyles(({ colors }) => ({
   },
   selectedChip: { backgroundColor: colors.text },
   label: { flexShrink: 1 },
-  row: { flexGrow: 0, flexShrink: 0 },
-  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 }));

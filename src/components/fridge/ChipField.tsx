@@ -2,14 +2,13 @@ import React, { type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { ChipRow } from '../forms/Chip';
+import { ChipRow } from '../forms/ChipRow';
 import { layoutStyles } from '../layout/layoutStyles';
 import { Text } from '../ui/Text';
 
 interface ChipFieldProps {
   label: string;
-  /** Shows the current value, whose chip may be scrolled out of view. */
-  trailing: ReactNode;
+  trailing?: ReactNode;
 }
 
 /** A labelled choice among the Chips in `children`. */

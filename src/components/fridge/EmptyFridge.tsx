@@ -8,7 +8,6 @@ import { spacing } from '../../theme';
 import { getLocalName } from '../../utils/foodSuggestions';
 import { EmptyState } from '../feedback/EmptyState';
 import { layoutStyles } from '../layout/layoutStyles';
-import { ScrollBody } from '../layout/Screen';
 import { FoodChip } from './FoodChip';
 
 const STARTER_FOOD_IDS = ['egg', 'onion', 'milk'];
@@ -19,25 +18,23 @@ export function EmptyFridge({ onAdd }: { onAdd(initialName?: string): void }) {
   const language = useLanguage();
   const foods = STARTER_FOOD_IDS.flatMap(id => lexicon.getFood(id) ?? []);
   return (
-    <ScrollBody>
-      <EmptyState
-        illustration="carrot"
-        gradient="leaf"
-        title={t('fridge.emptyTitle')}
-        message={t('fridge.emptyMessage')}
-        action={{ icon: 'plus', label: t('fridge.addItem'), onPress: onAdd }}>
-        <View style={[layoutStyles.wrappingRow, styles.starters]}>
-          {foods.map(food => (
-            <FoodChip
-              key={food.id}
-              food={food}
-              name={getLocalName(food, language)}
-              onSelect={onAdd}
-            />
-          ))}
-        </View>
-      </EmptyState>
-    </ScrollBody>
+    <EmptyState
+      illustration="carrot"
+      gradient="leaf"
+      title={t('fridge.emptyTitle')}
+      message={t('fridge.emptyMessage')}
+      action={{ icon: 'plus', label: t('fridge.addItem'), onPress: onAdd }}>
+      <View style={[layoutStyles.wrappingRow, styles.starters]}>
+        {foods.map(food => (
+          <FoodChip
+            key={food.id}
+            food={food}
+            name={getLocalName(food, language)}
+            onSelect={onAdd}
+          />
+        ))}
+      </View>
+    </EmptyState>
   );
 }
 

@@ -5,7 +5,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useLexicon } from '../../hooks/useLexicon';
 import { sizes } from '../../theme';
 import { suggestFoods } from '../../utils/foodSuggestions';
-import { ChipRow } from '../forms/Chip';
+import { ChipRow } from '../forms/ChipRow';
 import { layoutStyles } from '../layout/layoutStyles';
 import { FoodChip } from './FoodChip';
 

@@ -7,7 +7,6 @@ import { spacing } from '../../theme';
 import { FRIDGE_CATEGORIES } from '../../utils/fridgeItems';
 import { Chip } from '../forms/Chip';
 import { FormTextField } from '../forms/FormTextField';
-import { Text } from '../ui/Text';
 import { ChipField } from './ChipField';
 import { ExpiryField } from './ExpiryField';
 import { FoodSuggestions } from './FoodSuggestions';
@@ -47,11 +46,7 @@ export function FridgeItemFields({ form, isNew }: FridgeItemFieldsProps) {
         value={expiresOn}
         onChange={date => form.changeField('expiresOn', date)}
       />
-      <ChipField
-        label={t('fridge.form.category')}
-        trailing={
-          <Text variant="label">{t(`fridge.categories.${category}`)}</Text>
-        }>
+      <ChipField label={t('fridge.form.category')}>
         {FRIDGE_CATEGORIES.map(option => (
           <Chip
             key={option}

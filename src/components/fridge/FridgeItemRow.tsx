@@ -12,6 +12,7 @@ import { Badge } from '../ui/Badge';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { FoodSummary } from './FoodSummary';
+import { useLocalUnit } from './useLocalUnit';
 
 interface FridgeItemRowProps {
   item: FridgeItem;
@@ -22,7 +23,8 @@ interface FridgeItemRowProps {
 export function FridgeItemRow({ item, today, onPress }: FridgeItemRowProps) {
   const { t } = useTranslation();
   const lexicon = useLexicon();
-  const { name, category, quantity, unit, expiresOn } = item;
+  const { name, category, quantity, expiresOn } = item;
+  const unit = useLocalUnit()(item.unit);
   const isUsedUp = quantity === 0;
   return (
     <Touchable onPress={onPress} style={layoutStyles.row}>

@@ -1,21 +1,20 @@
-import { FlashList } from '@shopify/flash-list';
 import React, { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useLexicon } from '../../hooks/useLexicon';
 import { useToday } from '../../hooks/useToday';
 import type { FridgeCategory, FridgeItem } from '../../services/types';
-import { spacing } from '../../theme';
 import {
   FRIDGE_CATEGORIES,
   listByCategory,
   searchItems,
 } from '../../utils/fridgeItems';
 import { EmptyState } from '../feedback/EmptyState';
-import { Chip, ChipRow } from '../forms/Chip';
+import { Chip } from '../forms/Chip';
+import { ChipRow } from '../forms/ChipRow';
 import { FLOATING_BUTTON_CLEARANCE } from '../forms/FloatingButton';
 import { SectionHeader } from '../layout/SectionHeader';
+import { VirtualList } from '../layout/VirtualList';
 import { FridgeItemRow } from './FridgeItemRow';
 
 interface FridgeListProps {
@@ -67,7 +66,7 @@ export function FridgeList({ items, query, onSelect }: FridgeListProps) {
           ))}
         </ChipRow>
       )}
-      <FlashList
+      <VirtualList
         key={filter}
         data={entries}
         keyExtractor={entry => (typeof entry === 'string' ? entry : entry.id)}
@@ -92,18 +91,8 @@ export function FridgeList({ items, query, onSelect }: FridgeListProps) {
             message={t('fridge.noMatchMessage')}
           />
         }
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
+        paddingBottom={FLOATING_BUTTON_CLEARANCE}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    paddingHorizontal: spacing.gutter,
-    paddingBottom: FLOATING_BUTTON_CLEARANCE,
-  },
-});

@@ -1,37 +1,31 @@
-import { Picker } from '@react-native-picker/picker';
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { FridgeItemForm } from '../../hooks/useFridgeItemForm';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useLexicon } from '../../hooks/useLexicon';
-import {
-  createStyles,
-  fontFamily,
-  radius,
-  sizes,
-  spacing,
-  useTheme,
-} from '../../theme';
-import { getLocalName } from '../../utils/foodSuggestions';
+import { spacing } from '../../theme';
 import { getUnitName } from '../../utils/fridgeItems';
-import { Chip, ChipRow } from '../forms/Chip';
+import { Chip } from '../forms/Chip';
+import { ChipRow } from '../forms/ChipRow';
 import { FormTextField } from '../forms/FormTextField';
 import { IconButton } from '../forms/IconButton';
 import { layoutStyles } from '../layout/layoutStyles';
 import { Text } from '../ui/Text';
+import { UnitPicker } from './UnitPicker';
+import { useLocalUnit } from './useLocalUnit';
 
 const COMMON_UNIT_IDS = ['piece', 'g', 'ml'];
 
 /** The quantity with its unit: chips for the named food's units, and a picker for all the others. */
 export function QuantityField({ form }: { form: FridgeItemForm }) {
-  const styles = useStyles();
   const { t } = useTranslation();
   const lexicon = useLexicon();
   const language = useLanguage();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { name, unit } = form.values;
+  const { name } = form.values;
+  const unit = useLocalUnit()(form.values.unit);
   const unitIds = [lexicon.findFood(name)?.defaultUnit ?? [], COMMON_UNIT_IDS];
   const unitNames = unitIds
     .flat()
@@ -86,58 +80,7 @@ export function QuantityField({ form }: { form: FridgeItemForm }) {
   );
 }
 
-/** A wheel on iOS and a menu on Android. */
-function UnitPicker({
-  value,
-  onChange,
-}: {
-  value: string;
-  onChange(unit: string): void;
-}) {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const unitNames = useLexicon()
-    .units.filter(({ dimension }) => dimension !== 'vague')
-    .map(unit => getLocalName(unit, language));
-  return (
-    <View style={styles.pickerBox}>
-      <Picker
-        aria-label={t('fridge.form.unit')}
-        prompt={t('fridge.form.unit')}
-        selectedValue={value}
-        onValueChange={unit => onChange(unit)}
-        dropdownIconColor={colors.textSecondary}
-        style={styles.picker}
-        itemStyle={styles.pickerItem}>
-        {[...new Set(['', ...unitNames, value])].map(unitName => (
-          <Picker.Item
-            key={unitName}
-            value={unitName}
-            label={unitName || t('fridge.form.noUnit')}
-          />
-        ))}
-      </Picker>
-    </View>
-  );
-}
-
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   field: { gap: spacing.xs },
   unit: { maxWidth: '35%', marginRight: spacing.sm },
-  pickerBox: {
-    paddingHorizontal: spacing.sm,
-    borderRadius: radius.control,
-    backgroundColor: colors.surfaceVariant,
-  },
-  picker: {
-    minHeight: sizes.control,
-    borderWidth: 0,
-    fontFamily,
-    fontSize: 16,
-    color: colors.text,
-    backgroundColor: colors.surfaceVariant,
-  },
-  pickerItem: { fontFamily, color: colors.text },
-}));
+});

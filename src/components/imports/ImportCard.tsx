@@ -1,19 +1,14 @@
-import React, { useState } from 'react';
+import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useDevice } from '../../device/DeviceServices';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useStartImport } from '../../hooks/useImportQueue';
 import { useMainNavigation } from '../../navigation/types';
-import { getErrorCode } from '../../services/errors';
-import { limits } from '../../services/limits';
 import { createStyles, radius, spacing } from '../../theme';
 import { Button } from '../forms/Button';
-import { TextField } from '../forms/TextField';
 import { layoutStyles } from '../layout/layoutStyles';
 import { Illustration } from '../ui/Illustration';
 import { Text } from '../ui/Text';
+import { LinkField } from './LinkField';
 import { PhotoImportButton } from './PhotoImportButton';
 
 /** The top of Home: the link field and the other ways to add a recipe. */
@@ -32,7 +27,7 @@ export function ImportCard() {
             {t('imports.sourcesHint')}
           </Text>
         </View>
-        <Illustration name="basket" size={44} />
+        <Illustration name="basket" size={40} />
       </View>
       <LinkField />
       <View style={styles.alternatives}>
@@ -43,101 +38,9 @@ export function ImportCard() {
           icon="pencil-outline"
           label={t('imports.writeOwn')}
           onPress={() => navigation.navigate('RecipeEdit')}
-          style={layoutStyles.fill}
+          style={layoutStyles.sharedButton}
         />
       </View>
-    </View>
-  );
-}
-
-function LinkField() {
-  const styles = useStyles();
-  const { t } = useTranslation();
-  const { clipboard } = useDevice();
-  const navigation = useMainNavigation();
-  const getErrorMessage = useErrorMessage();
-  const startImport = useStartImport();
-  const [link, setLink] = useState('');
-  const [inputError, setInputError] = useState<string>();
-  const isEmpty = link.trim() === '';
-
-  function changeLink(text: string): void {
-    setLink(text);
-    setInputError(undefined);
-    startImport.reset();
-  }
-
-  async function pasteLink(): Promise<void> {
-    const text = (await clipboard.readText().catch(() => '')).trim();
-    // The field has one line, and would otherwise join a link with the first word after it.
-    changeLink(text.replace(/\s+/g, ' '));
-    setInputError(text === '' ? t('imports.clipboardEmpty') : undefined);
-  }
-
-  function submitLink(): void {
-    const { maxLength } = limits.CreateImportRequest.url;
-    if (isEmpty || link.length > maxLength) {
-      setInputError(
-        isEmpty
-          ? t('errors.link_missing')
-          : t('common.tooLong', { max: maxLength }),
-      );
-      return;
-    }
-    Keyboard.dismiss();
-    startImport.mutate(
-      { url: link },
-      {
-        onSuccess(job) {
-          setLink('');
-          if (job) {
-            navigation.navigate('ImportProgress', { jobId: job.id });
-          }
-        },
-      },
-    );
-  }
-
-  return (
-    <View>
-      <TextField
-        isLabelHidden
-        icon="link-variant"
-        label={t('imports.link')}
-        placeholder={t('imports.linkPlaceholder')}
-        value={link}
-        onChangeText={changeLink}
-        onSubmitEditing={submitLink}
-        error={
-          startImport.error ? getErrorMessage(startImport.error) : inputError
-        }
-        autoCapitalize="none"
-        autoCorrect={false}
-        selectTextOnFocus
-        inputMode="url"
-        enterKeyHint="go"
-        boxStyle={styles.field}
-        trailing={
-          <Button
-            size="small"
-            label={t(isEmpty ? 'imports.paste' : 'imports.submit')}
-            isLoading={startImport.isPending}
-            onPress={isEmpty ? pasteLink : submitLink}
-            style={styles.fieldButton}
-          />
-        }
-      />
-      {['source_unsupported', 'link_missing'].includes(
-        getErrorCode(startImport.error),
-      ) && (
-        <Button
-          variant="text"
-          size="small"
-          icon="content-paste"
-          label={t('imports.pasteTextInstead')}
-          onPress={() => navigation.navigate('PasteText')}
-        />
-      )}
     </View>
   );
 }
@@ -150,7 +53,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.primaryContainer,
   },
   titles: { flex: 1, gap: 2 },
-  field: { backgroundColor: colors.surface },
-  fieldButton: { margin: spacing.xs, paddingHorizontal: spacing.lg },
   alternatives: { flexDirection: 'row', gap: spacing.sm },
 }));

@@ -119,7 +119,7 @@ export function ImportFailure({ job }: { job: ImportJob }) {
                 variant="secondary"
                 size="small"
                 {...button}
-                style={layoutStyles.fill}
+                style={layoutStyles.sharedButton}
               />
             ))}
           </View>

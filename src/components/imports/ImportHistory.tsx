@@ -6,7 +6,7 @@ import { useMainNavigation } from '../../navigation/types';
 import { EmptyState } from '../feedback/EmptyState';
 import { QueryPlaceholder } from '../feedback/QueryPlaceholder';
 import { CardList } from '../layout/CardList';
-import { ImportJobRow } from './ImportRow';
+import { ImportJobRow } from './ImportJobRow';
 
 export function ImportHistory() {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ImportJob } from '../../services/types';
 import { radius, spacing } from '../../theme';
@@ -8,20 +8,26 @@ import { getSourceName } from '../../utils/recipeSource';
 import { layoutStyles } from '../layout/layoutStyles';
 import { Cover } from '../media/Cover';
 import { SourceIcon } from '../recipe/SourceIcon';
+import { SourceLink } from '../recipe/SourceLink';
 import { Text } from '../ui/Text';
+
+/** Below this window height, the large picture would push the stages out of view. */
+const MIN_TALL_WINDOW_HEIGHT = 700;
 
 /** The picture, title and source of what is being imported. */
 export function ImportPreview({ job }: { job: ImportJob }) {
   const { t } = useTranslation();
   const hasFailed = job.status === 'failed';
+  const isCompact =
+    useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT || hasFailed;
   return (
     <View style={styles.preview}>
       <Cover
         recordId={job.recipeId ?? job.id}
         title={job.title}
         mediaKey={job.thumbnailKey}
-        illustrationSize={hasFailed ? 72 : 104}
-        style={[styles.cover, hasFailed && styles.smallCover]}
+        illustrationSize={isCompact ? 64 : 104}
+        style={[styles.cover, isCompact && styles.smallCover]}
       />
       {(job.title !== '' || !hasFailed) && (
         <Text
@@ -31,12 +37,16 @@ export function ImportPreview({ job }: { job: ImportJob }) {
           {job.title || t('imports.untitled')}
         </Text>
       )}
-      <View style={layoutStyles.row}>
-        <SourceIcon platform={job.platform} />
-        <Text variant="secondary" color="textSecondary">
-          {t(`recipes.sources.${getSourceName(job)}`)}
-        </Text>
-      </View>
+      {hasFailed && job.sourceUrl ? (
+        <SourceLink platform={job.platform} url={job.sourceUrl} />
+      ) : (
+        <View style={layoutStyles.row}>
+          <SourceIcon platform={job.platform} />
+          <Text variant="secondary" color="textSecondary">
+            {t(`recipes.sources.${getSourceName(job)}`)}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }
@@ -53,5 +63,5 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
     borderRadius: radius.sheet,
   },
-  smallCover: { width: 120, height: 120 },
+  smallCover: { width: 104, height: 104 },
 });

@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: 54,
+    paddingVertical: spacing.xs,
   },
   mark: { width: MARK_SIZE, alignItems: 'center' },
 });

@@ -37,7 +37,7 @@ export function PhotoImportButton() {
         )}
         isLoading={startImport.isPending}
         onPress={photoSource.openMenu}
-        style={layoutStyles.fill}
+        style={layoutStyles.sharedButton}
       />
       <PhotoSourceSheet
         source={photoSource}

@@ -11,7 +11,8 @@ import type { QueuedImport } from '../../store/importQueue';
 import { layoutStyles } from '../layout/layoutStyles';
 import { SectionHeader } from '../layout/SectionHeader';
 import { Text } from '../ui/Text';
-import { ImportJobRow, ImportRow } from './ImportRow';
+import { ImportJobRow } from './ImportJobRow';
+import { ImportRow } from './ImportRow';
 
 const MAX_JOB_COUNT = 3;
 

@@ -1,41 +1,35 @@
-import { FlashList } from '@shopify/flash-list';
 import React, { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../theme';
+import { VirtualList } from './VirtualList';
 
 interface CardListProps<Item> {
   items: readonly Item[];
   renderCard(item: Item): ReactElement;
+  header?: ReactElement;
   emptyState: ReactElement;
+  paddingBottom?: number;
   onEndReached?(): void;
 }
 
-/** A virtualized list that fills the rest of a stack screen. */
 export function CardList<Item extends { id: string }>({
   items,
   renderCard,
+  header,
   emptyState,
-  onEndReached,
+  ...props
 }: CardListProps<Item>) {
-  const insets = useSafeAreaInsets();
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={item => item.id}
       renderItem={({ item }) => (
         <View style={styles.item}>{renderCard(item)}</View>
       )}
+      ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      onEndReached={onEndReached}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{
-        paddingHorizontal: spacing.gutter,
-        paddingBottom: insets.bottom + spacing.md,
-      }}
+      {...props}
     />
   );
 }

@@ -6,6 +6,8 @@ import { spacing } from '../../theme';
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
+  /** Buttons that share a row in proportion to their labels, so that the longer label does not wrap. */
+  sharedButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   wrappingRow: {
     flexDirection: 'row',

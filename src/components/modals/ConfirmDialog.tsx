@@ -73,7 +73,7 @@ export function ConfirmDialog({
 
 const useStyles = createStyles(({ colors }) => ({
   dialog: {
-    width: 300,
+    width: 288,
     margin: 0,
     padding: spacing.gutter,
     borderRadius: radius.sheet,
@@ -84,5 +84,10 @@ const useStyles = createStyles(({ colors }) => ({
   iosBackground: { backgroundColor: colors.surfaceRaised },
   unusedHeader: { margin: 0 },
   actions: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.gutter },
-  action: { flex: 1, paddingHorizontal: spacing.sm },
+  action: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 104,
+    paddingHorizontal: spacing.sm,
+  },
 }));

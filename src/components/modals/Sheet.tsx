@@ -1,32 +1,20 @@
-import React, {
-  useEffect,
-  useRef,
-  useState,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
+import React, { type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
-  Easing,
   KeyboardAvoidingView,
   Modal,
-  PanResponder,
   Pressable,
   ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, radius, spacing } from '../../theme';
 import { layoutStyles } from '../layout/layoutStyles';
 import { Text } from '../ui/Text';
-
-const ENTRY_OFFSET = 240;
-const ENTRY_DURATION_MS = 200;
-const DISMISS_DRAG_DISTANCE = 80;
+import { useSheetMotion } from './useSheetMotion';
 
 interface SheetProps {
   isVisible: boolean;
@@ -113,42 +101,6 @@ function OpenSheet({
       </KeyboardAvoidingView>
     </Modal>
   );
-}
-
-function useSheetMotion(onDismiss: () => void) {
-  const isMotionReduced = useReducedMotion();
-  const [translateY] = useState(
-    () => new Animated.Value(isMotionReduced ? 0 : ENTRY_OFFSET),
-  );
-  const latestOnDismiss = useRef(onDismiss);
-  useEffect(() => {
-    latestOnDismiss.current = onDismiss;
-  });
-
-  const [{ slideIntoPlace, dragHandlers }] = useState(() => {
-    const slide = () =>
-      Animated.timing(translateY, {
-        toValue: 0,
-        duration: ENTRY_DURATION_MS,
-        easing: Easing.out(Easing.cubic),
-        useNativeDriver: true,
-      }).start();
-    const responder = PanResponder.create({
-      onStartShouldSetPanResponder: () => true,
-      onPanResponderMove: (_event, { dy }) =>
-        translateY.setValue(Math.max(0, dy)),
-      onPanResponderRelease(_event, { dy }) {
-        slide();
-        if (dy > DISMISS_DRAG_DISTANCE) {
-          latestOnDismiss.current();
-        }
-      },
-    });
-    return { slideIntoPlace: slide, dragHandlers: responder.panHandlers };
-  });
-  useEffect(slideIntoPlace, [slideIntoPlace]);
-
-  return { translateY, dragHandlers };
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -1,19 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
 import React, { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useRecipes } from '../../hooks/useRecipes';
-import { usePullState } from '../../hooks/useRecords';
-import { useMainNavigation } from '../../navigation/types';
 import type { Recipe } from '../../services/types';
 import { spacing } from '../../theme';
 import { searchRecipes } from '../../utils/recipeSearch';
 import { EmptyState } from '../feedback/EmptyState';
-import { Skeleton } from '../feedback/Skeleton';
 import { SearchField } from '../forms/SearchField';
-import { layoutStyles } from '../layout/layoutStyles';
+import { VirtualList } from '../layout/VirtualList';
 import { Sheet } from '../modals/Sheet';
+import { NoRecipes } from '../recipe/NoRecipes';
 import { RecipeRow } from './RecipeRow';
 
 interface RecipePickerSheetProps {
@@ -40,7 +37,7 @@ export function RecipePickerSheet({
   if (recipes.length === 0) {
     return (
       <Sheet isVisible title={title} onClose={onClose}>
-        <NoRecipes onClose={onClose} />
+        <NoRecipes onLeave={onClose} />
       </Sheet>
     );
   }
@@ -52,7 +49,7 @@ export function RecipePickerSheet({
         onChangeText={setQuery}
         style={styles.search}
       />
-      <FlashList
+      <VirtualList
         data={shownRecipes}
         keyExtractor={recipe => recipe.id}
         renderItem={({ item }) => (
@@ -73,35 +70,9 @@ export function RecipePickerSheet({
             message={t('recipes.noMatchMessage')}
           />
         }
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={layoutStyles.gutter}
+        paddingBottom={0}
       />
     </Sheet>
-  );
-}
-
-function NoRecipes({ onClose }: { onClose(): void }) {
-  const { t } = useTranslation();
-  const navigation = useMainNavigation();
-  if (usePullState('recipes').isFirstPull) {
-    return <Skeleton count={4} />;
-  }
-  return (
-    <EmptyState
-      isCompact
-      illustration="basket"
-      title={t('recipes.emptyTitle')}
-      message={t('recipes.emptyMessage')}
-      action={{
-        label: t('recipes.addRecipe'),
-        onPress() {
-          onClose();
-          navigation.navigate('Tabs', { screen: 'Home' });
-        },
-      }}
-    />
   );
 }
 

@@ -64,17 +64,32 @@ export function SlotSheet({ position, onClose }: SlotSheetProps) {
   const openRecipe = closeBefore(() =>
     navigation.navigate('RecipeDetail', { recipeId: planned.recipe.id }),
   );
+  const startCooking = closeBefore(() =>
+    navigation.navigate('CookMode', {
+      recipeId: planned.recipe.id,
+      servings: planned.recipe.servings,
+    }),
+  );
   return (
     <Sheet
       isVisible
       title={title}
       onClose={onClose}
       footer={
-        <Button
-          label={t('plan.openRecipe')}
-          onPress={openRecipe}
-          style={layoutStyles.fill}
-        />
+        <>
+          <Button
+            variant="secondary"
+            label={t('plan.openRecipe')}
+            onPress={openRecipe}
+            style={layoutStyles.sharedButton}
+          />
+          <Button
+            icon="play"
+            label={t('recipes.startCooking')}
+            onPress={startCooking}
+            style={layoutStyles.sharedButton}
+          />
+        </>
       }>
       <RecipeRow recipe={planned.recipe} onPress={openRecipe} />
       <DayCalories date={planned.date} />

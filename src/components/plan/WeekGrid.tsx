@@ -9,7 +9,7 @@ import { getWeekDates, type CalendarDate } from '../../utils/dates';
 import { MEALS, type SlotPosition } from '../../utils/mealPlan';
 import { Text } from '../ui/Text';
 
-const MIN_CELL_HEIGHT = 56;
+const MIN_CELL_HEIGHT = 52;
 const DAY_COLUMN_WIDTH = 38;
 const CELL_GAP = 6;
 

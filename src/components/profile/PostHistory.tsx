@@ -6,6 +6,8 @@ import { useMainNavigation } from '../../navigation/types';
 import { sortNewestFirst } from '../../utils/sortByKey';
 import { DiaryEntryCard } from '../diary/DiaryEntryCard';
 import { EmptyState } from '../feedback/EmptyState';
+import { PullPlaceholder } from '../feedback/PullPlaceholder';
+import { Skeleton } from '../feedback/Skeleton';
 import { CardList } from '../layout/CardList';
 
 /** The user's public diary entries. */
@@ -22,16 +24,21 @@ export function PostHistory() {
       items={posts}
       renderCard={entry => <DiaryEntryCard entry={entry} />}
       emptyState={
-        <EmptyState
-          illustration="camera"
-          gradient="butter"
-          title={t('profile.activity.noPostsTitle')}
-          message={t('profile.activity.noPostsMessage')}
-          action={{
-            label: t('profile.activity.writeEntry'),
-            onPress: () => navigation.navigate('DiaryEntry'),
-          }}
-        />
+        <PullPlaceholder
+          entity="diary-entries"
+          skeleton={<Skeleton count={5} />}>
+          <EmptyState
+            illustration="camera"
+            gradient="butter"
+            title={t('profile.activity.noPostsTitle')}
+            message={t('profile.activity.noPostsMessage')}
+            action={{
+              label: t('diary.logDish'),
+              icon: 'plus',
+              onPress: () => navigation.navigate('DiaryEntry'),
+            }}
+          />
+        </PullPlaceholder>
       }
     />
   );

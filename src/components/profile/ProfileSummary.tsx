@@ -1,34 +1,33 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLikedPostCount } from '../../hooks/useLikes';
 import { useProfile } from '../../hooks/useProfile';
-import { useRecords } from '../../hooks/useRecords';
-import { createStyles, radius, spacing } from '../../theme';
+import { usePullState, useRecords } from '../../hooks/useRecords';
+import type { Entity } from '../../services/syncService';
+import { spacing } from '../../theme';
 import { formatInteger } from '../../utils/quantities';
 import { Chip } from '../forms/Chip';
 import { layoutStyles } from '../layout/layoutStyles';
+import { StatisticsRow } from '../layout/StatisticsRow';
 import { Avatar } from '../ui/Avatar';
 import { Text } from '../ui/Text';
 import { DisplayNameSheet } from './DisplayNameSheet';
 
 export function ProfileSummary() {
-  const styles = useStyles();
   const { t } = useTranslation();
   const { displayName, email } = useProfile();
   const [isEditing, setIsEditing] = useState(false);
-  const statistics = [
-    {
-      label: t('profile.statistics.recipes'),
-      count: useRecords('recipes').length,
-    },
-    {
-      label: t('profile.statistics.entries'),
-      count: useRecords('diary-entries').length,
-    },
-    { label: t('profile.statistics.likes'), count: useLikedPostCount() },
-  ];
+  const counts = {
+    recipes: useRecordCount('recipes'),
+    entries: useRecordCount('diary-entries'),
+    likes: useLikedPostCount(),
+  };
+  const statistics = (['recipes', 'entries', 'likes'] as const).map(name => ({
+    label: t(`profile.statistics.${name}`),
+    value: counts[name] === undefined ? '–' : formatInteger(counts[name]),
+  }));
   return (
     <>
       <View style={styles.identity}>
@@ -43,29 +42,19 @@ export function ProfileSummary() {
         </View>
         <Chip label={t('common.edit')} onPress={() => setIsEditing(true)} />
       </View>
-      <View style={styles.statistics}>
-        {statistics.map(({ label, count }) => (
-          <View key={label} accessible style={layoutStyles.fill}>
-            <Text variant="heading" align="center">
-              {count === undefined ? '–' : formatInteger(count)}
-            </Text>
-            <Text variant="secondary" color="textSecondary" align="center">
-              {label}
-            </Text>
-          </View>
-        ))}
-      </View>
+      <StatisticsRow statistics={statistics} />
       {isEditing && <DisplayNameSheet onClose={() => setIsEditing(false)} />}
     </>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+/** Undefined until the first pull has succeeded. */
+function useRecordCount(entity: Entity): number | undefined {
+  const { isFirstPull, hasFirstPullFailed } = usePullState(entity);
+  const records = useRecords(entity);
+  return isFirstPull || hasFirstPullFailed ? undefined : records.length;
+}
+
+const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  statistics: {
-    flexDirection: 'row',
-    paddingVertical: spacing.lg,
-    borderRadius: radius.card,
-    backgroundColor: colors.surfaceVariant,
-  },
-}));
+});

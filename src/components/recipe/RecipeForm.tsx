@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import React from 'react';
+import React, { useEffect } from 'react';
 import { Controller, useFieldArray, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -30,6 +30,7 @@ import { StepField } from './StepField';
 
 interface RecipeFormProps {
   initialContent: RecipeContent;
+  shouldFocusReview?: boolean;
   /** Resolves to whether the content was saved. */
   onSave(content: RecipeContent): Promise<boolean>;
   onSaved(): void;
@@ -37,18 +38,28 @@ interface RecipeFormProps {
 
 export function RecipeForm({
   initialContent,
+  shouldFocusReview = false,
   onSave,
   onSaved,
 }: RecipeFormProps) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { control, formState, handleSubmit } = useForm<RecipeValues>({
+  const { control, formState, handleSubmit, setFocus } = useForm<RecipeValues>({
     defaultValues: toRecipeValues(initialContent),
     resolver: yupResolver(createRecipeSchema(t)),
   });
   const steps = useFieldArray({ control, name: 'steps' });
   const { allowLeaving, dialogProps } = useLeaveConfirmation(formState.isDirty);
   const stepsError = formState.errors.steps;
+  const reviewIndex = initialContent.ingredients.findIndex(
+    ({ needsReview }) => needsReview,
+  );
+
+  useEffect(() => {
+    if (shouldFocusReview && reviewIndex >= 0) {
+      setFocus(`ingredients.${reviewIndex}.amount`);
+    }
+  }, [reviewIndex, setFocus, shouldFocusReview]);
 
   const saveRecipe = handleSubmit(
     async values => {
@@ -88,6 +99,7 @@ export function RecipeForm({
               control={control}
               name="title"
               label={t('recipes.edit.title')}
+              placeholder={t('recipes.edit.titlePlaceholder')}
             />
             <View style={layoutStyles.row}>
               <Text variant="bodyStrong" style={layoutStyles.fill}>

@@ -8,7 +8,7 @@ import { IconButton } from '../forms/IconButton';
 import { ActionSheet } from '../modals/ActionSheet';
 import { ConfirmDialog } from '../modals/ConfirmDialog';
 
-/** The overflow button of Recipe Detail, with Edit and Delete. */
+/** The overflow button of Recipe Detail. */
 export function RecipeMenu({ recipeId }: { recipeId: string }) {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
@@ -41,6 +41,11 @@ export function RecipeMenu({ recipeId }: { recipeId: string }) {
             icon: 'pencil-outline',
             label: t('common.edit'),
             onPress: () => navigation.navigate('RecipeEdit', { recipeId }),
+          },
+          {
+            icon: 'history',
+            label: t('diary.history.title'),
+            onPress: () => navigation.navigate('CookingHistory', { recipeId }),
           },
           {
             icon: 'trash-can-outline',

@@ -1,12 +1,15 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useRecordActions } from '../../hooks/useRecords';
 import { useMainNavigation } from '../../navigation/types';
 import type { Recipe } from '../../services/types';
+import { spacing } from '../../theme';
 import { Banner } from '../feedback/Banner';
-import { Chip, ChipRow } from '../forms/Chip';
+import { Chip } from '../forms/Chip';
+import { ChipRow } from '../forms/ChipRow';
+import { Card } from '../layout/Card';
 import { layoutStyles } from '../layout/layoutStyles';
 import { Text } from '../ui/Text';
 
@@ -33,34 +36,39 @@ export function RecipeNotices({ recipe }: { recipe: Recipe }) {
           action={{
             label: t('common.review'),
             onPress: () =>
-              navigation.navigate('RecipeEdit', { recipeId: recipe.id }),
+              navigation.navigate('RecipeEdit', {
+                recipeId: recipe.id,
+                shouldFocusReview: true,
+              }),
           }}
         />
       )}
       {recipe.isServingsEstimated && (
-        <View>
-          <Text variant="secondary" color="textSecondary">
+        <Card style={styles.card}>
+          <Text variant="label" style={layoutStyles.gutter}>
             {t('recipes.servingsEstimated')}
           </Text>
-          <View style={layoutStyles.fullBleed}>
-            <ChipRow>
-              {servingsOptions.map(servings => (
-                <Chip
-                  key={servings}
-                  label={t('recipes.servings', { count: servings })}
-                  onPress={() =>
-                    saveRecord({
-                      ...recipe,
-                      servings,
-                      isServingsEstimated: false,
-                    })
-                  }
-                />
-              ))}
-            </ChipRow>
-          </View>
-        </View>
+          <ChipRow>
+            {servingsOptions.map(servings => (
+              <Chip
+                key={servings}
+                label={t('recipes.servings', { count: servings })}
+                onPress={() =>
+                  saveRecord({
+                    ...recipe,
+                    servings,
+                    isServingsEstimated: false,
+                  })
+                }
+              />
+            ))}
+          </ChipRow>
+        </Card>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingTop: spacing.md, paddingBottom: spacing.sm },
+});

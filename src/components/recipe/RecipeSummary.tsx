@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useKcalLabel } from '../../hooks/useKcalLabel';
-import { useOpenUrl } from '../../hooks/useOpenUrl';
 import type { Recipe } from '../../services/types';
 import { sizes, spacing } from '../../theme';
-import { getSourceName, isVideoPlatform } from '../../utils/recipeSource';
-import { Icon } from '../ui/Icon';
+import { getSourceName } from '../../utils/recipeSource';
+import { layoutStyles } from '../layout/layoutStyles';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
-import { SourceIcon } from './SourceIcon';
+import { SourceLink } from './SourceLink';
 
 interface RecipeSummaryProps {
   recipe: Pick<
@@ -23,7 +21,6 @@ interface RecipeSummaryProps {
 /** The line under a recipe's title: its source, calories and how often it was cooked. */
 export function RecipeSummary({ recipe, cookedCount = 0 }: RecipeSummaryProps) {
   const { t } = useTranslation();
-  const openUrl = useOpenUrl();
   const { sourceUrl } = recipe;
   const facts = [
     !sourceUrl && t(`recipes.sources.${getSourceName(recipe)}`),
@@ -32,24 +29,11 @@ export function RecipeSummary({ recipe, cookedCount = 0 }: RecipeSummaryProps) {
   ].filter(Boolean);
   return (
     <View style={styles.summary}>
-      {sourceUrl && (
-        <Touchable
-          role="link"
-          hitSlop={spacing.sm}
-          onPress={() => openUrl(sourceUrl)}
-          style={styles.link}>
-          <SourceIcon platform={recipe.platform} />
-          <Text variant="secondary">
-            {t(
-              isVideoPlatform(recipe.platform)
-                ? 'recipes.openVideo'
-                : 'recipes.openPost',
-            )}
-          </Text>
-          <Icon name="open-in-new" size={14} color="textSecondary" />
-        </Touchable>
-      )}
-      <Text variant="secondary" color="textSecondary">
+      {sourceUrl && <SourceLink platform={recipe.platform} url={sourceUrl} />}
+      <Text
+        variant="secondary"
+        color="textSecondary"
+        style={layoutStyles.shrink}>
         {facts.join(' · ')}
       </Text>
     </View>
@@ -64,11 +48,5 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: spacing.md,
     minHeight: sizes.touchTarget - spacing.sm,
-  },
-  link: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    minHeight: sizes.touchTarget - 2 * spacing.sm,
   },
 });

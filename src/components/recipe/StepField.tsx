@@ -54,6 +54,7 @@ export function StepField({
         control={control}
         name={`steps.${index}.text`}
         multiline
+        height={76}
         isLabelHidden
         label={t('recipes.edit.step', { position })}
         placeholder={t('recipes.edit.stepPlaceholder')}

@@ -1,15 +1,8 @@
 import React from 'react';
-import { View } from 'react-native';
 
 import type { Food, FridgeCategory } from '../../services/types';
-import {
-  createStyles,
-  isIllustrationName,
-  radius,
-  sizes,
-  type IllustrationName,
-} from '../../theme';
-import { Illustration } from './Illustration';
+import { isIllustrationName, type IllustrationName } from '../../theme';
+import { IllustrationTile } from './IllustrationTile';
 
 const ILLUSTRATION_BY_CATEGORY: Record<FridgeCategory, IllustrationName> = {
   produce: 'leafyGreen',
@@ -36,21 +29,5 @@ export function FoodTile({
   food: Food | undefined;
   category?: FridgeCategory;
 }) {
-  const styles = useStyles();
-  return (
-    <View style={styles.tile}>
-      <Illustration name={getFoodIllustration(food, category)} size={26} />
-    </View>
-  );
+  return <IllustrationTile name={getFoodIllustration(food, category)} />;
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  tile: {
-    width: sizes.tile,
-    height: sizes.tile,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.tile,
-    backgroundColor: colors.surfaceVariant,
-  },
-}));

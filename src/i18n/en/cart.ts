@@ -70,7 +70,7 @@ export const cart = {
     stop: 'Finish',
     remaining_one: '{{count}} item left at {{retailer}}',
     remaining_other: '{{count}} items left at {{retailer}}',
-    unfinished: 'Finish your {{retailer}} shop',
+    unfinished: 'Finish shopping at {{retailer}}',
     resume: 'Continue',
     doneTitle_one: '{{count}} item opened',
     doneTitle_other: '{{count}} items opened',

@@ -1,6 +1,7 @@
 export const diary = {
   title: 'Diary',
   add: 'Log a dish',
+  logDish: 'Log a dish',
   saved: 'Saved to your diary',
   deleted: 'Entry deleted',
   goToToday: 'Go to today',
@@ -9,7 +10,7 @@ export const diary = {
   cookedCount_other: '{{count}} dishes cooked',
   timesCooked_one: 'Once',
   timesCooked_other: '{{count}} times',
-  lastCookedOn: 'Last {{date}}',
+  lastCookedOn: 'Last on {{date}}',
   views: { calendar: 'Calendar', photos: 'Photos', cookbook: 'My cookbook' },
   visibility: { private: 'Only me', public: 'Public', hidden: 'Hidden' },
   empty: {

@@ -2,7 +2,6 @@ export const imports = {
   prompt: 'What are we cooking?',
   sourcesHint: 'Shorts · Reels · TikTok · blogs. Always free.',
   link: 'Recipe link',
-  linkPlaceholder: 'Paste a link',
   paste: 'Paste',
   clipboardEmpty: 'Copy a link first, then tap Paste.',
   submit: 'Import',
@@ -11,6 +10,20 @@ export const imports = {
   uploading: 'Uploading',
   enterManually: 'Enter manually',
   writeOwn: 'Write one',
+  guide: {
+    share: {
+      title: 'Share it to Sokuri',
+      body: 'On YouTube, Instagram or TikTok, tap Share and choose Sokuri.',
+    },
+    copy: {
+      title: 'Or copy its link',
+      body: 'Tap Share, then Copy link, and paste it above.',
+    },
+    photo: {
+      title: 'Have it on paper?',
+      body: 'A photo of a cookbook page or a screenshot works too.',
+    },
+  },
   recent: 'Recent imports',
   history: 'History',
   untitled: 'New recipe',
@@ -29,10 +42,10 @@ export const imports = {
   progressTitle: 'Importing',
   failedHeader: 'Import',
   stages: {
-    queued: 'Got it',
-    fetching: 'Fetch the source',
-    transcribing: 'Listen to and read the video',
-    extracting: 'Organize ingredients and steps',
+    queued: 'Request received',
+    fetching: 'Opening the source',
+    transcribing: 'Watching the video',
+    extracting: 'Writing up the recipe',
     done: 'Ready to cook',
   },
   stageHints: {
@@ -42,9 +55,8 @@ export const imports = {
     extracting: 'Counting the calories too',
   },
   stageComplete: '{{stage}}, complete',
-  continueLater: 'I’ll do something else',
-  offlineProgress: 'You’re offline. The import goes on without you.',
-  openRecipe: 'Open the recipe',
+  continueLater: 'Continue in the background',
+  offlineProgress: 'You’re offline. The import continues on our side.',
   failures: {
     no_recipe: {
       title: 'Couldn’t find a recipe here',
@@ -99,7 +111,7 @@ export const imports = {
     'Copy the caption, comment or post that has the ingredients and steps.',
   recipeText: 'Recipe text',
   textExample:
-    'Ingredients\n2 eggs\n1 tbsp soy sauce\n\nSteps\n1. Beat the eggs…',
+    'For example:\n\nIngredients\n2 eggs\n1 tbsp soy sauce\n\nSteps\n1. Beat the eggs…',
   textRequired: 'Paste the recipe’s text.',
   makeRecipe: 'Make it a recipe',
   emptyTitle: 'No imports yet',

@@ -36,14 +36,12 @@ export const profile = {
   deleteConfirm: 'Delete all',
   activity: {
     title: 'Activity history',
-    summary: 'Posts, feedback',
     imports: 'Imports',
     posts: 'Posts',
     likes: 'Likes',
     feedback: 'Feedback',
     noPostsTitle: 'No posts yet',
     noPostsMessage: 'Diary entries that you share to the feed are listed here.',
-    writeEntry: 'Record a dish',
   },
   feedback: {
     send: 'Send feedback',
@@ -115,7 +113,7 @@ export const profile = {
     },
   },
   credits: {
-    title: 'Data credits and licences',
+    title: 'Data credits and licenses',
     rda: {
       title: 'Korean food composition',
       body: 'Source: Rural Development Administration (농촌진흥청), National Standard Food Composition Database 10.4. Korea Open Government License, Type 1.',
@@ -142,7 +140,7 @@ export const profile = {
     },
     software: {
       title: 'Open-source software',
-      body: 'Built with React Native, Django and many other open-source projects, each under its own licence.',
+      body: 'Built with React Native, Django and many other open-source projects, each under its own license.',
     },
   },
 };

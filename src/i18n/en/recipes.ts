@@ -43,8 +43,7 @@ export const recipes = {
   servings_other: '{{count}} servings',
   fewerServings: 'Fewer servings',
   moreServings: 'More servings',
-  servingsEstimated:
-    'The source gives no servings, so this is our estimate. How many does it make?',
+  servingsEstimated: 'We estimated the servings. How many does it make?',
   startCooking: 'Cook',
   allAtHand: 'Ready to cook',
   someAtHand: '{{atHandCount}} of {{totalCount}} at hand',
@@ -85,6 +84,7 @@ export const recipes = {
     newTitle: 'New recipe',
     editTitle: 'Edit recipe',
     title: 'Dish name',
+    titlePlaceholder: 'Mom’s kimchi stew',
     titleRequired: 'Enter the name of the dish.',
     servings: 'Makes',
     ingredients: 'Ingredients',

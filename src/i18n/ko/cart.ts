@@ -81,7 +81,7 @@ export const cart: Korean<typeof source> = {
     title: '선호 브랜드',
     clearFor: '{{name}} 브랜드 해제',
     emptyTitle: '아직 고른 브랜드가 없어요',
-    emptyMessage: '장보기에서 브랜드를 고르면 다음에도 기억해 둘게요.',
+    emptyMessage: '장보기에서 브랜드를 고르면\n다음에도 기억해 둘게요.',
     browseRecipes: '레시피에서 장보기',
   },
 };

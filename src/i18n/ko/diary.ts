@@ -4,6 +4,7 @@ import type { Korean } from '../types';
 export const diary: Korean<typeof source> = {
   title: '요리일기',
   add: '기록하기',
+  logDish: '요리 기록하기',
   saved: '요리일기에 저장했어요',
   deleted: '기록을 삭제했어요',
   goToToday: '오늘로 가기',

@@ -5,7 +5,6 @@ export const imports: Korean<typeof source> = {
   prompt: '어떤 요리를 담을까요?',
   sourcesHint: '쇼츠 · 릴스 · 틱톡 · 블로그, 분석은 언제나 무료',
   link: '레시피 링크',
-  linkPlaceholder: '링크 붙여넣기',
   paste: '붙여넣기',
   clipboardEmpty: '링크를 먼저 복사한 뒤 붙여넣어 주세요.',
   submit: '담기',
@@ -14,6 +13,20 @@ export const imports: Korean<typeof source> = {
   uploading: '올리는 중',
   enterManually: '직접 입력',
   writeOwn: '직접 입력',
+  guide: {
+    share: {
+      title: '보던 영상에서 바로 담기',
+      body: '유튜브, 인스타그램, 틱톡에서 ‘공유’를 누르고 소쿠리를 골라 주세요.',
+    },
+    copy: {
+      title: '링크를 복사해서 담기',
+      body: '‘공유’에서 ‘링크 복사’를 누른 뒤 위에 붙여넣어 주세요.',
+    },
+    photo: {
+      title: '사진으로 담기',
+      body: '요리책을 찍은 사진이나 캡처한 화면도 레시피로 정리해 드려요.',
+    },
+  },
   recent: '최근 가져오기',
   history: '내역 보기',
   untitled: '새 레시피',
@@ -47,7 +60,6 @@ export const imports: Korean<typeof source> = {
   stageComplete: '{{stage}}, 완료',
   continueLater: '다른 일 하고 있을게요',
   offlineProgress: '오프라인이어도 가져오기는 계속돼요.',
-  openRecipe: '레시피 보기',
   failures: {
     no_recipe: {
       title: '여기서는 레시피를 찾지 못했어요',
@@ -96,7 +108,8 @@ export const imports: Korean<typeof source> = {
   pasteTextInstead: '레시피 글을 대신 붙여넣기',
   pasteTextHint: '재료와 만드는 법이 적힌 설명, 댓글, 본문을 복사해 주세요.',
   recipeText: '레시피 글',
-  textExample: '재료\n달걀 2개\n간장 1큰술\n\n만드는 법\n1. 달걀을 풀어요…',
+  textExample:
+    '예시\n\n재료\n달걀 2개\n간장 1큰술\n\n만드는 법\n1. 달걀을 풀어요…',
   textRequired: '레시피 글을 붙여넣어 주세요.',
   makeRecipe: '레시피로 정리하기',
   emptyTitle: '아직 가져온 레시피가 없어요',

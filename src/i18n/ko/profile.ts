@@ -36,14 +36,12 @@ export const profile: Korean<typeof source> = {
   deleteConfirm: '모두 삭제',
   activity: {
     title: '활동 내역',
-    summary: '가져오기 · 게시물 · 의견',
     imports: '가져오기',
     posts: '게시물',
     likes: '좋아요',
     feedback: '의견',
     noPostsTitle: '아직 공개한 기록이 없어요',
     noPostsMessage: '피드에 공개한 요리 기록이 여기에 모여요.',
-    writeEntry: '요리 기록하기',
   },
   feedback: {
     send: '의견 보내기',

@@ -7,13 +7,14 @@ import {
   type BrandSubject,
 } from '../../components/cart/BrandSheet';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { PullPlaceholder } from '../../components/feedback/PullPlaceholder';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { SyncBanner } from '../../components/feedback/SyncBanner';
 import { CardList } from '../../components/layout/CardList';
 import { StackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { useProfile } from '../../hooks/useProfile';
-import { usePullState, useRecords } from '../../hooks/useRecords';
+import { useRecords } from '../../hooks/useRecords';
 import type { MainScreenProps } from '../../navigation/types';
 import { sortByKey } from '../../utils/sortByKey';
 
@@ -22,22 +23,23 @@ export function BrandPreferencesScreen({
 }: MainScreenProps<'BrandPreferences'>) {
   const { t } = useTranslation();
   const { preferredRetailer } = useProfile();
-  const { isFirstPull } = usePullState('brand-prefs');
   const prefs = sortByKey(useRecords('brand-prefs'), ({ ingredientName }) =>
     ingredientName.toLowerCase(),
   );
   const [subject, setSubject] = useState<BrandSubject>();
 
   const emptyState = (
-    <EmptyState
-      illustration="tag"
-      title={t('cart.preferences.emptyTitle')}
-      message={t('cart.preferences.emptyMessage')}
-      action={{
-        label: t('cart.preferences.browseRecipes'),
-        onPress: () => navigation.navigate('MyRecipes'),
-      }}
-    />
+    <PullPlaceholder entity="brand-prefs" skeleton={<Skeleton count={4} />}>
+      <EmptyState
+        illustration="tag"
+        title={t('cart.preferences.emptyTitle')}
+        message={t('cart.preferences.emptyMessage')}
+        action={{
+          label: t('cart.preferences.browseRecipes'),
+          onPress: () => navigation.navigate('MyRecipes'),
+        }}
+      />
+    </PullPlaceholder>
   );
 
   return (
@@ -47,7 +49,7 @@ export function BrandPreferencesScreen({
       <CardList
         items={prefs}
         renderCard={pref => <BrandPrefRow pref={pref} onChange={setSubject} />}
-        emptyState={isFirstPull ? <Skeleton count={4} /> : emptyState}
+        emptyState={emptyState}
       />
       {subject && (
         <BrandSheet

@@ -7,7 +7,7 @@ import { CookStep } from '../../components/cook/CookStep';
 import { StepProgress } from '../../components/cook/StepProgress';
 import { TimerChip } from '../../components/cook/TimerChip';
 import { Button } from '../../components/forms/Button';
-import { ChipRow } from '../../components/forms/Chip';
+import { ChipRow } from '../../components/forms/ChipRow';
 import { StackHeader } from '../../components/layout/Header';
 import { Footer, Screen } from '../../components/layout/Screen';
 import { MissingRecipe } from '../../components/recipe/MissingRecipe';

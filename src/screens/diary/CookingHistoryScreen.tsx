@@ -2,12 +2,14 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EntryList } from '../../components/diary/EntryList';
+import { DiaryEntryCard } from '../../components/diary/DiaryEntryCard';
 import { HistorySummary } from '../../components/diary/HistorySummary';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SyncBanner } from '../../components/feedback/SyncBanner';
 import { Button } from '../../components/forms/Button';
+import { CardList } from '../../components/layout/CardList';
 import { StackHeader } from '../../components/layout/Header';
+import { layoutStyles } from '../../components/layout/layoutStyles';
 import { Footer, Screen } from '../../components/layout/Screen';
 import { MissingRecipe } from '../../components/recipe/MissingRecipe';
 import { Text } from '../../components/ui/Text';
@@ -32,8 +34,9 @@ export function CookingHistoryScreen({
     <Screen>
       <StackHeader title={t('diary.history.title')} />
       <SyncBanner entity="diary-entries" />
-      <EntryList
-        entries={entries ?? []}
+      <CardList
+        items={entries ?? []}
+        renderCard={entry => <DiaryEntryCard entry={entry} />}
         header={
           <View style={styles.header}>
             <Text role="heading" variant="title">
@@ -52,12 +55,12 @@ export function CookingHistoryScreen({
           variant="secondary"
           label={t('diary.openRecipe')}
           onPress={() => navigation.navigate('RecipeDetail', { recipeId })}
-          style={styles.action}
+          style={layoutStyles.sharedButton}
         />
         <Button
           label={t('recipes.cookedThis')}
           onPress={() => navigation.navigate('DiaryEntry', { recipeId })}
-          style={styles.action}
+          style={layoutStyles.sharedButton}
         />
       </Footer>
     </Screen>
@@ -66,5 +69,4 @@ export function CookingHistoryScreen({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.lg },
-  action: { flex: 1, paddingHorizontal: spacing.sm },
 });

@@ -5,12 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import { Cookbook } from '../../components/diary/Cookbook';
 import { DiaryCalendar } from '../../components/diary/DiaryCalendar';
 import { PhotoGrid } from '../../components/diary/PhotoGrid';
+import { PullPlaceholder } from '../../components/feedback/PullPlaceholder';
 import { Skeleton, SkeletonBlock } from '../../components/feedback/Skeleton';
 import { SyncBanner } from '../../components/feedback/SyncBanner';
-import { FloatingButton } from '../../components/forms/FloatingButton';
+import {
+  FLOATING_BUTTON_CLEARANCE,
+  FloatingButton,
+} from '../../components/forms/FloatingButton';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { TabHeader } from '../../components/layout/Header';
 import { Screen, ScrollBody } from '../../components/layout/Screen';
+import { SplitCardSkeleton } from '../../components/recipe/SplitCard';
 import { useDiaryEntries } from '../../hooks/useDiary';
 import { usePullState } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
@@ -24,7 +29,7 @@ export function DiaryScreen() {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const entries = useDiaryEntries();
-  const { isFirstPull } = usePullState('diary-entries');
+  const { isFirstPull, hasFirstPullFailed } = usePullState('diary-entries');
   const today = useToday();
   const [view, setView] = useState<(typeof VIEWS)[number]>('calendar');
   // Null follows `today` across midnight.
@@ -59,7 +64,18 @@ export function DiaryScreen() {
           onChange={setView}
         />
       </View>
-      {isFirstPull ? <DiarySkeleton /> : contentByView[view]}
+      {isFirstPull || hasFirstPullFailed ? (
+        <ScrollBody contentContainerStyle={styles.placeholder}>
+          <PullPlaceholder
+            entity="diary-entries"
+            skeleton={
+              view === 'cookbook' ? <SplitCardSkeleton /> : <MonthSkeleton />
+            }
+          />
+        </ScrollBody>
+      ) : (
+        contentByView[view]
+      )}
       <FloatingButton
         label={t('diary.add')}
         onPress={() => navigation.navigate('DiaryEntry', { cookedOn })}
@@ -68,19 +84,20 @@ export function DiaryScreen() {
   );
 }
 
-function DiarySkeleton() {
+function MonthSkeleton() {
   return (
-    <ScrollBody contentContainerStyle={styles.skeleton}>
-      <Skeleton>
-        <SkeletonBlock height={24} width="40%" />
-        <SkeletonBlock height={300} borderRadius={radius.card} />
-        <SkeletonBlock height={96} borderRadius={radius.card} />
-      </Skeleton>
-    </ScrollBody>
+    <Skeleton>
+      <SkeletonBlock height={24} width="40%" />
+      <SkeletonBlock height={300} borderRadius={radius.card} />
+      <SkeletonBlock height={96} borderRadius={radius.card} />
+    </Skeleton>
   );
 }
 
 const styles = StyleSheet.create({
   views: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
-  skeleton: { paddingTop: spacing.sm },
+  placeholder: {
+    paddingTop: spacing.sm,
+    paddingBottom: FLOATING_BUTTON_CLEARANCE,
+  },
 });

@@ -2,6 +2,7 @@ import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { PullPlaceholder } from '../../components/feedback/PullPlaceholder';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { SyncBanner } from '../../components/feedback/SyncBanner';
 import { FloatingButton } from '../../components/forms/FloatingButton';
@@ -16,13 +17,14 @@ import {
 import { FridgeList } from '../../components/fridge/FridgeList';
 import { TabHeader } from '../../components/layout/Header';
 import { Screen, ScrollBody } from '../../components/layout/Screen';
-import { usePullState, useRecords } from '../../hooks/useRecords';
+import { useRecords } from '../../hooks/useRecords';
+import { useMainNavigation } from '../../navigation/types';
 import { spacing } from '../../theme';
 
 export function FridgeScreen() {
   const { t } = useTranslation();
   const items = useRecords('fridge-items');
-  const { isFirstPull } = usePullState('fridge-items');
+  const navigation = useMainNavigation();
   // Null while the search field is hidden.
   const [query, setQuery] = useState<string | null>(null);
   const [sheet, setSheet] = useState<Omit<FridgeItemSheetProps, 'onClose'>>();
@@ -39,15 +41,21 @@ export function FridgeScreen() {
             onPress={() => setQuery(isSearching ? null : '')}
           />
         )}
+        <IconButton
+          icon="cart-outline"
+          label={t('cart.title')}
+          onPress={() => navigation.navigate('CartBuilder')}
+        />
       </TabHeader>
       <SyncBanner entity="fridge-items" />
-      {isFirstPull && (
+      {!hasItems && (
         <ScrollBody>
-          <Skeleton count={6} />
+          <PullPlaceholder
+            entity="fridge-items"
+            skeleton={<Skeleton count={8} />}>
+            <EmptyFridge onAdd={initialName => setSheet({ initialName })} />
+          </PullPlaceholder>
         </ScrollBody>
-      )}
-      {!isFirstPull && !hasItems && (
-        <EmptyFridge onAdd={initialName => setSheet({ initialName })} />
       )}
       {hasItems && (
         <>

@@ -3,23 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ResumeShoppingBanner } from '../../components/cart/ResumeShoppingBanner';
-import { EmptyState } from '../../components/feedback/EmptyState';
+import { PullPlaceholder } from '../../components/feedback/PullPlaceholder';
 import { SyncBanner } from '../../components/feedback/SyncBanner';
 import { IconButton } from '../../components/forms/IconButton';
+import { FirstRecipeGuide } from '../../components/imports/FirstRecipeGuide';
 import { ImportCard } from '../../components/imports/ImportCard';
 import { RecentImports } from '../../components/imports/RecentImports';
 import { TabHeader } from '../../components/layout/Header';
 import { Screen, ScrollBody } from '../../components/layout/Screen';
 import { SectionHeader } from '../../components/layout/SectionHeader';
-import {
-  RecipeCard,
-  RecipeCardSkeleton,
-} from '../../components/recipe/RecipeCard';
+import { RecipeCard } from '../../components/recipe/RecipeCard';
+import { SplitCardSkeleton } from '../../components/recipe/SplitCard';
 import { Avatar } from '../../components/ui/Avatar';
 import { Touchable } from '../../components/ui/Touchable';
 import { useProfile } from '../../hooks/useProfile';
 import { useRecipes } from '../../hooks/useRecipes';
-import { usePullState } from '../../hooks/useRecords';
 import { useMainNavigation } from '../../navigation/types';
 import { spacing } from '../../theme';
 
@@ -30,7 +28,6 @@ export function HomeScreen() {
   const navigation = useMainNavigation();
   const { displayName } = useProfile();
   const recipes = useRecipes();
-  const { isFirstPull } = usePullState('recipes');
   return (
     <Screen>
       <TabHeader title={t('common.appName')} color="primaryText">
@@ -53,17 +50,11 @@ export function HomeScreen() {
         <ImportCard />
         <ResumeShoppingBanner />
         <RecentImports />
-        {isFirstPull && <RecipeCardSkeleton />}
-        {!isFirstPull && recipes.length === 0 && (
-          <EmptyState
-            isCompact
-            illustration="stew"
-            gradient="butter"
-            title={t('recipes.emptyTitle')}
-            message={t('recipes.emptyMessage')}
-          />
-        )}
-        {recipes.length > 0 && (
+        {recipes.length === 0 ? (
+          <PullPlaceholder entity="recipes" skeleton={<SplitCardSkeleton />}>
+            <FirstRecipeGuide />
+          </PullPlaceholder>
+        ) : (
           <View>
             <SectionHeader
               title={t('recipes.myRecipes')}

@@ -3,8 +3,7 @@ import React, { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/feedback/Banner';
-import { ErrorState } from '../../components/feedback/ErrorState';
-import { Skeleton } from '../../components/feedback/Skeleton';
+import { QueryPlaceholder } from '../../components/feedback/QueryPlaceholder';
 import { Button } from '../../components/forms/Button';
 import { ImportFailure } from '../../components/imports/ImportFailure';
 import { ImportPreview } from '../../components/imports/ImportPreview';
@@ -67,12 +66,7 @@ export function ImportProgressScreen({
             <ImportStages job={job} />
           </>
         )}
-        {!job &&
-          (query.isLoading ? (
-            <Skeleton count={5} />
-          ) : (
-            <ErrorState error={query.error} onRetry={query.refetch} />
-          ))}
+        {!job && <QueryPlaceholder query={query} />}
       </ScrollBody>
       <Footer>
         <Button

@@ -10,10 +10,12 @@ import { StackHeader } from '../../components/layout/Header';
 import { layoutStyles } from '../../components/layout/layoutStyles';
 import { Footer, Screen, ScrollBody } from '../../components/layout/Screen';
 import { ConfirmDialog } from '../../components/modals/ConfirmDialog';
+import { SourceLink } from '../../components/recipe/SourceLink';
 import { Text } from '../../components/ui/Text';
 import { useDevice } from '../../device/DeviceServices';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useStartImport } from '../../hooks/useImportQueue';
+import { useImportJobs } from '../../hooks/useImports';
 import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
 import type { MainScreenProps } from '../../navigation/types';
 import { limits } from '../../services/limits';
@@ -27,6 +29,8 @@ export function PasteTextScreen({
   const { clipboard } = useDevice();
   const getErrorMessage = useErrorMessage();
   const startImport = useStartImport();
+  const failedJobId = route.params?.failedJobId;
+  const failedJob = useImportJobs().jobs?.find(job => job.id === failedJobId);
   const schema = object({
     text: createTextSchema(t, limits.CreateImportRequest.text.maxLength)
       .trim()
@@ -51,7 +55,7 @@ export function PasteTextScreen({
 
   const importText = handleSubmit(({ text }) =>
     startImport.mutate(
-      { text, failedJobId: route.params?.failedJobId },
+      { text, failedJobId },
       {
         onSuccess(job) {
           allowLeaving();
@@ -68,6 +72,9 @@ export function PasteTextScreen({
       <StackHeader leading="close" title={t('imports.pasteText')} />
       <ScrollBody>
         <Text color="textSecondary">{t('imports.pasteTextHint')}</Text>
+        {failedJob?.sourceUrl && (
+          <SourceLink platform={failedJob.platform} url={failedJob.sourceUrl} />
+        )}
         <FormTextField
           control={control}
           name="text"

@@ -2,6 +2,7 @@ import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { PullPlaceholder } from '../../components/feedback/PullPlaceholder';
 import { SyncBanner } from '../../components/feedback/SyncBanner';
 import { Button } from '../../components/forms/Button';
 import { TabHeader } from '../../components/layout/Header';
@@ -34,6 +35,7 @@ export function PlanScreen() {
   const [openSlot, setOpenSlot] = useState<SlotPosition | null>(null);
 
   const isLoading = slotPull.isFirstPull || recipePull.isFirstPull;
+  const isPlanKnown = !isLoading && !slotPull.hasFirstPullFailed;
   const week = selectedWeek ?? today;
   const weekDates = getWeekDates(week);
   const weekMeals = filterByDates(usePlannedMeals(), weekDates);
@@ -55,6 +57,13 @@ export function PlanScreen() {
     />
   );
 
+  const grid = (
+    <WeekGrid
+      week={week}
+      renderSlot={isLoading ? () => <SlotCellSkeleton /> : renderSlot}
+    />
+  );
+
   return (
     <Screen>
       <TabHeader title={t('common.tabs.Plan')}>
@@ -62,19 +71,18 @@ export function PlanScreen() {
       </TabHeader>
       <SyncBanner entity="plan-slots" />
       <ScrollView aria-busy={isLoading} contentContainerStyle={styles.body}>
-        <WeekGrid
-          week={week}
-          renderSlot={isLoading ? () => <SlotCellSkeleton /> : renderSlot}
-        />
+        <PullPlaceholder entity="plan-slots" skeleton={grid}>
+          {grid}
+        </PullPlaceholder>
       </ScrollView>
       <View style={styles.footer}>
-        {weekMeals.length === 0 && !isLoading ? (
+        {weekMeals.length === 0 && isPlanKnown ? (
           <EmptyWeekNotice />
         ) : (
           <Button
             icon="cart-outline"
             label={t(isCurrentWeek ? 'plan.shopWeek' : 'plan.shopOtherWeek')}
-            isDisabled={isLoading}
+            isDisabled={!isPlanKnown}
             onPress={shopWeek}
             style={layoutStyles.fill}
           />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StackHeader } from '../../components/layout/Header';
 import { Screen, ScrollBody } from '../../components/layout/Screen';
-import { TextSection } from '../../components/profile/TextSection';
+import { TextSection } from '../../components/layout/TextSection';
 
 const SECTIONS = [
   { name: 'rda', illustration: 'rice' },

@@ -21,12 +21,17 @@ export function ProfileScreen({ navigation }: MainScreenProps<'Profile'>) {
           <ListRow
             icon="history"
             label={t('profile.activity.title')}
-            value={t('profile.activity.summary')}
+
             onPress={() => navigation.navigate('Activity')}
           />
         </Card>
         <SettingsCard />
         <Card>
+          <ListRow
+            icon="message-text-outline"
+            label={t('profile.feedback.send')}
+            onPress={() => navigation.navigate('Feedback')}
+          />
           <ListRow
             icon="lock-outline"
             label={t('profile.privacy.title')}

@@ -5,20 +5,19 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/feedback/Banner';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SyncBanner } from '../../components/feedback/SyncBanner';
-import { Chip, ChipRow } from '../../components/forms/Chip';
+import { Chip } from '../../components/forms/Chip';
+import { ChipRow } from '../../components/forms/ChipRow';
 import { IconButton } from '../../components/forms/IconButton';
 import { SearchField } from '../../components/forms/SearchField';
 import { CardList } from '../../components/layout/CardList';
 import { StackHeader } from '../../components/layout/Header';
 import { layoutStyles } from '../../components/layout/layoutStyles';
 import { Screen } from '../../components/layout/Screen';
-import {
-  RecipeCard,
-  RecipeCardSkeleton,
-} from '../../components/recipe/RecipeCard';
+import { NoRecipes } from '../../components/recipe/NoRecipes';
+import { RecipeCard } from '../../components/recipe/RecipeCard';
 import { useFridgeStock } from '../../hooks/useFridgeStock';
 import { useRecipes } from '../../hooks/useRecipes';
-import { usePullState, useRecords } from '../../hooks/useRecords';
+import { useRecords } from '../../hooks/useRecords';
 import type { MainScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import {
@@ -37,7 +36,6 @@ export function MyRecipesScreen({
   const recipes = useRecipes();
   const stock = useFridgeStock();
   const fridgeItems = useRecords('fridge-items');
-  const { isFirstPull } = usePullState('recipes');
   const [query, setQuery] = useState('');
   const [sortOrder, setSortOrder] = useState<RecipeSortOrder>(
     fridgeItemIds ? 'atHand' : 'newest',
@@ -71,15 +69,7 @@ export function MyRecipesScreen({
 
   const emptyState =
     recipes.length === 0 ? (
-      <EmptyState
-        illustration="basket"
-        title={t('recipes.emptyTitle')}
-        message={t('recipes.emptyMessage')}
-        action={{
-          label: t('recipes.addRecipe'),
-          onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
-        }}
-      />
+      <NoRecipes />
     ) : (
       <EmptyState
         illustration="search"
@@ -138,7 +128,7 @@ export function MyRecipesScreen({
         key={sortOrder}
         items={shownRecipes}
         renderCard={recipe => <RecipeCard recipe={recipe} />}
-        emptyState={isFirstPull ? <RecipeCardSkeleton /> : emptyState}
+        emptyState={emptyState}
       />
     </Screen>
   );

@@ -2,11 +2,11 @@ import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ShareRecipeButton } from '../../components/cook/ShareRecipeButton';
 import { RecipeReviews } from '../../components/feed/RecipeReviews';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Button } from '../../components/forms/Button';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
+import { layoutStyles } from '../../components/layout/layoutStyles';
 import { Footer, Screen } from '../../components/layout/Screen';
 import { AddToPlanButton } from '../../components/plan/AddToPlanButton';
 import { HeroLayout } from '../../components/recipe/HeroLayout';
@@ -17,6 +17,7 @@ import { RecipeMenu } from '../../components/recipe/RecipeMenu';
 import { RecipeNotices } from '../../components/recipe/RecipeNotices';
 import { RecipeSummary } from '../../components/recipe/RecipeSummary';
 import { ServingsStepper } from '../../components/recipe/ServingsStepper';
+import { ShareRecipeButton } from '../../components/recipe/ShareRecipeButton';
 import { StepList } from '../../components/recipe/StepList';
 import { useFridgeStock } from '../../hooks/useFridgeStock';
 import { useRecord, useRecords, useSyncStatus } from '../../hooks/useRecords';
@@ -133,7 +134,7 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
           onPress={() =>
             navigation.navigate('DiaryEntry', { recipeId: recipe.id })
           }
-          style={styles.footerButton}
+          style={layoutStyles.sharedButton}
         />
         <Button
           icon="cart-outline"
@@ -145,7 +146,7 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
           onPress={() =>
             navigation.navigate('CartBuilder', { recipes: [selection] })
           }
-          style={styles.footerButton}
+          style={layoutStyles.sharedButton}
         />
       </Footer>
     </Screen>
@@ -161,5 +162,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   cookButton: { paddingRight: spacing.lg, borderRadius: radius.pill },
-  footerButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

@@ -15,7 +15,7 @@ export function RecipeEditScreen({
   navigation,
   route,
 }: MainScreenProps<'RecipeEdit'>) {
-  const { recipeId, failedJob } = route.params ?? {};
+  const { recipeId, failedJob, shouldFocusReview } = route.params ?? {};
   const { t } = useTranslation();
   const showToast = useToast();
   const { saveRecord } = useRecordActions('recipes');
@@ -56,6 +56,7 @@ export function RecipeEditScreen({
       />
       <RecipeForm
         initialContent={initialRecipe}
+        shouldFocusReview={shouldFocusReview}
         onSave={saveContent}
         onSaved={leaveEditor}
       />

@@ -1,14 +1,8 @@
 import React from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import {
-  createStyles,
-  radius,
-  sizes,
-  spacing,
-  type IllustrationName,
-} from '../../theme';
-import { Illustration } from '../ui/Illustration';
+import { spacing, type IllustrationName } from '../../theme';
+import { IllustrationTile } from '../ui/IllustrationTile';
 import { Text } from '../ui/Text';
 
 interface TextSectionProps {
@@ -18,12 +12,9 @@ interface TextSectionProps {
 }
 
 export function TextSection({ illustration, title, body }: TextSectionProps) {
-  const styles = useStyles();
   return (
     <View style={styles.section}>
-      <View style={styles.tile}>
-        <Illustration name={illustration} size={26} />
-      </View>
+      <IllustrationTile name={illustration} />
       <View style={styles.texts}>
         <Text role="heading" variant="bodyStrong">
           {title}
@@ -36,20 +27,12 @@ export function TextSection({ illustration, title, body }: TextSectionProps) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   section: {
     flexDirection: 'row',
     gap: spacing.md,
     paddingVertical: spacing.xs,
   },
-  tile: {
-    width: sizes.tile,
-    height: sizes.tile,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.tile,
-    backgroundColor: colors.surfaceVariant,
-  },
   texts: { flex: 1, gap: spacing.xs },
   body: { fontSize: 15, lineHeight: 22 },
-}));
+});

@@ -1,0 +1,44 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import React, { type Ref } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '../../theme';
+
+type VirtualListProps<Item> = Omit<
+  FlashListProps<Item>,
+  'contentContainerStyle'
+> & {
+  /** The room after the last item. By default it clears the home indicator. */
+  paddingBottom?: number;
+  paddingHorizontal?: number;
+  ref?: Ref<FlashListRef<Item>>;
+};
+
+/** A FlashList with the gutter. It fills the remaining height, so that an EmptyState is centred in it. */
+export function VirtualList<Item>({
+  paddingBottom,
+  paddingHorizontal = spacing.gutter,
+  ...props
+}: VirtualListProps<Item>) {
+  const insets = useSafeAreaInsets();
+  return (
+    <FlashList
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{
+        ...styles.content,
+        paddingHorizontal,
+        paddingBottom: paddingBottom ?? insets.bottom + spacing.md,
+      }}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });
