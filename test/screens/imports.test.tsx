@@ -77,7 +77,7 @@ test('a server event advances the stages', async () => {
   await act(() => device.network.announceTopic('imports'));
   await advanceTime(100);
 
-  expect(screen.getByLabelText('Listen to and read the video')).toBeBusy();
+  expect(screen.getByLabelText('Watching the video')).toBeBusy();
 });
 
 test('without a socket, polling finds the finished import and opens its recipe', async () => {

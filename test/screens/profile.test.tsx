@@ -77,19 +77,17 @@ test('shows the status of each permission', async () => {
 test('credits the Rural Development Administration', async () => {
   await openProfile();
 
-  await pressButton('Data credits and licences');
+  await pressButton('Data credits and licenses');
 
   expect(screen.getByText(/농촌진흥청/)).toBeOnTheScreen();
 });
 
 test('the activity history lists imports', async () => {
   const server = new FakeServer();
-  server.mock
-    .onGet('/imports')
-    .reply(200, {
-      results: [buildImportJob({ title: '비빔국수', status: 'done' })],
-      nextCursor: null,
-    });
+  server.mock.onGet('/imports').reply(200, {
+    results: [buildImportJob({ title: '비빔국수', status: 'done' })],
+    nextCursor: null,
+  });
   await openProfile({ server });
 
   await pressButton(/^Activity history/);

@@ -1,12 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import React, { useEffect, useRef, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PagedList } from '../../hooks/usePagedList';
 import { spacing, useTheme } from '../../theme';
 import { layoutStyles } from '../layout/layoutStyles';
+import { VirtualList } from '../layout/VirtualList';
 import {
   ListPlaceholder,
   LoadMoreButton,
@@ -30,7 +30,6 @@ export function PagedListView<Item extends { id: string }>({
   emptyState,
 }: PagedListViewProps<Item>) {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<Item>>(null);
   const isAtTop = useRef(true);
   const firstItemId = list.items[0]?.id;
@@ -45,7 +44,7 @@ export function PagedListView<Item extends { id: string }>({
   return (
     <View style={layoutStyles.fill}>
       <StaleListBanner list={list} style={styles.banner} />
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={list.items}
         keyExtractor={item => item.id}
@@ -69,17 +68,12 @@ export function PagedListView<Item extends { id: string }>({
             progressBackgroundColor={colors.surfaceRaised}
           />
         }
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
+
         maintainVisibleContentPosition={{
           autoscrollToTopThreshold: TOP_THRESHOLD,
         }}
         onScroll={({ nativeEvent }) => {
           isAtTop.current = nativeEvent.contentOffset.y <= TOP_THRESHOLD;
-        }}
-        contentContainerStyle={{
-          ...styles.content,
-          paddingBottom: insets.bottom + spacing.md,
         }}
       />
     </View>
@@ -88,5 +82,4 @@ export function PagedListView<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
-  content: { flexGrow: 1, paddingHorizontal: spacing.gutter },
 });

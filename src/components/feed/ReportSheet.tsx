@@ -1,18 +1,16 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useReportPost } from '../../hooks/useModeration';
 import type { ReportReason } from '../../services/feedService';
-import { sizes } from '../../theme';
 import { Button } from '../forms/Button';
 import { FieldError } from '../forms/FieldError';
-import { SelectionMark } from '../forms/SelectionMark';
+import { RadioGroup } from '../forms/RadioGroup';
 import { layoutStyles } from '../layout/layoutStyles';
 import { Sheet } from '../modals/Sheet';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 
 const REASONS: ReportReason[] = [
   'spam',
@@ -53,27 +51,14 @@ export function ReportSheet({
       <Text variant="secondary" color="textSecondary">
         {t('feed.report.message')}
       </Text>
-      <View role="radiogroup">
-        {REASONS.map(reason => (
-          <Touchable
-            key={reason}
-            role="radio"
-            aria-checked={reason === selectedReason}
-            aria-label={t(`feed.report.reasons.${reason}`)}
-            onPress={() => setSelectedReason(reason)}
-            style={[layoutStyles.row, styles.option]}>
-            <Text style={layoutStyles.fill}>
-              {t(`feed.report.reasons.${reason}`)}
-            </Text>
-            <SelectionMark
-              shape="radio"
-              isSelected={reason === selectedReason}
-            />
-          </Touchable>
-        ))}
-      </View>
+      <RadioGroup
+        options={REASONS.map(value => ({
+          value,
+          label: t(`feed.report.reasons.${value}`),
+        }))}
+        value={selectedReason}
+        onChange={setSelectedReason}
+      />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ option: { minHeight: sizes.control } });

@@ -3,7 +3,6 @@ export const feed = {
   emptyTitle: 'No posts yet',
   emptyMessage:
     'Share a dish from your diary, and it will be the first one here.',
-  recordDish: 'Log a dish',
   noMatchTitle: 'No matching posts',
   noMatchMessage: 'Try another dish, or a shorter word.',
   showAll: 'Show all posts',

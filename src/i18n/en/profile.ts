@@ -89,11 +89,11 @@ export const profile = {
     title: 'Privacy',
     stored: {
       title: 'What we store',
-      body: 'Your e-mail address or social sign-in ID, display name and settings, and what you add: recipes, imports, fridge, plan, brands, the searches you open at a retailer, diary, photos, likes, reports, blocks and feedback. Your IP address is used briefly to limit repeated sign-in attempts.',
+      body: 'Your e-mail address, your social sign-in ID if you use one, display name and settings, and what you add: recipes, imports, fridge, plan, brands, the searches you open at a retailer, diary, photos, likes, reports, blocks and feedback. Your IP address is used briefly to limit repeated sign-in attempts.',
     },
     visible: {
       title: 'What others see',
-      body: 'Only diary entries that you make public, with your display name and the linked recipe. Our staff see reported posts and the feedback that you send. Your e-mail address is never shown to other cooks.',
+      body: 'Only diary entries that you make public, with your display name and the linked recipe, including its source link and picture. A recipe imported from a photo shows that photo. Our staff see reported posts and the feedback that you send, with your display name. Your e-mail address is never shown to other cooks.',
     },
     imports: {
       title: 'How imports work',

@@ -5,7 +5,6 @@ export const feed: Korean<typeof source> = {
   search: '요리나 후기 검색',
   emptyTitle: '아직 올라온 요리가 없어요',
   emptyMessage: '요리 기록을 피드에 공개하고 첫 번째 후기를 남겨 보세요.',
-  recordDish: '요리 기록하기',
   noMatchTitle: '검색 결과가 없어요',
   noMatchMessage: '다른 요리나 더 짧은 단어로 찾아보세요.',
   showAll: '전체 피드 보기',

@@ -32,7 +32,7 @@ export function FeedScreen() {
         title={t('feed.emptyTitle')}
         message={t('feed.emptyMessage')}
         action={{
-          label: t('feed.recordDish'),
+          label: t('diary.logDish'),
           icon: 'plus',
           onPress: () => navigation.navigate('DiaryEntry'),
         }}
