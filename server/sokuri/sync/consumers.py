@@ -1,3 +1,4 @@
+import asyncio
 from typing import Any
 
 from channels.db import database_sync_to_async
@@ -10,6 +11,7 @@ from sokuri.accounts.sessions import find_session
 from sokuri.sync.events import get_group_name
 
 UNAUTHENTICATED_CLOSE_CODE = 4401
+AUTHENTICATION_TIMEOUT_SECONDS = 10
 
 
 class UserEventConsumer(AsyncWebsocketConsumer):
@@ -18,14 +20,30 @@ class UserEventConsumer(AsyncWebsocketConsumer):
     The server answers "ready", then sends the name of each topic that changes. Events carry no record content.
     """
 
+    timeout_task: asyncio.Task[None]
+
+    async def connect(self) -> None:
+        self.timeout_task = asyncio.create_task(self.close_after_timeout())
+        await self.accept()
+
+    async def disconnect(self, code: int) -> None:
+        self.timeout_task.cancel()
+
+    async def close_after_timeout(self) -> None:
+        await asyncio.sleep(AUTHENTICATION_TIMEOUT_SECONDS)
+        await self.close(UNAUTHENTICATED_CLOSE_CODE)
+
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
+        if self.groups:
+            return
+        self.timeout_task.cancel()
         session = await authenticate_token(text_data or "")
         if session is None:
             await self.close(UNAUTHENTICATED_CLOSE_CODE)
             return
         group_name = get_group_name(session.user_id)
         # The base class leaves every group in `groups` on disconnect.
-        self.groups = [*(self.groups or []), group_name]
+        self.groups = [group_name]
         await self.channel_layer.group_add(group_name, self.channel_name)
         await self.send("ready")
 

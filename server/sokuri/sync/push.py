@@ -95,14 +95,15 @@ class PushBatch:
 
     def save_record(self, record_id: UUID, data: dict[str, Any], updated_at: datetime) -> None:
         record = self.find_own_record(record_id)
-        if record is None and record_id in self.record_by_id:
-            raise ApiError(ErrorCode.NOT_FOUND, f"id={record_id} does not exist.")
         self.serializer.instance = record
         try:
             values = self.serializer.run_validation(data)
         except DeletedReferenceError:
             self.delete_record(record_id, updated_at)
             return
+        # After validation, so that the reply does not reveal whether another user has a record with a derived id.
+        if record is None and record_id in self.record_by_id:
+            raise ApiError(ErrorCode.NOT_FOUND, f"id={record_id} does not exist.")
         record = record or self.serializer.get_model()(user=self.serializer.context["user"])
         self.serializer.apply_values(record, {**values, "updated_at": updated_at})
         self.writer.save(record)

@@ -1,4 +1,4 @@
-from uuid import uuid4
+from uuid import uuid4, uuid5
 
 import pytest
 
@@ -64,3 +64,17 @@ def test_reference_to_a_photo_of_another_user_is_refused_like_an_unknown_key(oth
     key = MediaFile.objects.create(user=user).key if is_stored else generate_media_key()
 
     assert summarize_result(push_records(other_client, "recipes", build_recipe_body(thumbnailKey=key))) == NOT_FOUND
+
+
+def test_reply_does_not_reveal_whether_another_user_has_a_derived_id(owner_client, other_client, user):
+    preference = {
+        "id": str(uuid5(user.id, "tofu")),
+        "ingredientKey": "tofu",
+        "ingredientName": "두부",
+        "brand": "풀무원",
+        "updatedAt": format_time(0),
+    }
+    result_before = push_records(other_client, "brand-prefs", preference)
+
+    assert push_records(owner_client, "brand-prefs", preference)["rejections"] == []
+    assert push_records(other_client, "brand-prefs", preference) == result_before

@@ -4,6 +4,7 @@ from channels.testing import WebsocketCommunicator
 
 from config.asgi import application
 from sokuri.accounts.sessions import start_session
+from sokuri.sync import consumers
 from tests.factories import RecipeFactory
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -42,3 +43,18 @@ async def test_invalid_token_closes_the_socket(socket):
     await socket.send_to("invalid")
 
     assert await socket.receive_output(TIMEOUT_SECONDS) == {"type": "websocket.close", "code": 4401}
+
+
+async def test_second_token_is_ignored(owner_socket, other_user):
+    await owner_socket.send_to(await database_sync_to_async(start_session)(other_user))
+
+    assert await owner_socket.receive_nothing(0.3)
+
+
+async def test_socket_that_sends_no_token_is_closed(monkeypatch):
+    monkeypatch.setattr(consumers, "AUTHENTICATION_TIMEOUT_SECONDS", 0.01)
+    socket = WebsocketCommunicator(application, "/events")
+    await socket.connect(TIMEOUT_SECONDS)
+
+    assert await socket.receive_output(TIMEOUT_SECONDS) == {"type": "websocket.close", "code": 4401}
+    await socket.disconnect()
