@@ -22,7 +22,10 @@ from sokuri.foods.text import create_key, normalize_characters
 from sokuri.foods.units import find_unit
 
 MAX_NAME_LENGTH = 100
+# These bound the lookups for one name, since a sync request can hold 10,000 names.
 MAX_AFFIX_COUNT = 4
+MAX_KEYS_PER_AFFIX_COUNT = 12
+MAX_WORD_COUNT = 10
 MAX_LEAFY_FOOD_GRAMS_PER_ML = 0.45
 # In syllables. Shorter names and prefixes form other foods: 돼지감자, 산딸기.
 MIN_MISSPELLED_NAME_LENGTH = 3
@@ -103,11 +106,11 @@ def match_without_affixes(key: str) -> Food | None:
     """Remove as few known modifiers as possible: 냉동다진마늘 is 다진마늘."""
     keys = {key}
     for _ in range(MAX_AFFIX_COUNT + 1):
-        longest_first = sorted(keys, key=lambda candidate: (-len(candidate), candidate))
+        longest_first = sorted(keys, key=lambda candidate: (-len(candidate), candidate))[:MAX_KEYS_PER_AFFIX_COUNT]
         for candidate in longest_first:
             if food := find_alias(candidate) or match_equivalent_form(candidate):
                 return food
-        keys = {shorter for candidate in keys for shorter in remove_one_affix(candidate) if shorter}
+        keys = {shorter for candidate in longest_first for shorter in remove_one_affix(candidate) if shorter}
     return None
 
 
@@ -163,6 +166,8 @@ def match_repeated_name(key: str) -> Food | None:
 
 def match_final_words(words: list[str]) -> Food | None:
     """Skip unknown leading words, such as a brand: `청정원 순창 고추장`. The last words name the food."""
+    if len(words) > MAX_WORD_COUNT:
+        return None
     for index in range(1, len(words)):
         if changes_food(words[index - 1]):
             return None

@@ -4,7 +4,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from sokuri.foods.matching import match_food
+from sokuri.foods.matching import MAX_AFFIX_COUNT, MAX_KEYS_PER_AFFIX_COUNT, match_food
 from sokuri.foods.table import get_foods
 
 
@@ -168,6 +168,19 @@ def test_unknown_food_has_no_match(name):
 )
 def test_unicode_form_and_spacing_are_ignored(name):
     assert get_food_id(name) == "garlic"
+
+
+def test_sentence_that_ends_in_a_food_has_no_match():
+    assert match_food("오늘은 날씨가 좋아서 아침 일찍 시장에 가서 한참 고르다가 겨우 사온 마늘") is None
+
+
+def test_name_made_of_modifiers_needs_a_bounded_number_of_lookups(monkeypatch):
+    keys = []
+    monkeypatch.setattr("sokuri.foods.matching.find_alias", keys.append)
+
+    match_food("생" * 8 + "용" * 40)
+
+    assert len(keys) <= 1 + MAX_AFFIX_COUNT * MAX_KEYS_PER_AFFIX_COUNT
 
 
 @given(st.text(max_size=200) | st.text("생간건용감마늘파 ()/,1", max_size=100))
