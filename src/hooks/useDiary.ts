@@ -6,7 +6,6 @@ import type { DiaryEntry } from '../services/types';
 import { useUserScope } from '../session/contexts';
 import {
   createCookbook,
-  createPhotoTimestamp,
   sortNewestFirst,
   type CookbookItem,
 } from '../utils/diary';
@@ -38,10 +37,7 @@ export function useSaveEntry() {
   const { setEntryPhoto } = usePhotoQueueActions();
 
   function saveWithPhoto(entry: DiaryEntry, photo: LocalPhoto | null) {
-    const chosenAt = createPhotoTimestamp(
-      clock.getTime(),
-      entry.photoChangedAt,
-    );
+    const chosenAt = clock.createTimestamp(entry.photoChangedAt);
     // A replaced photo is detached at once, so that an entry made public in the same edit never shows it.
     return Promise.all([
       setEntryPhoto(

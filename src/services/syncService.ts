@@ -31,14 +31,17 @@ export async function fetchChanges(
   http: HttpClient,
   entity: Entity,
   since: string | undefined,
+  signal: AbortSignal,
 ): Promise<PullResult<Entity>> {
-  return (await http.get(`/sync/${entity}`, { params: { since } })).data;
+  return (await http.get(`/sync/${entity}`, { params: { since }, signal }))
+    .data;
 }
 
 export async function sendChanges(
   http: HttpClient,
   entity: Entity,
   request: PushRequest<Entity>,
+  signal: AbortSignal,
 ): Promise<PushResult<Entity>> {
-  return (await http.put(`/sync/${entity}`, request)).data;
+  return (await http.put(`/sync/${entity}`, request, { signal })).data;
 }

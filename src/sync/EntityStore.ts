@@ -164,24 +164,19 @@ export class EntityStore<E extends Entity> {
     return this.commit(changes);
   }
 
-  isCurrentVersion(stored: StoredRecord<E>): boolean {
+  private isCurrentVersion(stored: StoredRecord<E>): boolean {
     return this.storedById.get(stored.id) === stored;
   }
 
-  /** An edit is always newer than the version that it replaces, even if the clock moved backward. */
   private createTimestamp(id: string): string {
-    const previous = this.storedById.get(id);
-    const earliestTime = previous ? Date.parse(previous.changedAt) + 1 : 0;
-    return new Date(Math.max(this.clock.getTime(), earliestTime)).toISOString();
+    return this.clock.createTimestamp(this.storedById.get(id)?.changedAt);
   }
 
   private commit(
     changes: StoredRecordChanges<E>,
     cursor = this.cursor,
   ): Promise<void> {
-    const valueByKey: Record<string, unknown> = {
-      [`cursor/${this.entity}`]: cursor,
-    };
+    const valueByKey: Record<string, unknown> = {};
     for (const [id, stored] of changes) {
       valueByKey[this.getStorageKey(id)] = stored;
       if (stored) {
@@ -192,6 +187,7 @@ export class EntityStore<E extends Entity> {
       this.cachedRecords = null;
     }
     this.cursor = cursor;
+    valueByKey[`cursor/${this.entity}`] = cursor;
     const write = this.storage.writeValues(valueByKey);
     this.listeners.forEach(listener => listener());
     return write;

@@ -1,7 +1,7 @@
 import type { UserStorage } from './UserStorage';
 
-/** Smaller differences are network latency, and following them would only add jitter. */
-const MIN_CORRECTION_MS = 5_000;
+/** Smaller differences may be network latency, and following them would only add jitter. */
+const MAX_LATENCY_MS = 5_000;
 
 /** The device's time corrected to the server's, so that a wrong device clock does not decide conflicts. */
 export class ServerClock {
@@ -9,7 +9,7 @@ export class ServerClock {
 
   constructor(
     private readonly storage: UserStorage,
-    private readonly getDeviceTime: () => number,
+    readonly getDeviceTime: () => number,
   ) {}
 
   async load(): Promise<void> {
@@ -17,15 +17,23 @@ export class ServerClock {
       (await this.storage.readValues<number>('clock/')).get('offsetMs') ?? 0;
   }
 
-  getTime(): number {
-    return this.getDeviceTime() + this.offsetMs;
+  /** The timestamp of a change to a value stamped `previous`. It is the later one, even if the clock moved backward. */
+  createTimestamp(previous: string | null | undefined): string {
+    const earliestTime = previous ? Date.parse(previous) + 1 : 0;
+    return new Date(Math.max(this.getTime(), earliestTime)).toISOString();
   }
 
-  async correctOffset(serverTime: string): Promise<void> {
+  /** `requestedAt` is a device time. A slow response, as after the app was suspended, has an outdated `serverTime`. */
+  async correctOffset(serverTime: string, requestedAt: number): Promise<void> {
+    const latencyMs = this.getDeviceTime() - requestedAt;
     const errorMs = Date.parse(serverTime) - this.getTime();
-    if (Math.abs(errorMs) >= MIN_CORRECTION_MS) {
+    if (latencyMs < MAX_LATENCY_MS && Math.abs(errorMs) >= MAX_LATENCY_MS) {
       this.offsetMs += errorMs;
       await this.storage.writeValues({ 'clock/offsetMs': this.offsetMs });
     }
+  }
+
+  private getTime(): number {
+    return this.getDeviceTime() + this.offsetMs;
   }
 }

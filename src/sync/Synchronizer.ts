@@ -3,6 +3,7 @@ import {
   fetchChanges,
   sendChanges,
   type Entity,
+  type PullResult,
   type PushRequest,
 } from '../services/syncService';
 import { createTaskQueue, type TaskQueue } from '../utils/createTaskQueue';
@@ -18,6 +19,7 @@ export class Synchronizer {
   private readonly enqueuePush = createTaskQueue();
   /** Requests for one entity never overlap, so an older response cannot overwrite a newer one. */
   private readonly queueByEntity = new Map<Entity, TaskQueue>();
+  private readonly abortController = new AbortController();
 
   constructor(
     private readonly store: RecordStore,
@@ -43,13 +45,40 @@ export class Synchronizer {
     const store = this.store.getEntityStore(entity);
     return this.getQueue(entity)(async () => {
       let hasMore = true;
+      let previousWrite = Promise.resolve();
       while (hasMore) {
-        const result = await fetchChanges(this.http, entity, store.getCursor());
-        await this.store.clock.correctOffset(result.serverTime);
-        await store.applyPullResult(result);
-        hasMore = result.hasMore;
+        // Each page is requested while the previous one is written to disk.
+        const [page] = await Promise.all([
+          this.fetchPage(store),
+          previousWrite,
+        ]);
+        previousWrite = store.applyPullResult(page);
+        hasMore = page.hasMore;
       }
+      await previousWrite;
     });
+  }
+
+  /** Aborts the running requests and every later one, which would carry the next user's token. */
+  close(): void {
+    this.abortController.abort();
+  }
+
+  /** Returns the changes after the store's cursor, also if `discardRejected` rewinds it during the request. */
+  private async fetchPage(
+    store: EntityStore<Entity>,
+  ): Promise<PullResult<Entity>> {
+    const { clock } = this.store;
+    const cursor = store.getCursor();
+    const requestedAt = clock.getDeviceTime();
+    const page = await fetchChanges(
+      this.http,
+      store.entity,
+      cursor,
+      this.abortController.signal,
+    );
+    await clock.correctOffset(page.serverTime, requestedAt);
+    return store.getCursor() === cursor ? page : this.fetchPage(store);
   }
 
   private async pushBatch(
@@ -64,7 +93,12 @@ export class Synchronizer {
     } as PushRequest<Entity>;
     await store.applyPushResult(
       batch,
-      await sendChanges(this.http, store.entity, request),
+      await sendChanges(
+        this.http,
+        store.entity,
+        request,
+        this.abortController.signal,
+      ),
     );
   }
 

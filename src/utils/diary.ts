@@ -79,12 +79,3 @@ export function createCookbook(
 export function getAverageRating(entries: readonly DiaryEntry[]): number {
   return entries.reduce((sum, { rating }) => sum + rating, 0) / entries.length;
 }
-
-/** A `photoChangedAt` that is later than `previous`, even if that came from a device whose clock is ahead. */
-export function createPhotoTimestamp(
-  currentTime: number,
-  previous: string | null | undefined,
-): string {
-  const earliestTime = previous ? Date.parse(previous) + 1 : 0;
-  return new Date(Math.max(currentTime, earliestTime)).toISOString();
-}

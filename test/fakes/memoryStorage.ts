@@ -1,3 +1,13 @@
+const MAX_SQL_VARIABLE_COUNT = 999;
+
+/** Throws where SQLite does on Android 11 and earlier. */
+function checkBatchSize(items) {
+  if (items.length > MAX_SQL_VARIABLE_COUNT) {
+    throw new Error(`too many SQL variables: ${items.length}`);
+  }
+  return items;
+}
+
 export function createMemoryStorage() {
   const valueByKey = new Map();
   return {
@@ -7,11 +17,14 @@ export function createMemoryStorage() {
     removeItem: async key => void valueByKey.delete(key),
     getAllKeys: async () => [...valueByKey.keys()],
     getMany: async keys =>
-      Object.fromEntries(keys.map(key => [key, valueByKey.get(key) ?? null])),
+      Object.fromEntries(
+        checkBatchSize(keys).map(key => [key, valueByKey.get(key) ?? null]),
+      ),
     setMany: async entries =>
-      Object.entries(entries).forEach(([key, value]) =>
+      checkBatchSize(Object.entries(entries)).forEach(([key, value]) =>
         valueByKey.set(key, value),
       ),
-    removeMany: async keys => keys.forEach(key => valueByKey.delete(key)),
+    removeMany: async keys =>
+      checkBatchSize(keys).forEach(key => valueByKey.delete(key)),
   };
 }

@@ -117,13 +117,11 @@ test('discarding a rejected edit restores the version of the server', async () =
   const server = new FakeServer({ recipes: [recipe] });
   const { recipes, synchronizer } = await openDevice(server);
   await recipes.saveRecord({ ...recipe, title: 'rejected' });
-  server.mock
-    .onPut(/^\/sync\//)
-    .reply(200, {
-      records: [],
-      deletions: [],
-      rejections: [{ id: recipe.id, code: 'invalid_input' }],
-    });
+  server.mock.onPut(/^\/sync\//).reply(200, {
+    records: [],
+    deletions: [],
+    rejections: [{ id: recipe.id, code: 'invalid_input' }],
+  });
   await synchronizer.pushChanges();
 
   await recipes.discardRejected();
@@ -185,4 +183,70 @@ test('another user on the device sees no record of the first', async () => {
   });
 
   expect(otherUser.recipes.getRecords()).toEqual([]);
+});
+
+test('the next page is requested before the previous one is on disk', async () => {
+  const server = new FakeServer();
+  const { storage, synchronizer } = await openDevice(server);
+  interceptNextResponse(server, response => ({
+    ...response,
+    data: { ...response.data, hasMore: true },
+  }));
+  jest.spyOn(storage, 'setMany').mockReturnValue(new Promise(() => {}));
+  server.mock.resetHistory();
+
+  void synchronizer.pullChanges('recipes');
+  await new Promise(setImmediate);
+
+  expect(server.mock.history.get).toHaveLength(2);
+});
+
+test('a pulled record survives a failed write and a restart', async () => {
+  const server = new FakeServer();
+  const { storage, synchronizer } = await openDevice(server);
+  const recipe = buildRecipe();
+  server.saveRecord('recipes', recipe);
+  jest.spyOn(storage, 'setMany').mockRejectedValueOnce(new Error('disk full'));
+  await expect(synchronizer.pullChanges('recipes')).rejects.toThrow(
+    'disk full',
+  );
+  await synchronizer.pullChanges('recipes');
+
+  const restarted = await openDevice(server, { storage });
+
+  expect(restarted.recipes.getRecords()).toEqual([recipe]);
+});
+
+test('discarding a rejected edit during a pull restores the version of the server', async () => {
+  const recipe = buildRecipe();
+  const server = new FakeServer({ recipes: [recipe] });
+  const { recipes, synchronizer } = await openDevice(server);
+  await recipes.saveRecord({ ...recipe, title: 'rejected' });
+  await recipes.applyPushResult(recipes.findByStatus('pending'), {
+    records: [],
+    deletions: [],
+    rejections: [{ id: recipe.id, code: 'invalid_input' }],
+  });
+  interceptNextResponse(server, response =>
+    recipes.discardRejected().then(() => response),
+  );
+
+  await synchronizer.pullChanges('recipes');
+
+  expect(recipes.getRecords()).toEqual([recipe]);
+});
+
+test('closing stops a push before its next batch', async () => {
+  const server = new FakeServer();
+  const { recipes, store, synchronizer } = await openDevice(server);
+  await recipes.saveRecord(buildRecipe());
+  await store.getEntityStore('plan-slots').saveRecord(buildPlanSlot());
+  interceptNextResponse(server, response => {
+    synchronizer.close();
+    return response;
+  });
+
+  await expect(synchronizer.pushChanges()).rejects.toThrow('canceled');
+
+  expect(server.getRecords('plan-slots')).toEqual([]);
 });
