@@ -6,7 +6,6 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
-import { useMemo } from 'react';
 
 import {
   dismissImport,
@@ -14,6 +13,7 @@ import {
   fetchImports,
   retryImport,
 } from '../services/importService';
+import { createPagedQueryOptions } from '../services/paging';
 import { persistedQueryOptions } from '../services/queryClient';
 import type { ImportJob } from '../services/types';
 import { useHttpClient } from '../session/contexts';
@@ -39,20 +39,15 @@ export function useImportJobs() {
   const pollIntervalMs = usePollIntervalMs();
   const query = useInfiniteQuery({
     ...persistedQueryOptions,
-    queryKey: LIST_QUERY_KEY,
-    queryFn: ({ pageParam }) => fetchImports(http, pageParam),
-    initialPageParam: null as string | null,
-    getNextPageParam: page => page.nextCursor,
+    ...createPagedQueryOptions(LIST_QUERY_KEY, cursor =>
+      fetchImports(http, cursor),
+    ),
     refetchInterval: ({ state }) =>
       state.data?.pages[0]?.results.some(isImportRunning)
         ? pollIntervalMs
         : false,
   });
-  const jobs = useMemo(
-    () => query.data?.pages.flatMap(page => page.results),
-    [query.data],
-  );
-  return { jobs, query };
+  return { jobs: query.data, query };
 }
 
 export function useImportJob(jobId: string) {

@@ -1,19 +1,18 @@
 import {
   useInfiniteQuery,
   useQueryClient,
-  type InfiniteData,
   type QueryKey,
 } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { Cursor } from '../services/feedService';
+import {
+  createPagedQueryOptions,
+  keepFirstPage,
+  type Cursor,
+  type Page,
+} from '../services/paging';
 import { persistedQueryOptions } from '../services/queryClient';
 import { useIsOnline } from './useConnectivity';
-
-interface Page<Item> {
-  results: Item[];
-  nextCursor: Cursor;
-}
 
 export interface PagedListOptions<Item> {
   queryKey: QueryKey;
@@ -31,17 +30,14 @@ export function usePagedList<Item>({
 }: PagedListOptions<Item>) {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
+  const options = createPagedQueryOptions(queryKey, fetchPage);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   // A refetch requests every cached page in turn.
   function dropLaterPages(): void {
-    queryClient.setQueryData<InfiniteData<Page<Item>>>(
-      queryKey,
-      data =>
-        data && {
-          pages: data.pages.slice(0, 1),
-          pageParams: data.pageParams.slice(0, 1),
-        },
+    queryClient.setQueryData(
+      options.queryKey,
+      data => data && keepFirstPage(data),
     );
   }
   // Declared before the query, so that it runs before the query's refetch on mount.
@@ -50,18 +46,11 @@ export function usePagedList<Item>({
 
   const query = useInfiniteQuery({
     ...(isPersisted && persistedQueryOptions),
-    queryKey,
-    queryFn: ({ pageParam }) => fetchPage(pageParam),
-    initialPageParam: null as Cursor,
-    getNextPageParam: page => page.nextCursor,
+    ...options,
   });
-  const items = useMemo(
-    () => query.data?.pages.flatMap(page => page.results) ?? [],
-    [query.data],
-  );
 
   return {
-    items,
+    items: query.data ?? [],
     hasData: query.data !== undefined,
     isLoading: query.isLoading,
     error: query.error,

@@ -1,4 +1,5 @@
 import type { HttpClient } from './httpClient';
+import type { Cursor } from './paging';
 import type { Recipe, Schemas } from './types';
 
 export type Author = Schemas['Author'];
@@ -6,9 +7,6 @@ export type Post = Schemas['Post'];
 export type PostPage = Schemas['PostPage'];
 export type ReportReason = Schemas['ReasonEnum'];
 export type SharedRecipe = Schemas['SharedRecipe'];
-
-/** Null for the first page. */
-export type Cursor = string | null;
 
 export async function fetchFeed(
   http: HttpClient,

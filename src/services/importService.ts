@@ -1,11 +1,13 @@
 import type { HttpClient } from './httpClient';
+import type { Cursor } from './paging';
 import type { ImportJob, Schemas } from './types';
 
 export async function createImport(
   http: HttpClient,
   request: Schemas['CreateImportRequest'],
+  signal?: AbortSignal,
 ): Promise<ImportJob> {
-  return (await http.post('/imports', request)).data;
+  return (await http.post('/imports', request, { signal })).data;
 }
 
 export async function fetchImport(
@@ -17,7 +19,7 @@ export async function fetchImport(
 
 export async function fetchImports(
   http: HttpClient,
-  cursor: string | null,
+  cursor: Cursor,
 ): Promise<Schemas['ImportJobPage']> {
   return (await http.get('/imports', { params: { cursor } })).data;
 }

@@ -1,5 +1,4 @@
-import type { Query } from '@tanstack/react-query';
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { Provider as JotaiProvider } from 'jotai';
 import React, {
   useEffect,
@@ -18,12 +17,6 @@ import {
   type UserScope,
 } from './contexts';
 import { openUserData, type UserData } from './openUserData';
-
-const dehydrateOptions = {
-  shouldDehydrateQuery: (query: Query) =>
-    query.meta?.isPersisted === true && query.state.data !== undefined,
-  shouldDehydrateMutation: () => false,
-};
 
 /** Provides one user's records, query cache and atoms. It must be remounted when the user changes. */
 export function UserScopeProvider({
@@ -62,15 +55,9 @@ export function UserScopeProvider({
   }
   return (
     <UserScopeContext value={scope}>
-      <PersistQueryClientProvider
-        client={data.queryClient}
-        persistOptions={{
-          persister: data.queryPersister,
-          maxAge: Infinity,
-          dehydrateOptions,
-        }}>
+      <QueryClientProvider client={data.queryClient}>
         <JotaiProvider store={data.stateStore}>{children}</JotaiProvider>
-      </PersistQueryClientProvider>
+      </QueryClientProvider>
     </UserScopeContext>
   );
 }

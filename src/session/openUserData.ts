@@ -1,13 +1,11 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-
 import type { KeyValueStorage } from '../device/types/core';
 import type { HttpClient } from '../services/httpClient';
-import { createQueryClient } from '../services/queryClient';
 import { loadUserState, USER_STATE_PREFIX } from '../store/userState';
 import { RecordStore } from '../sync/RecordStore';
 import { Synchronizer } from '../sync/Synchronizer';
 import { UserStorage } from '../sync/UserStorage';
 import type { SignOutListener, SignOutReason } from './contexts';
+import { loadQueryClient } from './loadQueryClient';
 
 export type UserData = Awaited<ReturnType<typeof openUserData>>;
 
@@ -19,26 +17,18 @@ export async function openUserData(
 ) {
   const storage = new UserStorage(deviceStorage, userId);
   const recordStore = new RecordStore(storage);
-  const [stateStore] = await Promise.all([
+  const [stateStore, queryClient] = await Promise.all([
     loadUserState(storage),
+    loadQueryClient(storage),
     recordStore.load(),
   ]);
-  const queryClient = createQueryClient();
+  const synchronizer = new Synchronizer(recordStore, http);
   const signOutListeners = new Set<SignOutListener>();
-
-  const queryPersister = createAsyncStoragePersister({
-    key: 'queries',
-    storage: {
-      getItem: async key =>
-        (await storage.readValues<string>('cache/')).get(key),
-      setItem: (key, json) => storage.writeValues({ [`cache/${key}`]: json }),
-      removeItem: key => storage.writeValues({ [`cache/${key}`]: undefined }),
-    },
-  });
 
   let closing: Promise<void> | undefined;
 
   async function clearUserData(reason: SignOutReason): Promise<void> {
+    synchronizer.close();
     await Promise.allSettled(
       [...signOutListeners].map(listener => listener(reason)),
     );
@@ -52,10 +42,9 @@ export async function openUserData(
 
   return {
     recordStore,
-    synchronizer: new Synchronizer(recordStore, http),
+    synchronizer,
     stateStore,
     queryClient,
-    queryPersister,
     signOutListeners,
     /** Only the first call has an effect: several refused requests each sign out. */
     close: (reason: SignOutReason) => (closing ??= clearUserData(reason)),
