@@ -5,7 +5,6 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useAtom, useSetAtom } from 'jotai';
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../device/DeviceServices';
@@ -26,18 +25,22 @@ import {
 import { createRecordId } from '../sync/recordIds';
 import { useIsOnline } from './useConnectivity';
 import { cacheImportJob } from './useImports';
-import { useLocalPhotos } from './useLocalPhotos';
+import { useLaunchPhotoCleanup } from './useLocalPhotos';
 import { useToast } from './useToast';
 
 const RETRY_INTERVAL_MS = 20_000;
 
-function useSendImport(): (queuedImport: QueuedImport) => Promise<ImportJob> {
+function useSendImport() {
   const http = useHttpClient();
   const queryClient = useQueryClient();
   const { photoFiles } = useDevice();
-  return async ({ id, source: { photo, ...source } }) => {
-    const photoKey = photo && (await uploadPhoto(http, photoFiles, photo));
-    const job = await createImport(http, { id, photoKey, ...source });
+  return async (
+    { id, source: { photo, ...source } }: QueuedImport,
+    signal?: AbortSignal,
+  ): Promise<ImportJob> => {
+    const photoKey =
+      photo && (await uploadPhoto(http, photoFiles, photo, { signal }));
+    const job = await createImport(http, { id, photoKey, ...source }, signal);
     cacheImportJob(queryClient, job);
     return job;
   };
@@ -98,16 +101,18 @@ export function useImportQueueWork(): void {
   const { queue, removeImport, setImportError } = useImportQueue();
   const nextImport = queue.find(({ errorCode }) => !errorCode);
 
-  // Photos that were sent, refused or removed are deleted at the next launch, in this one place.
-  const { deletePhotosExcept } = useLocalPhotos('import');
-  const deleteUnqueuedPhotos = useEffectEvent(() =>
-    deletePhotosExcept(queue.flatMap(({ source }) => source.photo ?? [])),
+  // Photos that were sent, refused or removed are deleted at the next launch.
+  useLaunchPhotoCleanup(
+    'import',
+    queue.flatMap(({ source }) => source.photo ?? []),
   );
-  useEffect(() => void deleteUnqueuedPhotos(), []);
 
-  async function sendQueuedImport(queuedImport: QueuedImport): Promise<null> {
+  async function sendQueuedImport(
+    queuedImport: QueuedImport,
+    signal: AbortSignal,
+  ): Promise<null> {
     try {
-      await sendImport(queuedImport);
+      await sendImport(queuedImport, signal);
       await removeImport(queuedImport.id);
     } catch (error) {
       if (
@@ -121,9 +126,12 @@ export function useImportQueueWork(): void {
     return null;
   }
 
+  // Removing the import changes the key, which aborts its request.
   useQuery({
     queryKey: ['import-queue', nextImport?.id],
-    queryFn: nextImport ? () => sendQueuedImport(nextImport) : skipToken,
+    queryFn: nextImport
+      ? ({ signal }) => sendQueuedImport(nextImport, signal)
+      : skipToken,
     refetchInterval: RETRY_INTERVAL_MS,
   });
 }

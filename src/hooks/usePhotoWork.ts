@@ -5,7 +5,7 @@ import { useCallback, useEffect } from 'react';
 import { useDevice } from '../device/DeviceServices';
 import { useUserScope, type SignOutReason } from '../session/contexts';
 import { photoQueueAtom } from '../store/photoQueue';
-import { useLocalPhotos } from './useLocalPhotos';
+import { useLaunchPhotoCleanup } from './useLocalPhotos';
 import { useMediaCache } from './useMedia';
 import { usePhotoQueueActions } from './usePhotoQueue';
 import { useAttachmentOptions, useUploadOptions } from './usePhotoTransfer';
@@ -16,7 +16,7 @@ import { useSignOutListener } from './useSessionUpkeep';
 export function usePhotoWork(): void {
   useQueueTransfers();
   useDeletedEntryCleanup();
-  useLaunchCleanup();
+  useLaunchPhotoCleanup('diary', useAtomValue(photoQueueAtom));
   useSignOutCleanup();
 }
 
@@ -50,15 +50,6 @@ function useDeletedEntryCleanup(): void {
       previousEntries = entryStore.getRecords();
     });
   }, [discardPhoto, entryStore, store]);
-}
-
-function useLaunchCleanup(): void {
-  const store = useStore();
-  const { deletePhotosExcept } = useLocalPhotos('diary');
-  useEffect(() => {
-    // A failure leaves the files for the next launch.
-    deletePhotosExcept(store.get(photoQueueAtom)).catch(() => undefined);
-  }, [deletePhotosExcept, store]);
 }
 
 function useSignOutCleanup(): void {

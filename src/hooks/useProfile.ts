@@ -1,4 +1,10 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  useMutation,
+  useMutationState,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { fetchProfile, updateProfile } from '../services/profileService';
 import { persistedQueryOptions } from '../services/queryClient';
@@ -6,7 +12,11 @@ import type { Profile, Schemas } from '../services/types';
 import { useHttpClient, useUserScope } from '../session/contexts';
 
 const PROFILE_QUERY_KEY = ['profile'];
+const UPDATE_MUTATION_KEY = ['profile-update'];
 
+type ProfileChanges = Schemas['PatchedProfileRequest'];
+
+/** Shows the unconfirmed changes over the server's profile, so a failed request needs no rollback. */
 export function useProfile(): Profile {
   const http = useHttpClient();
   const { session } = useUserScope();
@@ -16,26 +26,28 @@ export function useProfile(): Profile {
     queryFn: () => fetchProfile(http),
     staleTime: 60_000,
   });
-  return data ?? session.profile;
+  const savedProfile = data ?? session.profile;
+  const pendingChanges = useMutationState({
+    filters: { mutationKey: UPDATE_MUTATION_KEY, status: 'pending' },
+    select: mutation => mutation.state.variables as ProfileChanges,
+  });
+  return useMemo(
+    () => Object.assign({}, savedProfile, ...pendingChanges),
+    [pendingChanges, savedProfile],
+  );
 }
 
-/** Shows the change at once, and reverts it if the server does not accept it. */
 export function useUpdateProfile() {
   const http = useHttpClient();
   const queryClient = useQueryClient();
-  const profile = useProfile();
   return useMutation({
-    mutationFn: (changes: Schemas['PatchedProfileRequest']) =>
-      updateProfile(http, changes),
+    mutationKey: UPDATE_MUTATION_KEY,
     scope: { id: 'profile' },
-    async onMutate(changes) {
+    mutationFn: (changes: ProfileChanges) => updateProfile(http, changes),
+    async onSuccess(savedProfile) {
+      // A fetch that started before the change would overwrite it.
       await queryClient.cancelQueries({ queryKey: PROFILE_QUERY_KEY });
-      queryClient.setQueryData(PROFILE_QUERY_KEY, { ...profile, ...changes });
-      return profile;
+      queryClient.setQueryData(PROFILE_QUERY_KEY, savedProfile);
     },
-    onError: (_error, _changes, previousProfile) =>
-      queryClient.setQueryData(PROFILE_QUERY_KEY, previousProfile),
-    onSuccess: savedProfile =>
-      queryClient.setQueryData(PROFILE_QUERY_KEY, savedProfile),
   });
 }

@@ -35,10 +35,16 @@ export function useSessionUpkeep(): void {
 
   const endSession = useEffectEvent(signOut);
   useEffect(() => {
+    // Ejecting does not detach the interceptor from running requests, whose late 401 must not sign the next user out.
+    let isSignedIn = true;
     const interceptorId = http.interceptors.response.use(
       undefined,
       (error: unknown) => {
-        if (isAxiosError(error) && error.response?.status === 401) {
+        if (
+          isSignedIn &&
+          isAxiosError(error) &&
+          error.response?.status === 401
+        ) {
           void endSession(
             getErrorCode(error) === 'account_deleted' ? 'requested' : 'expired',
           );
@@ -46,7 +52,10 @@ export function useSessionUpkeep(): void {
         throw error;
       },
     );
-    return () => http.interceptors.response.eject(interceptorId);
+    return () => {
+      isSignedIn = false;
+      http.interceptors.response.eject(interceptorId);
+    };
   }, [http]);
 }
 

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useMainNavigation } from '../navigation/types';
+import { getErrorCode } from '../services/errors';
 import { useSharedText } from '../session/contexts';
 import { toImportSource } from '../utils/sharedText';
 import { useErrorMessage } from './useErrorMessage';
@@ -20,7 +21,12 @@ export function useSharedTextImport(): void {
       onSuccess: job =>
         job && navigation.navigate('ImportProgress', { jobId: job.id }),
       onError: error => showToast({ message: getErrorMessage(error) }),
-      onSettled: () => removeText(text),
+      onSettled(_job, error) {
+        // A refused token signs out, and the text waits for the next sign-in.
+        if (getErrorCode(error) !== 'unauthenticated') {
+          void removeText(text);
+        }
+      },
     }),
   );
   useEffect(() => {

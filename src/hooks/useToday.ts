@@ -1,4 +1,4 @@
-import { addDays, startOfDay } from 'date-fns';
+import { addDays, max, startOfDay } from 'date-fns';
 import { useEffect, useState } from 'react';
 
 import { toCalendarDate, type CalendarDate } from '../utils/dates';
@@ -11,7 +11,8 @@ export function useToday(): CalendarDate {
   useEffect(() => {
     const midnight = startOfDay(addDays(new Date(), 1));
     const timer = setTimeout(
-      () => setToday(toCalendarDate(midnight)),
+      // The timer can fire slightly early, or days late if the app was suspended.
+      () => setToday(toCalendarDate(max([midnight, new Date()]))),
       midnight.getTime() - Date.now(),
     );
     return () => clearTimeout(timer);
