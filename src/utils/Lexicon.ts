@@ -59,6 +59,12 @@ export class Lexicon {
     );
   }
 
+  /** Drops preparation words, unless they make a different food: crushed red pepper is not red pepper. */
+  getPlainName(name: string): string {
+    const plainName = this.removePreparationWords(name);
+    return this.findFood(plainName) === this.findFood(name) ? plainName : name;
+  }
+
   removePreparationWords(name: string): string {
     const words = name.trim().split(/\s+/);
     return (

@@ -49,17 +49,13 @@ function listLines(
       .filter(ingredient => identifyFood(ingredient, lexicon).isPurchasable)
       .map(ingredient => ({
         ...scaleQuantity(ingredient, servings / recipe.servings),
+        // An amount that may be misread is not counted.
+        ...(ingredient.needsReview && { amount: null, unit: '' }),
         recipeTitle: recipe.title,
       })),
   );
   const addedLines = addedItems.map(item => ({ ...item, recipeTitle: null }));
   return [...recipeLines, ...addedLines];
-}
-
-/** Drops preparation words, unless they make a different food: 다진 돼지고기 is not 돼지고기. */
-function getRowName(name: string, food: Food | undefined, lexicon: Lexicon) {
-  const plainName = lexicon.removePreparationWords(name);
-  return lexicon.findFood(plainName) === food ? plainName : name;
 }
 
 function buildRow(
@@ -68,7 +64,7 @@ function buildRow(
   lexicon: Lexicon,
 ): CartRow {
   const { key, food } = identifyFood(lines[0], lexicon);
-  const name = getRowName(lines[0].name, food, lexicon);
+  const name = lexicon.getPlainName(lines[0].name);
   const stockQuantities = fridgeStock
     .findItems(lines)
     .map(({ quantity, unit }) => ({ amount: quantity, unit }));

@@ -2,7 +2,7 @@ import { countDaysBetween, type CalendarDate } from './dates';
 
 const EXPIRING_WITHIN_DAYS = 2;
 
-export type ExpiryStatus = 'fresh' | 'expiring' | 'expired';
+type ExpiryStatus = 'fresh' | 'expiring' | 'expired';
 
 /** An item is still usable on the day of `expiresOn`. */
 export function getExpiryStatus(

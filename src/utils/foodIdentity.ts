@@ -12,7 +12,7 @@ export interface FoodIdentity {
   food: Food | undefined;
   /** The food id, or `nameKey` for a name that matches no food. Synonyms share it. */
   key: string;
-  /** The normalized name without its preparation words. */
+  /** The normalized plain name. */
   nameKey: string;
   /** False for water and the like. */
   isPurchasable: boolean;
@@ -30,7 +30,7 @@ function matchName(name: string, lexicon: Lexicon) {
   if (!match) {
     match = {
       food: lexicon.findFood(name),
-      nameKey: normalizeText(lexicon.removePreparationWords(name)),
+      nameKey: normalizeText(lexicon.getPlainName(name)),
     };
     nameMatchesByLexicon.set(lexicon, matchByName.set(name, match));
   }

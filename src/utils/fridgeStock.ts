@@ -1,4 +1,4 @@
-import type { FridgeItem, Recipe } from '../services/types';
+import type { Food, FridgeItem, Recipe } from '../services/types';
 import type { CalendarDate } from './dates';
 import { getExpiryStatus } from './expiry';
 import {
@@ -27,20 +27,24 @@ export interface FridgeStock {
   ): Recipe[];
 }
 
+/** The food itself, because its id can equal the name of another food: "radish" is not the food `radish`. */
+function listMatchKeys({ food, nameKey }: FoodIdentity): (Food | string)[] {
+  return food ? [food, nameKey] : [nameKey];
+}
+
 /** Returns a lookup of the `items` that are the same food as an identity, or have the same normalized name. */
 function indexItems(items: readonly FridgeItem[], lexicon: Lexicon) {
-  const itemsByKey = new Map<string, FridgeItem[]>();
+  const itemsByKey = new Map<Food | string, FridgeItem[]>();
   for (const item of items) {
-    const { key, nameKey } = identifyFood(item, lexicon);
-    for (const indexKey of new Set([key, nameKey])) {
-      itemsByKey.set(indexKey, [...(itemsByKey.get(indexKey) ?? []), item]);
+    for (const key of listMatchKeys(identifyFood(item, lexicon))) {
+      itemsByKey.set(key, [...(itemsByKey.get(key) ?? []), item]);
     }
   }
   return {
-    hasMatch: ({ key, nameKey }: FoodIdentity) =>
-      itemsByKey.has(key) || itemsByKey.has(nameKey),
-    findMatches: ({ key, nameKey }: FoodIdentity) =>
-      [key, nameKey].flatMap(indexKey => itemsByKey.get(indexKey) ?? []),
+    hasMatch: (identity: FoodIdentity) =>
+      listMatchKeys(identity).some(key => itemsByKey.has(key)),
+    findMatches: (identity: FoodIdentity) =>
+      listMatchKeys(identity).flatMap(key => itemsByKey.get(key) ?? []),
   };
 }
 

@@ -1,7 +1,7 @@
 import type { ImportJob } from '../services/types';
 import { isVideoPlatform } from './recipeSource';
 
-export type ImportStage = Exclude<ImportJob['status'], 'failed'>;
+type ImportStage = Exclude<ImportJob['status'], 'failed'>;
 
 const STAGES: ImportStage[] = [
   'queued',

@@ -4,7 +4,7 @@ import type { Meal, Profile } from '../services/types';
 import type { SlotPosition } from './mealPlan';
 import { toZonedTimestamp } from './timeZones';
 
-export type MealTimes = Pick<Profile, `${Meal}Time`>;
+type MealTimes = Pick<Profile, `${Meal}Time`>;
 
 const REMINDER_LEAD_TIME_MS = 60 * 60 * 1000;
 /** Has no daylight-saving change near it, so every time of day exists. */

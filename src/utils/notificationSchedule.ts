@@ -17,7 +17,7 @@ import { toZonedTimestamp } from './timeZones';
 const SUGGESTION_TIME = '16:00:00';
 const SUGGESTION_DAYS_AHEAD = 7;
 
-export interface ScheduleSources extends SuggestionSources {
+interface ScheduleSources extends SuggestionSources {
   profile: Profile;
   timers: readonly CookTimer[];
   today: CalendarDate;

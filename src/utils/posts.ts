@@ -8,7 +8,7 @@ const MAX_AGE_IN_DAYS = 6;
 const EXCERPT_CHARACTER_COUNT = 140;
 const EXCERPT_LINE_COUNT = 4;
 
-export interface PostAge {
+interface PostAge {
   unit: 'now' | 'minutes' | 'hours' | 'yesterday' | 'days';
   count: number;
 }

@@ -4,8 +4,6 @@ export interface Quantity {
   unit: string;
 }
 
-/** Metric amounts show as decimals, with a space before the unit. */
-const METRIC_UNIT_PATTERN = /^(m?g|kg|m?l|cc)$/i;
 const FRACTION_TOLERANCE = 0.005;
 const FRACTIONS = [
   { value: 1 / 4, glyph: '¼', text: '1/4' },
@@ -41,12 +39,17 @@ export function formatInteger(value: number): string {
   return formatNumber(Math.round(value));
 }
 
+/** A metric amount shows as a decimal, never as a fraction. */
+export function isMetricUnit(unit: string): boolean {
+  return /^(m?g|kg|m?l|cc)$/i.test(unit);
+}
+
 function formatAmount(amount: number, unit: string): string {
   const wholePart = Math.floor(amount);
   const fraction = FRACTIONS.find(
     ({ value }) => Math.abs(amount - wholePart - value) < FRACTION_TOLERANCE,
   );
-  return fraction && !METRIC_UNIT_PATTERN.test(unit)
+  return fraction && !isMetricUnit(unit)
     ? `${wholePart || ''}${fraction.glyph}`
     : formatNumber(amount);
 }

@@ -1,7 +1,12 @@
 /** Adds, converts and compares the quantities of one food. */
 import type { Food, Unit } from '../services/types';
 import type { Lexicon } from './Lexicon';
-import { formatQuantity, parseNumber, type Quantity } from './quantities';
+import {
+  formatQuantity,
+  isMetricUnit,
+  parseNumber,
+  type Quantity,
+} from './quantities';
 import { sortByKey } from './sortByKey';
 import { normalizeText } from './text';
 
@@ -52,11 +57,16 @@ function isMultipleOf(step: number, amount: number): boolean {
   return Math.abs(amount / step - Math.round(amount / step)) < ROUNDING_ERROR;
 }
 
-/** Expresses `value` in the largest unit of `measures` that shows it exactly. All `measures` have one scale. */
+/**
+ * Expresses `value` in the largest unit of `measures` that shows it exactly, or in their only spoon, cup or
+ * count unit. All `measures` have one scale.
+ */
 function expressValue(value: number, measures: Measure[]): Quantity {
   const hasOneUnit = new Set(measures.map(each => each.unitSize)).size === 1;
   const measure = sortByKey(measures, ({ unitSize }) => -unitSize).find(
-    ({ unitSize }) => hasOneUnit || isMultipleOf(0.1, value / unitSize),
+    ({ spelling, unitSize }) =>
+      (hasOneUnit && !isMetricUnit(spelling)) ||
+      isMultipleOf(0.1, value / unitSize),
   );
   return measure
     ? { amount: value / measure.unitSize, unit: measure.spelling }

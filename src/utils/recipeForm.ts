@@ -6,7 +6,7 @@ import type { Ingredient, Recipe } from '../services/types';
 import { parseAmountRange, toAmountInput } from './quantities';
 import { createTextSchema } from './textSchema';
 
-export interface IngredientValues {
+interface IngredientValues {
   name: string;
   amount: string;
   unit: string;

@@ -1,6 +1,6 @@
 import type { Platform } from '../services/types';
 
-export type SourceName = Platform | 'naverBlog' | 'manual';
+type SourceName = Platform | 'naverBlog' | 'manual';
 
 export function getSourceName({
   platform,

@@ -52,7 +52,7 @@ const TERM_PATTERN = new RegExp(
 const RANGE_GAP_PATTERN = new RegExp(`^${RANGE_SEPARATOR}$`, 'i');
 const SUM_GAP_PATTERN = /^\s*(and\s*)?$/i;
 
-export interface StepSegment {
+interface StepSegment {
   text: string;
   /** Set if `text` is a duration. A range gives its lower bound, when the cook should first check. */
   durationSeconds?: number;

@@ -84,3 +84,23 @@ test('finds the recipes that use an item', () => {
     ]),
   ).toEqual([omelette]);
 });
+
+test.each([
+  ['red pepper', 'crushed red pepper'],
+  ['crushed red pepper', 'red pepper'],
+  ['radish', '무'],
+])('%j does not cover the different food %j', (name, ingredientName) => {
+  const foods = [
+    { id: 'bell_pepper', aliases: ['red pepper'] },
+    { id: 'chili_flakes', aliases: ['crushed red pepper'] },
+    { id: 'radish', aliases: ['무'] },
+    { id: 'red_radish', aliases: ['radish'] },
+  ];
+  const stock = createFridgeStock(
+    [buildFridgeItem({ name })],
+    new Lexicon({ foods, units: [], preparationWords: ['crushed'] }),
+    TODAY,
+  );
+
+  expect(stock.hasIngredient({ name: ingredientName })).toBe(false);
+});
