@@ -6,7 +6,7 @@ import type { DiaryEntry } from '../services/types';
 import { useUserScope } from '../session/contexts';
 import {
   createCookbook,
-  sortNewestFirst,
+  sortByCookedDate,
   type CookbookItem,
 } from '../utils/diary';
 import { usePhotoQueueActions } from './usePhotoQueue';
@@ -19,7 +19,7 @@ export type PhotoChange = LocalPhoto | null | undefined;
 /** The user's entries, newest first. */
 export function useDiaryEntries(): readonly DiaryEntry[] {
   const entries = useRecords('diary-entries');
-  return useMemo(() => sortNewestFirst(entries), [entries]);
+  return useMemo(() => sortByCookedDate(entries), [entries]);
 }
 
 export function useCookbook(): CookbookItem[] {

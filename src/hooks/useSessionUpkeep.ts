@@ -13,6 +13,15 @@ import {
 
 const RENEWAL_AGE_MS = 24 * 60 * 60 * 1000;
 
+/** The body of a failed download is a Blob, whose error code cannot be read. The next sync signs out instead. */
+function isTokenRefused(error: unknown): boolean {
+  return (
+    isAxiosError(error) &&
+    error.response?.status === 401 &&
+    error.config?.responseType !== 'blob'
+  );
+}
+
 /** Renews a day-old token when the app is in use, and signs out when the server refuses the token. */
 export function useSessionUpkeep(): void {
   const http = useHttpClient();
@@ -40,11 +49,7 @@ export function useSessionUpkeep(): void {
     const interceptorId = http.interceptors.response.use(
       undefined,
       (error: unknown) => {
-        if (
-          isSignedIn &&
-          isAxiosError(error) &&
-          error.response?.status === 401
-        ) {
+        if (isSignedIn && isTokenRefused(error)) {
           void endSession(
             getErrorCode(error) === 'account_deleted' ? 'requested' : 'expired',
           );

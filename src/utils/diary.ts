@@ -33,7 +33,8 @@ export function createBlankEntry(
   };
 }
 
-export function sortNewestFirst(entries: readonly DiaryEntry[]): DiaryEntry[] {
+/** Newest first. */
+export function sortByCookedDate(entries: readonly DiaryEntry[]): DiaryEntry[] {
   return sortByKey(
     entries,
     ({ cookedOn, createdAt }) => cookedOn + createdAt,

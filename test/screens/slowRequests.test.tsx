@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildImportJob, buildProfile } from '../factories';
+import { buildImportJob, buildProfile, buildRecipe } from '../factories';
 import { FakeServer } from '../fakes/FakeServer';
 import {
   advanceTime,
@@ -100,4 +100,24 @@ test('two overlapping profile changes that fail are both reverted', async () => 
   const [mealSwitch, suggestionSwitch] = screen.getAllByRole('switch');
   expect(mealSwitch).toBeChecked();
   expect(suggestionSwitch).not.toBeChecked();
+});
+
+test('a deleted account leaves nothing on the device when a download is refused first', async () => {
+  const server = new FakeServer({
+    recipes: [buildRecipe({ thumbnailKey: 'key' })],
+  });
+  const { device, setOnline } = await renderApp({ server });
+  await setOnline(false);
+  await fillField('Recipe link', LINK);
+  await pressButton('Import');
+  server.mock.resetHandlers();
+  server.mock.onGet(/^\/media\//).reply(401, new Blob());
+  server.mock
+    .onAny()
+    .reply(respondAfter(5_000, [401, { code: 'account_deleted' }]));
+
+  await setOnline(true);
+  await advanceTime(6_000);
+
+  expect([...device.storage.valueByKey.values()].join()).not.toContain(LINK);
 });

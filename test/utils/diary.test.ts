@@ -1,4 +1,4 @@
-import { createCookbook, sortNewestFirst } from '../../src/utils/diary';
+import { createCookbook, sortByCookedDate } from '../../src/utils/diary';
 import { fitWithin } from '../../src/utils/fitWithin';
 import { buildDiaryEntry, buildRecipe } from '../factories';
 
@@ -9,7 +9,7 @@ test('sorts entries by the day cooked, then by creation', () => {
     ['2027-01-02', '2027-01-13T08:00:00Z'],
   ].map(([cookedOn, createdAt]) => buildDiaryEntry({ cookedOn, createdAt }));
 
-  expect(sortNewestFirst([...expectedEntries].reverse())).toEqual(
+  expect(sortByCookedDate([...expectedEntries].reverse())).toEqual(
     expectedEntries,
   );
 });
