@@ -20,8 +20,8 @@ from sokuri.imports.sources.videos import VideoPost, download_video
 from sokuri.media.images import open_image
 from sokuri.recipes.models import Platform
 
-# Recognition stops this long before the deadline, which leaves time to extract and save what it has read.
-SAVE_MARGIN = timedelta(seconds=10)
+# Decoding stops this long before the deadline, which leaves time to read, extract and save what it has found.
+SAVE_MARGIN = timedelta(seconds=20)
 
 
 def import_source(attempt: Attempt) -> SourceDocument | None:

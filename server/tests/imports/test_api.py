@@ -1,3 +1,6 @@
+import os
+import subprocess
+import sys
 from datetime import timedelta
 from uuid import uuid4
 
@@ -122,3 +125,12 @@ def test_a_dismissed_job_leaves_the_list(owner_client, user):
 
     assert response.status_code == 204
     assert owner_client.get("/imports").json()["results"] == []
+
+
+def test_the_api_process_loads_no_worker_library(settings):
+    script = "import sys, config.wsgi, config.urls; print(*sys.modules)"
+    environment = {**os.environ, "DJANGO_SETTINGS_MODULE": "tests.settings"}
+
+    module_names = subprocess.check_output([sys.executable, "-c", script], cwd=settings.BASE_DIR, env=environment)
+
+    assert not {"av", "cv2", "kiwipiepy", "sherpa_onnx", "yt_dlp"} & set(module_names.decode().split())

@@ -13,6 +13,7 @@ from dev.samples.platforms import (
     Post,
     build_instagram_routes,
     build_tiktok_routes,
+    build_youtube_player,
     build_youtube_routes,
 )
 from dev.samples.routes import build_json_response, build_response
@@ -96,6 +97,23 @@ def test_a_long_video_with_a_written_recipe_is_imported(import_recipe, network):
     network.routes.update(build_youtube_routes(Post(description=RECIPE, duration_seconds=3600)))
 
     assert import_recipe(url=YOUTUBE_URL).title == "두부조림"
+
+
+def test_separate_picture_and_sound_files_are_chosen_for_analysis(import_source, network):
+    post = Post(description=INGREDIENTS)
+    picture = {"mimeType": 'video/mp4; codecs="avc1.64001F"', "fps": 30}
+    formats = [
+        {**picture, "itag": 137, "url": f"{VIDEO_URL}?1080", "width": 1080, "height": 1920, "qualityLabel": "1080p"},
+        {**picture, "itag": 136, "url": f"{VIDEO_URL}?720", "width": 720, "height": 1280, "qualityLabel": "720p"},
+        {"itag": 140, "url": f"{VIDEO_URL}?sound", "mimeType": 'audio/mp4; codecs="mp4a.40.2"'},
+    ]
+    player = {**build_youtube_player(post, "abcdefghijk"), "streamingData": {"adaptiveFormats": formats}}
+    network.routes.update(build_youtube_routes(post))
+    network.routes["https://www.youtube.com/youtubei/v1/player"] = build_json_response(player)
+
+    import_source(url=YOUTUBE_URL)
+
+    assert network.requested_urls[-2:] == [f"{VIDEO_URL}?720", f"{VIDEO_URL}?sound"]
 
 
 def test_a_file_is_downloaded_in_ranges_under_one_size_limit(import_source, network):
