@@ -1,6 +1,7 @@
 """What a user can do with import jobs."""
 
 from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from django.db import transaction
@@ -26,12 +27,16 @@ from sokuri.sync.events import publish_change
 
 DAILY_IMPORT_LIMIT = 30
 PAGE_SIZE = 20
+# The creation time and the id of a page's last job, which may be deleted before the next page is requested.
+CURSOR_PATTERN = r"^[0-9]{1,16}_[0-9a-f]{32}$"
+EPOCH = datetime.fromtimestamp(0, UTC)
+MICROSECOND = timedelta(microseconds=1)
 
 
 @dataclass(frozen=True)
 class ImportJobPage:
     results: list[ImportJob]
-    next_cursor: UUID | None
+    next_cursor: str | None
 
 
 def select_jobs(user: User) -> QuerySet[ImportJob]:
@@ -45,14 +50,18 @@ def get_job(user: User, job_id: UUID) -> ImportJob:
     return get_object_or_404(select_jobs(user), id=job_id)
 
 
-def list_jobs(user: User, *, cursor: UUID | None) -> ImportJobPage:
-    """Return a page of jobs, newest first. `cursor` is the id of the last job of the previous page."""
-    jobs = select_jobs(user)
+def list_jobs(user: User, *, cursor: str | None) -> ImportJobPage:
+    """Return a page of jobs, newest first. `cursor` matches CURSOR_PATTERN."""
+    jobs = select_jobs(user).filter(is_dismissed=False)
     if cursor is not None:
-        last_job = get_object_or_404(jobs, id=cursor)
-        jobs = jobs.filter(Q(created_at__lt=last_job.created_at) | Q(created_at=last_job.created_at, id__lt=cursor))
-    results = list(jobs.filter(is_dismissed=False).defer("text").order_by("-created_at", "-id")[: PAGE_SIZE + 1])
-    return ImportJobPage(results[:PAGE_SIZE], results[PAGE_SIZE - 1].id if len(results) > PAGE_SIZE else None)
+        microseconds, job_id = cursor.split("_")
+        created_at = EPOCH + int(microseconds) * MICROSECOND
+        jobs = jobs.filter(Q(created_at__lt=created_at) | Q(created_at=created_at, id__lt=job_id))
+    results = list(jobs.defer("text").order_by("-created_at", "-id")[: PAGE_SIZE + 1])
+    if len(results) <= PAGE_SIZE:
+        return ImportJobPage(results, None)
+    last_job = results[PAGE_SIZE - 1]
+    return ImportJobPage(results[:PAGE_SIZE], f"{(last_job.created_at - EPOCH) // MICROSECOND}_{last_job.id.hex}")
 
 
 def build_job(

@@ -1,7 +1,6 @@
 """The allowlist of sources, and the canonical URL of each post."""
 
 import re
-import unicodedata
 from dataclasses import dataclass
 from urllib.parse import SplitResult, parse_qsl, urlencode, urlsplit
 
@@ -10,6 +9,7 @@ from django.core.validators import URLValidator
 from django.utils.encoding import uri_to_iri
 
 from sokuri.core.errors import ApiError, ErrorCode
+from sokuri.foods.text import normalize_characters
 from sokuri.recipes.models import MAX_URL_LENGTH, Platform
 
 
@@ -112,9 +112,8 @@ TRACKING_PARAMETER_PATTERN = re.compile(r"utm_\w+|fbclid|gclid|igsh(id)?|mc_[ce]
 
 def find_link(share_text: str) -> Link:
     """Return the first supported link in `share_text`, or raise the ApiError that says why there is none."""
-    visible_text = "".join(character for character in share_text if unicodedata.category(character) != "Cf")
     error = ApiError(ErrorCode.LINK_MISSING, "url contains no link.")
-    for match in URL_PATTERN.finditer(unicodedata.normalize("NFKC", visible_text)):
+    for match in URL_PATTERN.finditer(normalize_characters(share_text)):
         scheme = (match["scheme"] or "").lower()
         link = parse_link("https://" + match[0][len(scheme) :].rstrip(TRAILING_PUNCTUATION))
         if link is not None and scheme != "http://":

@@ -4,12 +4,14 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from sokuri.core.validation import TextField
+from sokuri.imports.jobs import CURSOR_PATTERN
 from sokuri.imports.models import ImportJob, ImportStatus
 from sokuri.media.fields import OwnedMediaKeyField
 from sokuri.recipes.serializers import IngredientSerializer
 
 MAX_SHARE_TEXT_LENGTH = 5000
 MAX_RECIPE_TEXT_LENGTH = 20_000
+MAX_CURSOR_LENGTH = 50
 SOURCE_FIELDS = {"url", "photo_key", "text"}
 
 
@@ -71,8 +73,10 @@ class ImportJobSerializer(serializers.ModelSerializer[ImportJob]):
 
 class ImportJobPageSerializer(serializers.Serializer[Any]):
     results = ImportJobSerializer(many=True)
-    next_cursor = serializers.UUIDField(allow_null=True)
+    next_cursor = serializers.CharField(allow_null=True)
 
 
 class ImportJobQuerySerializer(serializers.Serializer[Any]):
-    cursor = serializers.UUIDField(required=False, help_text="The nextCursor of the previous page.")
+    cursor = serializers.RegexField(
+        CURSOR_PATTERN, max_length=MAX_CURSOR_LENGTH, required=False, help_text="The nextCursor of the previous page."
+    )

@@ -43,7 +43,7 @@ def warm_up_worker(**kwargs: Any) -> None:
 def enqueue_job(job: ImportJob) -> None:
     queue = MEDIA_QUEUE if job.platform == Platform.PHOTO else settings.CELERY_TASK_DEFAULT_QUEUE
     try:
-        run_import.apply_async((str(job.id), job.attempt_count), queue=queue, retry=False)
+        run_import.apply_async((str(job.id), job.attempt_count), queue=queue)
     except OperationalError:
         logger.warning("The broker is unavailable; recover_imports will enqueue job_id=%s", job.id)
 

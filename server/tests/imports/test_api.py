@@ -108,6 +108,14 @@ def test_pages_list_each_own_job_once_newest_first(owner_client, user):
     assert last_page["nextCursor"] is None
 
 
+def test_a_cursor_outlives_the_job_that_it_follows(owner_client, user):
+    ImportJobFactory.create_batch(PAGE_SIZE + 1, user=user)
+    first_page = owner_client.get("/imports").json()
+    ImportJob.objects.get(id=first_page["results"][-1]["id"]).delete()
+
+    assert len(owner_client.get("/imports", {"cursor": first_page["nextCursor"]}).json()["results"]) == 1
+
+
 def test_a_malformed_cursor_is_refused(owner_client):
     assert owner_client.get("/imports", {"cursor": "x"}).status_code == 400
 
