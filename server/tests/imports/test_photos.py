@@ -14,7 +14,7 @@ from dev.samples.cards import (
 )
 from dev.samples.drawing import encode_jpeg
 from sokuri.imports.checks import check_tesseract
-from sokuri.imports.recognition.corrections import correct_english_words, correct_text
+from sokuri.imports.recognition.corrections import correct_english_words, correct_text, restore_step_numbers
 from sokuri.imports.recognition.passes import restore_latin_units
 from sokuri.imports.recognition.photos import read_photo_text
 from sokuri.media.images import store_image
@@ -112,6 +112,7 @@ def test_the_english_pass_restores_only_latin_units(korean_text, english_text, e
         ("고촛가루 2순가락", "고춧가루 2숟가락"),
         ("뚜펑을 덮어요", "뚜껑을 덮어요"),
         ("물 500m!", "물 500ml"),
+        ("된장 ..... 2큰술", "된장 2큰술"),
         ("l onion and 1 Ib beef", "1 onion and 1 lb beef"),
     ],
 )
@@ -124,6 +125,12 @@ def test_systematic_misreadings_are_corrected(text, expected):
 )
 def test_correct_words_are_not_changed(text):
     assert correct_text(text) == text
+
+
+def test_circled_step_numbers_are_restored_in_order():
+    assert (
+        restore_step_numbers("@cook\n@ 두부를 썰어요\n© 간장을 넣어요") == "@cook\n1. 두부를 썰어요\n2. 간장을 넣어요"
+    )
 
 
 def test_worn_english_food_words_are_corrected():

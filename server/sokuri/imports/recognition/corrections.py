@@ -2,15 +2,17 @@
 
 import re
 from functools import cache
+from itertools import count
 
 from sokuri.foods.table import get_foods
 from sokuri.foods.units import get_units
 
 # The Korean model has about 1,100 syllables, and substitutes a similar one for 끓, 썰, 숟, 껑 and the others below.
 REPLACEMENT_BY_PATTERN = {
-    r"끊(?=[여이인는으어고을였입])": "끓",  # 끊여요
+    r"[끊끔](?=[여이인는으어고을였입])": "끓",  # 끊여요
     r"(?<=\S )(?<![을를] )(?<!대신 )써(?=요|\s?[주줍준둔놓넣])": "썰어",  # 잘게 써요
     r"(?<=채)( ?)(써(?!는)|[쓸썸찔]어)": r"\1썰어",  # 채쓸어
+    r"썸(?=[어고])": "썰",  # 썸어요
     r"(?<=[게로] )쏘(?!\S)": "썰고",  # 한입 크기로 쏘
     r"[술순](?=가락|갈)": "숟",  # 2순가락
     r"(?<=\d)( ?)순(?![가-힣])": r"\1숟",  # 된장 1순
@@ -45,6 +47,9 @@ REPLACEMENT_BY_PATTERN = {
     r"\bthsp\b": "tbsp",
     r"^I(?=\. | \d| (cup|tb?sp|t\w+spoon|clove|small|medium|large))": "1",  # I cup
     r"^(1\]|[li|\]])(?=\.? ([A-Za-z]{3}|\d/))": "1",  # l onion
+    # Leaders, bullets and specks.
+    r" ?[.…‥ㆍ]{2,}[. ]*(?=\w)| [.…‥ㆍ]{2,}$": " ",  # 된장 ..... 2큰술
+    r"^ㆍ ?": "• ",
     r"^[|‘'.,_-]+ ?(?=\w)": "",  # | 제육볶음
 }
 # Worn type and blur fill the openings that distinguish these letters.
@@ -54,7 +59,13 @@ SHAPE_TABLE = str.maketrans("ecz", "oos")
 def correct_text(text: str) -> str:
     for pattern, replacement in REPLACEMENT_BY_PATTERN.items():
         text = re.sub(pattern, replacement, text)
-    return text
+    return text.strip()
+
+
+def restore_step_numbers(text: str) -> str:
+    """Both models read a circled number, such as ①, as some other circled sign."""
+    numbers = count(1)
+    return re.sub(r"(?m)^[@©®]{1,2} ?(?=[가-힣]|[A-Z][a-z]+ )", lambda _: f"{next(numbers)}. ", text)
 
 
 def correct_english_words(text: str) -> str:

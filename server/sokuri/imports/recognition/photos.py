@@ -5,6 +5,7 @@ from PIL import Image
 
 from sokuri.imports.checks import KOREAN_LANGUAGE
 from sokuri.imports.recognition.components import GrayImage
+from sokuri.imports.recognition.corrections import restore_step_numbers
 from sokuri.imports.recognition.ink import extract_ink, find_text_angles, rotate_image, threshold_ink
 from sokuri.imports.recognition.layout import Phrase, arrange_text
 from sokuri.imports.recognition.passes import RecognizedText, list_doubtful_phrases, read_lines, run_in_parallel
@@ -29,7 +30,7 @@ def read_photo_text(photo: Image.Image) -> RecognizedText:
     phrases = [
         Phrase(region.box, reading.text) for region, reading in zip(regions, readings, strict=True) if reading.text
     ]
-    return RecognizedText(arrange_text(phrases), list_doubtful_phrases(readings))
+    return RecognizedText(restore_step_numbers(arrange_text(phrases)), list_doubtful_phrases(readings))
 
 
 def find_upright_regions(ink: GrayImage) -> list[TextRegion]:

@@ -9,7 +9,8 @@ from sokuri.imports.recognition.components import Box, GrayImage, create_box, la
 from sokuri.imports.recognition.grouping import group_into_lines
 
 MIN_GLYPH_PIXELS = 6
-# A multiple of the glyph size.
+# These are multiples of the glyph size.
+MIN_RULE_LENGTH = 4
 MAX_GLYPH_HEIGHT = 5
 # Tesseract is most accurate near this line height, in pixels.
 LINE_HEIGHT = 40
@@ -39,9 +40,19 @@ def find_glyph_pixels(mask: GrayImage) -> tuple[GrayImage, float]:
     return (is_glyph & (extents > glyph_size / 3) & (extents < glyph_size * 2))[labels], glyph_size
 
 
+def find_rules(mask: GrayImage, glyph_size: float) -> GrayImage:
+    """Mark underlines and the lines of a grid, which would take the glyphs that touch them away with them."""
+    along = np.ones((1, int(glyph_size * MIN_RULE_LENGTH)), np.uint8)
+    # Thickening a rule keeps it unbroken where it slopes.
+    across = np.ones((5, 1), np.uint8)
+    horizontal = cv2.morphologyEx(cv2.dilate(mask.astype(np.uint8), across), cv2.MORPH_OPEN, along)
+    vertical = cv2.morphologyEx(cv2.dilate(mask.astype(np.uint8), across.T), cv2.MORPH_OPEN, along.T)
+    return np.asarray(np.logical_or(horizontal, vertical))
+
+
 def remove_non_glyphs(mask: GrayImage, glyph_size: float) -> GrayImage:
     """Remove specks, frames, rules and pictures."""
-    labels, statistics = label_components(mask)
+    labels, statistics = label_components(mask & ~find_rules(mask, glyph_size))
     _, _, widths, heights, areas = statistics.T
     is_rule = (widths > MAX_GLYPH_HEIGHT * glyph_size) & (areas < widths * glyph_size / 4)
     is_glyph = (areas >= max(3, (glyph_size / 12) ** 2)) & (heights < MAX_GLYPH_HEIGHT * glyph_size) & ~is_rule
