@@ -15,7 +15,8 @@ from sokuri.imports.recognition.speech import SAMPLE_RATE, split_at_pauses, tran
 from tests.imports.posts import INGREDIENTS, INSTAGRAM_URL, SPOKEN_STEPS
 
 TRANSCRIPT = " ".join(SPOKEN_STEPS)
-TOKENS = ["<blank>", "<|ko|>", "<|NEUTRAL|>", "<|Speech|>", "<|withitn|>", TRANSCRIPT.replace(" ", "▁")]
+OUTPUT_TOKENS = ["<|ko|>", "<|NEUTRAL|>", "<|Speech|>", "<|withitn|>", *(f"▁{word}" for word in TRANSCRIPT.split())]
+TOKENS = ["<blank>", *dict.fromkeys(OUTPUT_TOKENS)]
 FEATURE_COUNT = 560
 METADATA = {
     "model_type": "sense_voice_ctc",
@@ -32,8 +33,8 @@ METADATA = {
 
 
 def build_model():
-    """The output is each token once, followed by enough blanks for the longest segment."""
-    logits = np.eye(len(TOKENS), dtype=np.float32)[[*range(1, len(TOKENS)), *[0] * 600]][np.newaxis]
+    """The output is OUTPUT_TOKENS, followed by enough blanks for the longest segment."""
+    logits = np.eye(len(TOKENS), dtype=np.float32)[[*map(TOKENS.index, OUTPUT_TOKENS), *[0] * 600]][np.newaxis]
     inputs = [
         helper.make_tensor_value_info("x", TensorProto.FLOAT, ["N", "T", FEATURE_COUNT]),
         *(

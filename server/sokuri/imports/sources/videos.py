@@ -21,7 +21,7 @@ from sokuri.imports.sources.subtitles import choose_track, parse_subtitles
 from sokuri.imports.sources.transport import OutboundRequest
 from sokuri.recipes.models import Platform
 
-EXTRACTOR_BY_PLATFORM = {
+EXTRACTOR_BY_PLATFORM: dict[Platform, Any] = {
     Platform.YOUTUBE: get_info_extractor("Youtube"),
     Platform.INSTAGRAM: get_info_extractor("Instagram"),
     Platform.TIKTOK: get_info_extractor("TikTok"),
