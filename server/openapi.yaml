@@ -559,7 +559,9 @@ paths:
         name: cursor
         schema:
           type: string
-          format: uuid
+          minLength: 1
+          maxLength: 50
+          pattern: ^[0-9]{1,16}_[0-9a-f]{32}$
         description: The nextCursor of the previous page.
       tags:
       - imports
@@ -2447,7 +2449,6 @@ components:
             $ref: '#/components/schemas/ImportJob'
         nextCursor:
           type: string
-          format: uuid
           nullable: true
       required:
       - nextCursor
