@@ -10,7 +10,6 @@ from sokuri.foods.units import Dimension, Unit, find_unit, get_units
 # A spoon has the same weight for every food.
 GRAMS_BY_SPOON = {"tbsp": 15.0, "tsp": 5.0}
 PINCH_GRAMS = 0.5
-US_CUP_ML = 240.0
 BOWL_ML = 300.0
 HANDFUL_ML = 100.0
 MAX_BARE_AMOUNT_BY_UNIT = {"tbsp": 12, "piece": 40}
@@ -70,8 +69,6 @@ def compute_grams(portion: Portion, food: Food) -> float | None:
         return get_default_grams(food, unit)
     if unit is None:
         return None
-    if unit.id == "cup" and portion.unit.strip().casefold().startswith("cup"):
-        return amount * US_CUP_ML * food.grams_per_ml
     unit_grams = get_unit_grams(food, unit)
     return None if unit_grams is None else amount * unit_grams
 
