@@ -78,7 +78,6 @@ import oyster from '../../assets/illustrations/oyster.webp';
 import pan from '../../assets/illustrations/pan.webp';
 import pancake from '../../assets/illustrations/pancake.webp';
 import parcel from '../../assets/illustrations/parcel.webp';
-import party from '../../assets/illustrations/party.webp';
 import pasta from '../../assets/illustrations/pasta.webp';
 import peaPod from '../../assets/illustrations/peaPod.webp';
 import peach from '../../assets/illustrations/peach.webp';
@@ -210,7 +209,6 @@ export const illustrations = {
   pan,
   pancake,
   parcel,
-  party,
   pasta,
   peaPod,
   peach,

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildFridgeItem, buildIngredient, buildRecipe } from '../factories';
+import { FakeServer } from '../fakes/FakeServer';
 import {
   advanceTime,
   pressButton,
@@ -37,6 +38,32 @@ test('an empty fridge asks for what the user has', async () => {
   expect(
     screen.getByText('Your fridge is empty — add what you have'),
   ).toBeOnTheScreen();
+});
+
+test('a failed first pull is not shown as an empty fridge', async () => {
+  const server = new FakeServer();
+  server.mock.onGet(/^\/sync\//).reply(500);
+  await renderApp({ server });
+
+  await pressTab('Fridge');
+  await advanceTime(5000);
+
+  expect(screen.getByText('That didn’t load')).toBeOnTheScreen();
+  expect(screen.queryByText(/Your fridge is empty/)).not.toBeOnTheScreen();
+});
+
+test('a unit that was saved in Korean is shown in English', async () => {
+  await openFridge([{ quantity: 1, unit: '개' }]);
+
+  expect(screen.getByText('1 pcs')).toBeOnTheScreen();
+});
+
+test('opens the shopping list', async () => {
+  await openFridge();
+
+  await pressButton('Shopping list');
+
+  expect(screen.getByText('Nothing on your list')).toBeOnTheScreen();
 });
 
 describe('adding', () => {

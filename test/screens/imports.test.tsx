@@ -2,7 +2,13 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildImportJob, buildIngredient, buildRecipe } from '../factories';
 import { FakeServer } from '../fakes/FakeServer';
-import { advanceTime, fillField, pressButton, renderApp } from '../renderApp';
+import {
+  advanceTime,
+  fillField,
+  pressButton,
+  renderApp,
+  user,
+} from '../renderApp';
 
 const LINK = 'https://youtu.be/abcdefghijk';
 const SHARE_URL = `sokuri://import?text=${encodeURIComponent(`Watch this ${LINK}`)}`;
@@ -102,6 +108,14 @@ test.each([
   await importFailure({ error });
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('a failed import opens its source', async () => {
+  const { device } = await importFailure({ sourceUrl: LINK });
+
+  await user.press(screen.getByRole('link', { name: /Watch the video/ }));
+
+  expect(device.links.openUrl).toHaveBeenCalledWith(LINK);
 });
 
 test('a partial result prefills the editor', async () => {

@@ -114,6 +114,12 @@ describe('a filled slot', () => {
     expect(screen.getByText('200 g')).toBeOnTheScreen();
   });
 
+  test('starts cooking its recipe', async () => {
+    await pressButton('Cook');
+
+    expect(screen.getByLabelText(/^Step 1 of/)).toBeOnTheScreen();
+  });
+
   test('keeps its reminder when the recipe is replaced', async () => {
     await pressButton('Replace recipe');
     await pressButton('샐러드');

@@ -114,8 +114,6 @@ test('the activity history lists only public entries as posts', async () => {
 test('feedback that could not be sent keeps its text', async () => {
   const { server } = await openProfile();
   server.mock.onPost('/feedback').networkError();
-  await pressButton(/^Activity history/);
-  await pressTab('Feedback');
   await pressButton('Send feedback');
   await fillField('Your feedback', 'A louder timer');
 

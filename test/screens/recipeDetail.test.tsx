@@ -84,6 +84,17 @@ test('opens the source link', async () => {
   expect(device.links.openUrl).toHaveBeenCalledWith(sourceUrl);
 });
 
+test('opens the cooking history', async () => {
+  await openRecipe(buildRecipe());
+
+  await pressButton('More');
+  await pressButton('Cooking history');
+
+  expect(
+    screen.getByText('You haven’t logged this recipe yet'),
+  ).toBeOnTheScreen();
+});
+
 test('deletes the recipe and its plan slots after stating their count', async () => {
   const recipe = buildRecipe();
   const slots = ['lunch', 'dinner'].map(meal =>

@@ -1,30 +1,35 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDateFormat } from '../../hooks/useLanguage';
-import { useLexicon } from '../../hooks/useLexicon';
+import { useLanguage } from '../../hooks/useLanguage';
 import type { FridgeItem } from '../../services/types';
-import { countDaysBetween, type CalendarDate } from '../../utils/dates';
-import { getExpiryStatus } from '../../utils/expiry';
+import type { CalendarDate } from '../../utils/dates';
+import { getUnitName } from '../../utils/fridgeItems';
+import type { Lexicon } from '../../utils/Lexicon';
 import { formatQuantities } from '../../utils/quantityTotals';
 import { layoutStyles } from '../layout/layoutStyles';
-import { Badge } from '../ui/Badge';
-import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { ExpiryLabel } from './ExpiryLabel';
 import { FoodSummary } from './FoodSummary';
-import { useLocalUnit } from './useLocalUnit';
 
 interface FridgeItemRowProps {
   item: FridgeItem;
   today: CalendarDate;
+  /** From the list, so that each row does not subscribe to the query. */
+  lexicon: Lexicon;
   onPress(): void;
 }
 
-export function FridgeItemRow({ item, today, onPress }: FridgeItemRowProps) {
+export function FridgeItemRow({
+  item,
+  today,
+  lexicon,
+  onPress,
+}: FridgeItemRowProps) {
   const { t } = useTranslation();
-  const lexicon = useLexicon();
+  const language = useLanguage();
   const { name, category, quantity, expiresOn } = item;
-  const unit = useLocalUnit()(item.unit);
+  const unit = getUnitName(item.unit, lexicon, language) || item.unit;
   const isUsedUp = quantity === 0;
   return (
     <Touchable onPress={onPress} style={layoutStyles.row}>
@@ -44,42 +49,4 @@ export function FridgeItemRow({ item, today, onPress }: FridgeItemRowProps) {
       )}
     </Touchable>
   );
-}
-
-function ExpiryLabel({
-  expiresOn,
-  today,
-}: Record<'expiresOn' | 'today', CalendarDate>) {
-  const { t } = useTranslation();
-  const formatDate = useDateFormat();
-  const dayCount = countDaysBetween(today, expiresOn);
-  switch (getExpiryStatus(expiresOn, today)) {
-    case 'expired':
-      return (
-        <Badge
-          tone="primary"
-          label={t('fridge.expiry.expired', { count: -dayCount })}
-        />
-      );
-    case 'expiring': {
-      const dayLabels = [t('fridge.expiry.today'), t('fridge.expiry.tomorrow')];
-      return (
-        <Badge
-          tone="warning"
-          label={
-            dayLabels[dayCount] ?? t('fridge.expiry.daysLeft', { dayCount })
-          }
-        />
-      );
-    }
-    case 'fresh': {
-      const isThisYear = expiresOn.slice(0, 4) === today.slice(0, 4);
-      const date = formatDate(expiresOn, isThisYear ? 'monthDay' : 'fullDate');
-      return (
-        <Text variant="secondary" color="textSecondary">
-          {t('fridge.expiry.until', { date })}
-        </Text>
-      );
-    }
-  }
 }

@@ -78,6 +78,7 @@ export function FridgeList({ items, query, onSelect }: FridgeListProps) {
             <FridgeItemRow
               item={entry}
               today={today}
+              lexicon={lexicon}
               onPress={() => onSelect(entry)}
             />
           )

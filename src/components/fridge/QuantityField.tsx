@@ -14,7 +14,6 @@ import { IconButton } from '../forms/IconButton';
 import { layoutStyles } from '../layout/layoutStyles';
 import { Text } from '../ui/Text';
 import { UnitPicker } from './UnitPicker';
-import { useLocalUnit } from './useLocalUnit';
 
 const COMMON_UNIT_IDS = ['piece', 'g', 'ml'];
 
@@ -25,7 +24,9 @@ export function QuantityField({ form }: { form: FridgeItemForm }) {
   const language = useLanguage();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { name } = form.values;
-  const unit = useLocalUnit()(form.values.unit);
+  // An item may have been saved in the other language.
+  const unit =
+    getUnitName(form.values.unit, lexicon, language) || form.values.unit;
   const unitIds = [lexicon.findFood(name)?.defaultUnit ?? [], COMMON_UNIT_IDS];
   const unitNames = unitIds
     .flat()
