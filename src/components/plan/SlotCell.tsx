@@ -74,7 +74,7 @@ function RecipeTile({ recipe }: { recipe: Recipe }) {
   return (
     <View
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
-      style={[styles.tile, { backgroundImage }]}>
+      style={[styles.tile, !recipe.thumbnailKey && { backgroundImage }]}>
       {recipe.thumbnailKey ? (
         <Cover
           recordId={recipe.id}

@@ -107,6 +107,18 @@ function IngredientRow({
 
   return (
     <>
+      {/* Above the fields, where the keyboard cannot cover it. */}
+      {needsReview.value && (
+        <Banner
+          tone="warning"
+          icon="alert-outline"
+          message={t('recipes.originalText', { text: originalText })}
+          action={{
+            label: t('recipes.edit.confirmAmount'),
+            onPress: () => needsReview.onChange(false),
+          }}
+        />
+      )}
       <View style={styles.row}>
         <FormTextField {...getFieldProps('name')} />
         <FormTextField
@@ -125,17 +137,6 @@ function IngredientRow({
       <FieldError
         message={(errors?.name ?? errors?.amount ?? errors?.unit)?.message}
       />
-      {needsReview.value && (
-        <Banner
-          tone="warning"
-          icon="alert-outline"
-          message={t('recipes.originalText', { text: originalText })}
-          action={{
-            label: t('recipes.edit.confirmAmount'),
-            onPress: () => needsReview.onChange(false),
-          }}
-        />
-      )}
     </>
   );
 }

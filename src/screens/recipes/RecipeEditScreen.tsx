@@ -1,9 +1,11 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { StackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { RecipeForm } from '../../components/recipe/RecipeForm';
+import { SourceLink } from '../../components/recipe/SourceLink';
 import { useDismissImport } from '../../hooks/useImports';
 import { useRecord, useRecordActions } from '../../hooks/useRecords';
 import { useToast } from '../../hooks/useToast';
@@ -52,8 +54,18 @@ export function RecipeEditScreen({
     <Screen>
       <StackHeader
         leading="close"
-        title={t(recipeId ? 'recipes.edit.editTitle' : 'recipes.edit.newTitle')}
-      />
+        title={t(
+          recipeId ? 'recipes.edit.editTitle' : 'recipes.edit.newTitle',
+        )}>
+        {initialRecipe.sourceUrl && (
+          <View style={styles.source}>
+            <SourceLink
+              platform={initialRecipe.platform}
+              url={initialRecipe.sourceUrl}
+            />
+          </View>
+        )}
+      </StackHeader>
       <RecipeForm
         initialContent={initialRecipe}
         shouldFocusReview={shouldFocusReview}
@@ -63,3 +75,5 @@ export function RecipeEditScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ source: { marginRight: 10 } });
