@@ -1,5 +1,6 @@
 from django.apps import AppConfig
 from django.core.checks import register
+from django.db.models.signals import pre_delete
 
 from sokuri.imports.checks import check_speech_model, check_tesseract
 
@@ -10,3 +11,8 @@ class ImportsConfig(AppConfig):
     def ready(self) -> None:
         register(check_speech_model)
         register(check_tesseract)
+
+        # Importing models requires the app registry.
+        from sokuri.imports.jobs import announce_recipe_deletion
+
+        pre_delete.connect(announce_recipe_deletion, sender="recipes.Recipe")

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from typing import Any
 from uuid import UUID
 
 from django.db import transaction
@@ -22,7 +23,7 @@ from sokuri.imports.models import (
     compute_deadline,
 )
 from sokuri.imports.tasks import enqueue_job
-from sokuri.recipes.models import Platform
+from sokuri.recipes.models import Platform, Recipe
 from sokuri.sync.events import publish_change
 
 DAILY_IMPORT_LIMIT = 30
@@ -143,3 +144,9 @@ def start_attempt(job: ImportJob) -> None:
 def set_dismissed(job: ImportJob, *, is_dismissed: bool) -> None:
     if ImportJob.objects.filter(id=job.id, is_dismissed=not is_dismissed).update(is_dismissed=is_dismissed):
         publish_change(job.user_id, "imports")
+
+
+def announce_recipe_deletion(instance: Recipe, **kwargs: Any) -> None:
+    """Receives pre_delete. The recipe's jobs lose their `recipe_id`, which the import list shows."""
+    if instance.import_jobs.exists():
+        publish_change(instance.user_id, "imports")

@@ -14,9 +14,11 @@ from dev.samples.cards import (
 )
 from dev.samples.drawing import encode_jpeg
 from sokuri.imports.checks import check_tesseract
-from sokuri.imports.recognition.corrections import correct_english_words, correct_text, restore_step_numbers
-from sokuri.imports.recognition.passes import restore_latin_units
+from sokuri.imports.recognition.corrections import correct_text, restore_step_numbers
+from sokuri.imports.recognition.passes import list_doubtful_phrases, restore_latin_units
 from sokuri.imports.recognition.photos import read_photo_text
+from sokuri.imports.recognition.spelling import correct_english_words
+from sokuri.imports.recognition.tesseract import Reading
 from sokuri.media.images import store_image
 from sokuri.media.processing import decode_image
 
@@ -135,6 +137,21 @@ def test_circled_step_numbers_are_restored_in_order():
 
 def test_worn_english_food_words_are_corrected():
     assert correct_english_words("1 eup mushreem and one enien") == "1 cup mushroom and one onion"
+
+
+def test_worn_common_english_words_are_corrected():
+    assert correct_english_words("Plaee tegether") == "Place together"
+
+
+def test_rare_english_words_are_not_changed():
+    assert correct_english_words("Sear, then deglaze") == "Sear, then deglaze"
+
+
+@pytest.mark.parametrize(("confidences", "expected_count"), [([95, 95, 40], 1), ([95, 40, 40], 3)])
+def test_every_number_is_doubtful_where_most_are(confidences, expected_count):
+    readings = [Reading(f"{index} eggs", 90, confidence) for index, confidence in enumerate(confidences)]
+
+    assert len(list_doubtful_phrases(readings)) == expected_count
 
 
 def test_the_system_check_reports_missing_tesseract(monkeypatch, tmp_path):

@@ -1,11 +1,7 @@
 """Corrects Tesseract's systematic misreadings of cooking vocabulary."""
 
 import re
-from functools import cache
 from itertools import count
-
-from sokuri.foods.table import get_foods
-from sokuri.foods.units import get_units
 
 # The Korean model has about 1,100 syllables, and substitutes a similar one for 끓, 썰, 숟, 껑 and the others below.
 REPLACEMENT_BY_PATTERN = {
@@ -45,6 +41,8 @@ REPLACEMENT_BY_PATTERN = {
     r"(?<=\d/\d)\.(?= [a-z])": "",  # 3/4. cup
     r"^[Il|](?=[Tt]$)": "1",  # lt
     r"\bthsp\b": "tbsp",
+    r"(?<=\d )l[eo](?=\.)": "lb",  # 1/4 le.
+    r"(?<=\d )[eo]s(?=\.)": "oz",  # 7 es.
     r"^I(?=\. | \d| (cup|tb?sp|t\w+spoon|clove|small|medium|large))": "1",  # I cup
     r"^(1\]|[li|\]])(?=\.? ([A-Za-z]{3}|\d/))": "1",  # l onion
     # Leaders, bullets and specks.
@@ -52,8 +50,6 @@ REPLACEMENT_BY_PATTERN = {
     r"^ㆍ ?": "• ",
     r"^[|‘'.,_-]+ ?(?=\w)": "",  # | 제육볶음
 }
-# Worn type and blur fill the openings that distinguish these letters.
-SHAPE_TABLE = str.maketrans("ecz", "oos")
 
 
 def correct_text(text: str) -> str:
@@ -66,26 +62,3 @@ def restore_step_numbers(text: str) -> str:
     """Both models read a circled number, such as ①, as some other circled sign."""
     numbers = count(1)
     return re.sub(r"(?m)^[@©®]{1,2} ?(?=[가-힣]|[A-Z][a-z]+ )", lambda _: f"{next(numbers)}. ", text)
-
-
-def correct_english_words(text: str) -> str:
-    """Replace each word that differs from one food or unit word only in similar letters: enien, mushreem, eup."""
-    words_by_shape = get_words_by_shape()
-
-    def correct_word(match: re.Match[str]) -> str:
-        candidates = words_by_shape.get(match[0].lower().translate(SHAPE_TABLE), set())
-        return min(candidates) if len(candidates) == 1 and match[0].lower() not in candidates else match[0]
-
-    return re.sub(r"[A-Za-z]{3,}", correct_word, text)
-
-
-@cache
-def get_words_by_shape() -> dict[str, set[str]]:
-    names = [
-        *(alias for food in get_foods().values() for alias in food.aliases),
-        *(spelling for unit in get_units().values() for spelling in unit.spellings),
-    ]
-    words_by_shape: dict[str, set[str]] = {}
-    for word in re.findall(r"[a-z]{3,}", " ".join(names).lower()):
-        words_by_shape.setdefault(word.translate(SHAPE_TABLE), set()).add(word)
-    return words_by_shape

@@ -9,9 +9,10 @@ from functools import partial
 from sokuri.extraction.normalization import has_hangul
 from sokuri.imports.checks import ENGLISH_LANGUAGE, KOREAN_LANGUAGE
 from sokuri.imports.recognition.components import GrayImage
-from sokuri.imports.recognition.corrections import correct_english_words, correct_text
+from sokuri.imports.recognition.corrections import correct_text
 from sokuri.imports.recognition.fractions import expand_fractions
 from sokuri.imports.recognition.regions import split_last_word
+from sokuri.imports.recognition.spelling import correct_english_words
 from sokuri.imports.recognition.tesseract import Reading, run_tesseract
 
 PROCESS_COUNT = 2
@@ -41,11 +42,12 @@ class RecognizedText:
 
 
 def list_doubtful_phrases(readings: Sequence[Reading]) -> list[str]:
-    return [
-        reading.text
-        for reading in readings
-        if reading.number_confidence is not None and reading.number_confidence < MIN_NUMBER_CONFIDENCE
-    ]
+    """Where most numbers are uncertain the print is worn, and Tesseract is also confident of wrong ones: list all."""
+    confidence_by_text = {
+        reading.text: reading.number_confidence for reading in readings if reading.number_confidence is not None
+    }
+    doubtful_texts = [text for text, confidence in confidence_by_text.items() if confidence < MIN_NUMBER_CONFIDENCE]
+    return list(confidence_by_text) if 2 * len(doubtful_texts) > len(confidence_by_text) else doubtful_texts
 
 
 def read_lines(line_images: Sequence[GrayImage]) -> list[Reading]:
