@@ -4,15 +4,18 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('accounts', '0002_feedback_and_deletion'),
-        ('auth', '0012_alter_user_first_name_max_length'),
+        ("accounts", "0002_feedback_and_deletion"),
+        ("auth", "0012_alter_user_first_name_max_length"),
     ]
 
     operations = [
         migrations.AddIndex(
-            model_name='user',
-            index=models.Index(condition=models.Q(('deletion_requested_at__isnull', False)), fields=['id'], name='user_deletion_requested'),
+            model_name="user",
+            index=models.Index(
+                condition=models.Q(("deletion_requested_at__isnull", False)),
+                fields=["id"],
+                name="user_deletion_requested",
+            ),
         ),
     ]

@@ -4,15 +4,14 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('diary', '0001_initial'),
+        ("diary", "0001_initial"),
     ]
 
     operations = [
         migrations.AddField(
-            model_name='diaryentry',
-            name='photo_changed_at',
+            model_name="diaryentry",
+            name="photo_changed_at",
             field=models.DateTimeField(null=True),
         ),
     ]

@@ -5,20 +5,19 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('media', '0001_initial'),
+        ("media", "0001_initial"),
         migrations.swappable_dependency(settings.AUTH_USER_MODEL),
     ]
 
     operations = [
         migrations.AddField(
-            model_name='mediafile',
-            name='upload_id',
+            model_name="mediafile",
+            name="upload_id",
             field=models.UUIDField(null=True),
         ),
         migrations.AddConstraint(
-            model_name='mediafile',
-            constraint=models.UniqueConstraint(fields=('user', 'upload_id'), name='media_file_upload'),
+            model_name="mediafile",
+            constraint=models.UniqueConstraint(fields=("user", "upload_id"), name="media_file_upload"),
         ),
     ]

@@ -4,26 +4,27 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('products', '0001_initial'),
+        ("products", "0001_initial"),
     ]
 
     operations = [
         migrations.CreateModel(
-            name='Product',
+            name="Product",
             fields=[
-                ('id', models.CharField(max_length=40, primary_key=True, serialize=False)),
-                ('ingredient', models.CharField(max_length=40)),
-                ('brand', models.CharField(max_length=60)),
-                ('name', models.CharField(max_length=200)),
-                ('package_size', models.CharField(blank=True, max_length=40)),
-                ('package_grams', models.FloatField(null=True)),
-                ('source', models.CharField(max_length=60)),
-                ('catalog_index', models.PositiveIntegerField(null=True)),
+                ("id", models.CharField(max_length=40, primary_key=True, serialize=False)),
+                ("ingredient", models.CharField(max_length=40)),
+                ("brand", models.CharField(max_length=60)),
+                ("name", models.CharField(max_length=200)),
+                ("package_size", models.CharField(blank=True, max_length=40)),
+                ("package_grams", models.FloatField(null=True)),
+                ("source", models.CharField(max_length=60)),
+                ("catalog_index", models.PositiveIntegerField(null=True)),
             ],
             options={
-                'indexes': [models.Index(fields=['ingredient', 'brand'], include=('catalog_index',), name='product_by_brand')],
+                "indexes": [
+                    models.Index(fields=["ingredient", "brand"], include=("catalog_index",), name="product_by_brand")
+                ],
             },
         ),
     ]
