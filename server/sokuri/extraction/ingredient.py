@@ -1,6 +1,10 @@
 from dataclasses import dataclass, replace
 from typing import Self
 
+from sokuri.foods.units import find_unit
+
+SPOON_UNIT_IDS = ("tbsp", "tsp")
+
 
 @dataclass(frozen=True)
 class ExtractedIngredient:
@@ -27,3 +31,9 @@ class ExtractedIngredient:
 
 def count_amounts(ingredients: list[ExtractedIngredient]) -> int:
     return sum(ingredient.amount is not None for ingredient in ingredients)
+
+
+def count_spoon_amounts(ingredients: list[ExtractedIngredient]) -> int:
+    """Only a cook measures in spoons; menus and shopping lists have weights and pieces."""
+    units = (find_unit(ingredient.unit) for ingredient in ingredients if ingredient.amount is not None)
+    return sum(unit is not None and unit.id in SPOON_UNIT_IDS for unit in units)

@@ -21,7 +21,8 @@ KEYCAP = re.compile("(\\d)\u20e3")
 # Markup that a platform left in its text: &amp;, <br>
 HTML_ENTITY = re.compile(r"&(?:amp|nbsp|quot|lt|gt|#39);")
 LINE_BREAK_TAG = re.compile(r"<br ?/?>", re.IGNORECASE)
-PUNCTUATION = str.maketrans("⁄∕∼〜’‘ㆍᆞ・👉➡➔⇒", "//~~''···→→→→")
+# The vowels ㅡ and ㅣ are typed alone as a dash and a bar.
+PUNCTUATION = str.maketrans("⁄∕∼〜’‘ㆍᆞ・👉➡➔⇒ㅡㅣ", "//~~''···→→→→-|")
 HANGUL = re.compile("[가-힣]")
 # Pictographs, dingbats, arrows, shapes and reference marks
 SYMBOLS = "\U0001f000-\U0001faff\u2190-\u21ff\u2300-\u23ff\u2500-\u2775\u2794-\u27bf\u2b00-\u2bff※‼⁉•™®"

@@ -10,6 +10,7 @@ from sokuri.extraction.vocabulary import build_alternation, build_word_pattern, 
 from sokuri.foods.units import Dimension, find_unit, get_units
 
 NATIVE_NUMERALS = get_table("quantities.numerals_korean")
+BARE_NUMERALS = get_table("quantities.bare_numerals_korean")
 # Vague in size, but counted: 세 꼬집
 COUNTED_VAGUE_UNITS = frozenset(["꼬집", "자밤", "번", "톡", "pinch", "pinches", "dash", "dashes"])
 AMOUNT_DECIMALS = 3
@@ -43,6 +44,10 @@ DECIMAL_COMMA = re.compile(rf"(?<![\d,/.])(\d),(\d\d?)(?= ?(?:{LATIN_UNIT}|{KORE
 SPOKEN_FRACTION = re.compile(r"(\d) ?분의 ?(\d)")
 # 1 Ib, with a capital i
 MISSPELLED_POUND = re.compile(r"(?<=[\d ])I(?=bs?\b)")
+# 설탕 2/1큰술, written in the spoken order of 2분의 1
+INVERTED_FRACTION = re.compile(r"(?<![\d/])([2-4])/1(?![\d/])")
+# Onion 2 nos.
+COUNT_ABBREVIATION = re.compile(r"(?<=\d) ?nos?\b\.?(?= ?(?:[(,]|$))")
 RANGE_SEPARATOR = r" ?(?:[~\-–—]|to|or|에서) ?"
 UNIT = rf"(?:{KOREAN_UNIT}|{LATIN_UNIT}|[”\"])"
 # 2~3개, 300g to 350g, 2컵 반
@@ -54,10 +59,10 @@ NUMERIC_QUANTITY = re.compile(
 UNIT_SUFFIX = re.compile(
     r"(?![가-힣])|씩|정도|쯤|가량|분량|가득|듬뿍|[을를은는이가과와도만에의랑로]|으로|하고|넣|반|당|기준|짜리|크기"
 )
-# 반 캔, 세 꼬집, 한컵 반, 하나
+# 반 캔, 세 꼬집, 한컵 반, 하나; but not the 반 of 반 갈라서
 NATIVE_QUANTITY = re.compile(
     rf"(?P<numeral>{build_alternation(NATIVE_NUMERALS)}) ?(?P<unit>{KOREAN_UNIT}|[Tt]\b)(?P<half> ?반(?![가-힣]))?"
-    r"|(?<![가-힣])(?P<bare>하나|반)(?=$|[,)])"
+    rf"|(?<![가-힣])(?P<bare>{build_alternation(BARE_NUMERALS)}(?:(?<!반)(?= )|(?=$|[,)])))"
 )
 # 10분, 180도, 9호
 OTHER_MEASURE_AFTER_NUMBER = re.compile(rf" ?{OTHER_MEASURE}")
@@ -84,7 +89,11 @@ NO_QUANTITY = Quantity(None)
 
 
 def standardize_numbers(text: str) -> str:
-    return MISSPELLED_POUND.sub("l", SPOKEN_FRACTION.sub(r"\2/\1", DECIMAL_COMMA.sub(r"\1.\2", text)))
+    text = DECIMAL_COMMA.sub(r"\1.\2", text)
+    text = SPOKEN_FRACTION.sub(r"\2/\1", text)
+    text = INVERTED_FRACTION.sub(r"1/\1", text)
+    text = MISSPELLED_POUND.sub("l", text)
+    return COUNT_ABBREVIATION.sub("", text)
 
 
 def parse_number(text: str) -> float:
@@ -134,7 +143,7 @@ def read_numeric_quantity(match: re.Match[str]) -> Quantity | None:
 
 def read_native_quantity(match: re.Match[str]) -> Quantity | None:
     if match["bare"]:
-        return Quantity(1 if match["bare"] == "하나" else 0.5, None, "", *match.span())
+        return Quantity(BARE_NUMERALS[match["bare"]], None, "", *match.span())
     text = match.string
     word_prefix = text[max(match.start() - 20, 0) : match.start()].rpartition(" ")[2].rpartition("(")[2]
     # 호두알 and 두반장 are foods; 양파반개 is half an onion.

@@ -8,12 +8,11 @@ from sokuri.extraction.ingredients.english_names import find_preparation
 from sokuri.extraction.merging import merge_ingredients, select_steps
 from sokuri.extraction.morphology import split_morphemes
 from sokuri.extraction.normalization import normalize_lines
-from sokuri.extraction.prose.instructions import CRAFT_WORD
 from sokuri.extraction.readers.fields import read_fields
 from sokuri.extraction.readers.partial import PartialRecipe
 from sokuri.extraction.readers.text import read_text
 from sokuri.extraction.servings import find_servings
-from sokuri.extraction.titles import clean_title, find_title, is_dish_name
+from sokuri.extraction.titles import clean_title, find_title
 
 MAX_SOURCE_TITLE_LENGTH = 300
 
@@ -32,14 +31,11 @@ class ExtractedRecipe:
 
 
 def extract_recipe(document: SourceDocument) -> ExtractedRecipe:
-    parts = read_parts(document)
     source_title = " ".join(normalize_lines(document.title))[:MAX_SOURCE_TITLE_LENGTH]
+    parts = read_parts(document, source_title)
     introduction = [line for part in parts for line in part.introduction]
     is_named_by_markup = bool(parts[0].ingredients and parts[0].steps)
     title = clean_title(source_title) if is_named_by_markup else find_title(source_title, introduction)
-    is_craft = CRAFT_WORD.search(" ".join([source_title, *introduction[:1]])) and not is_dish_name(title)
-    if is_craft and not is_named_by_markup:
-        return ExtractedRecipe(title, None, [], [])
     return ExtractedRecipe(
         title=title,
         servings=next(filter(None, (part.servings for part in parts)), find_servings([source_title])),
@@ -54,10 +50,10 @@ def warm_up() -> None:
     find_preparation("onion finely chopped")
 
 
-def read_parts(document: SourceDocument) -> list[PartialRecipe]:
+def read_parts(document: SourceDocument, source_title: str) -> list[PartialRecipe]:
     """Return the marked-up fields, followed by the text of each origin."""
     parts = [read_fields([block for block in document.blocks if block.field])]
     for origin in Origin:
         if texts := [block.text for block in document.blocks if block.origin is origin and not block.field]:
-            parts.append(read_text(origin, "\n\n".join(texts)))
+            parts.append(read_text(origin, "\n\n".join(texts), source_title))
     return parts

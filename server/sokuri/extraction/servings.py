@@ -6,10 +6,10 @@ from collections.abc import Iterable
 NUMERALS = {"one": 1, "two": 2, "three": 3, "four": 4, "six": 6}
 COUNT = r"(?:(?<![\d.])\d{1,2}(?:\.5)?(?!\d)|one|two|three|four|six)"
 RANGE_END = r"(?: ?(?:[~\-–,]|to) ?\d{1,2})?"
-# 2~3인분, 4인 기준, Serves 3, 5 servings
+# 2~3인분, 4인 기준, (2인), Serves 3, Yield: 4, 5 servings
 SERVINGS = re.compile(
-    rf"({COUNT}){RANGE_END} ?(?:인분|인 ?(?:기준|분량|용)|(?:servings?|portions?|people)\b)"
-    rf"|\b(?:serves|servings?|feeds|portions)\b:? ?({COUNT}){RANGE_END}",
+    rf"({COUNT}){RANGE_END} ?(?:인분|인 ?(?:기준|분량|용|가족|(?=\)))|(?:servings?|portions?|people)\b)"
+    rf"|\b(?:serves|servings?|feeds|portions|yields?(?=:? ?\d+$))\b:? ?({COUNT}){RANGE_END}",
     re.IGNORECASE,
 )
 # 1인분에 300kcal, 1인분당, per 1 serving

@@ -6,6 +6,7 @@ from collections import Counter
 from collections.abc import Iterator
 
 from sokuri.extraction.lexicon import create_name_key, find_exact_food, is_food
+from sokuri.extraction.morphology import split_morphemes
 from sokuri.extraction.normalization import SYMBOLS, collapse_spaces, has_hangul, remove_decoration
 from sokuri.extraction.vocabulary import build_word_pattern, get_words
 
@@ -15,8 +16,12 @@ MAX_ENGLISH_WORD_COUNT = 8
 MAX_MODIFIER_COUNT = 3
 # A dish that a heading or 레시피 marks counts as this many mentions.
 MARKED_DISH_WEIGHT = 3
-SEPARATOR = re.compile(rf"[{SYMBOLS}|ㅣ\[\]()<>《》【】!?:,/~\"“”…]+|(?<![A-Za-z])'|'(?![a-z])|\.+(?!\d)| [-–—lI] ")
+SEPARATOR = re.compile(rf"[{SYMBOLS}|\[\]()<>《》【】!?:,/~\"“”…]+|(?<![A-Za-z])'|'(?![a-z])|\.+(?!\d)| [-–—lI] ")
 HASHTAG = re.compile(r"#[^\s#]+")
+COMPONENT_ENDINGS = ("소스", "드레싱", "양념장", "쌈장", "다대기", "잼", "크럼블", "sauce", "dip")
+HANGUL_WORD = re.compile(r"[가-힣]{1,15}")
+# Common and proper nouns, and noun prefixes
+NOUN_TAGS = ("NNG", "NNP", "XPN")
 KOREAN_FILLER = re.compile(build_word_pattern("titles.fillers_korean"))
 FILLER_PLACEHOLDER = "|"
 # 김치찌개를, 두부조림입니다
@@ -44,7 +49,7 @@ def find_title(source_title: str, introduction: list[str]) -> str:
     if PLACEHOLDER.fullmatch(source_title):
         source_title = ""
     for texts in ([source_title], [line[:MAX_SEARCHED_LINE_LENGTH] for line in introduction]):
-        if dish := find_korean_dish(texts) or find_english_dish(texts):
+        if dish := find_korean_dish(texts) or find_english_dish(texts) or find_compound_dish(texts[:1]):
             return dish[:MAX_TITLE_LENGTH]
     text = collapse_spaces(KOREAN_FILLER.sub(" ", HASHTAG.sub(" ", source_title)))
     return textwrap.shorten(max(split_segments(text), key=len, default=""), MAX_TITLE_LENGTH, placeholder="")
@@ -87,7 +92,7 @@ def find_korean_dish(texts: list[str]) -> str:
 def is_component(dish: str) -> bool:
     """An ingredient (김치, 간장 소스) is the dish only if nothing else is."""
     food = find_exact_food(dish)
-    return dish.endswith(("소스", "드레싱", "양념장")) or (
+    return dish.lower().endswith(COMPONENT_ENDINGS) or (
         food is not None and (len(dish) <= 2 or food.category == "produce")
     )
 
@@ -98,15 +103,38 @@ def find_korean_dishes(segment: str) -> Iterator[tuple[str, bool]]:
     for index, (word, following) in enumerate(zip(words, [*words[1:], FILLER_PLACEHOLDER], strict=False)):
         dish = read_korean_dish(word)
         # In 김치 볶음밥 the dish ends with the second word, but 오이비빔밥 참치비빔밥 is two keywords.
-        if not dish or (dish == word and is_modifier(word) and read_korean_dish(following)):
+        if not dish or (dish == word and can_modify(word, read_korean_dish(following))):
             continue
         start = index
-        while start > max(index - MAX_MODIFIER_COUNT, 0) and is_modifier(words[start - 1]):
+        while start > max(index - MAX_MODIFIER_COUNT, 0) and can_modify(words[start - 1], dish):
             start -= 1
         modifiers = [modifier for modifier in words[start:index] if modifier not in dish]
         is_generic = len(dish) == 1 or dish in get_words("headings.groups")
         if not is_generic or (modifiers and dish != "밥"):
             yield " ".join([*modifiers, dish]), following == FILLER_PLACEHOLDER
+
+
+def can_modify(word: str, dish: str) -> bool:
+    """A bare kind of dish needs the nouns before it, known or not: 애플 파이 스무디."""
+    if not dish:
+        return False
+    return is_modifier(word) or (len(dish) > 1 and dish in get_words("titles.dishes_korean") and is_specific_noun(word))
+
+
+def is_specific_noun(word: str) -> bool:
+    """Return whether `word` is a noun without a particle, and not a category such as 반찬 or 감자요리."""
+    is_noun = HANGUL_WORD.fullmatch(word) and all(item.tag in NOUN_TAGS for item in split_morphemes(word))
+    return bool(is_noun) and not word.endswith(tuple(get_words("titles.categories_korean")))
+
+
+def find_compound_dish(texts: list[str]) -> str:
+    """Return the first noun that extends a food's name, as a dish of an unlisted kind does: 연어장, 카레라이스."""
+    words: list[str] = HANGUL_WORD.findall(KOREAN_FILLER.sub(" ", " ".join(texts)))
+    for word in words:
+        affixes = (affix for length in range(2, len(word)) for affix in (word[:length], word[-length:]))
+        if not find_exact_food(word) and any(map(find_exact_food, affixes)) and is_specific_noun(word):
+            return word
+    return ""
 
 
 def read_korean_dish(word: str) -> str:
@@ -134,7 +162,9 @@ def find_english_dish(texts: list[str]) -> str:
     announced = [dish for text in texts for dish in ENGLISH_ANNOUNCEMENT.findall(text)]
     for text in (*announced, *texts):
         for segment in split_segments(HASHTAG.sub(" ", text)):
-            dish = collapse_spaces(ENGLISH_FILLER.sub(" ", segment)).strip(" -&").removeprefix("The ")
+            dish = (
+                collapse_spaces(ENGLISH_FILLER.sub(" ", segment)).strip(" -&").removeprefix("The ").removeprefix("the ")
+            )
             if is_english_dish(dish):
                 return dish.capitalize() if dish.isupper() or dish.islower() else dish
             if dish := find_embedded_dish(segment.split()):

@@ -21,6 +21,7 @@ from tests.extraction.helpers import format_ingredients, parse_ingredients
         ("1 onion finely chopped", "onion", 1, ""),
         ("2 quinces peeled", "quinces", 2, ""),
         ("2 garlic cloves", "garlic", 2, "cloves"),
+        ("Potatoes 3 nos. (boiled)", "Potatoes", 3, ""),
         ("3 cloves", "cloves", 3, ""),
         ("1 lb boneless, skinless chicken thighs", "boneless skinless chicken thighs", 1, "lb"),
         ("1 (14-ounce) can coconut milk", "coconut milk", 1, "can"),

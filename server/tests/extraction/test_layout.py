@@ -69,10 +69,27 @@ def test_ignores_legend_inside_list(legend):
     assert format_ingredients(recipe.ingredients) == "감자 2 개, 양파 1 개"
 
 
+@pytest.mark.parametrize(
+    "text", ["간장ㅡ1컵\n식초ㅡ2컵", "간장 1컵ㅣ식초 2컵", "간장 : 식초 = 1컵 : 2컵"], ids=["dash", "bar", "ratio"]
+)
+def test_reads_improvised_separator(text):
+    assert format_ingredients(extract_text(f"재료\n{text}").ingredients) == "간장 1 컵, 식초 2 컵"
+
+
 def test_applies_declared_spoon_only_to_foods_measured_in_spoons():
     recipe = extract_text("양념(밥숟갈)\n간장 3\n청양고추 2")
 
     assert format_ingredients(recipe.ingredients) == "간장 3 큰술, 청양고추 2"
+
+
+@pytest.mark.parametrize(("line", "first_name"), [("얼큰 불라면 (1인분)", "감자"), ("소면 (1인분)", "소면")])
+def test_distinguishes_dish_with_servings_from_ingredient(line, first_name):
+    assert extract_text(f"{line}\n감자 2개\n양파 1개\n간장 2큰술").ingredients[0].name == first_name
+
+
+@pytest.mark.parametrize("heading", ["마무리", "데칠 때", "감자 조림물"])
+def test_reads_undecorated_group_heading(heading):
+    assert extract_text(f"{LIST}{heading}\n소금 1큰술").ingredients[-1].group == heading
 
 
 def test_assigns_groups_from_headings():
@@ -131,7 +148,12 @@ def test_takes_missing_amount_only_if_steps_state_exactly_one(steps, expected):
         ("3인분", 3),
         ("(3~4인분 기준)", 3),
         ("3인 기준", 3),
+        ("3인 가족 기준", 3),
+        ("재료(3인)", 3),
+        ("얼큰 불라면 (3인분)\n", 3),
         ("Serves 3", 3),
+        ("Yield: 3", 3),
+        ("Yield: 24 cookies", None),
         ("3 servings", 3),
         ("1인분에 300kcal", None),
         ("재료\n소면 3인분", None),

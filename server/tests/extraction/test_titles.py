@@ -14,6 +14,9 @@ from tests.extraction.helpers import extract_text, read_sample
         ("how to make kimchi pancakes (easy recipe)", "Kimchi pancakes"),
         ("low effort high protein turkey taco meal prep for a very busy week", "Turkey taco"),
         ("엄마의 비밀 메뉴 ✨ #집밥", "엄마의 비밀 메뉴"),
+        ("피넛 쇼콜라 스무디 만들기", "피넛 쇼콜라 스무디"),
+        ("아이 간식 푸딩", "푸딩"),
+        ("밥 세 공기 각오하세요! 전복장", "전복장"),
         ("Video by someone", ""),
     ],
 )

@@ -23,6 +23,8 @@ VAGUE_QUANTITY = re.compile(rf"(?P<unit>(?:(?<= )\S{{1,5}}[이가] (?=잠길))?{
 ALTERNATIVE_START = re.compile(r"또는|혹은|아니면|이나|대신|대체|(?i:or)(?![A-Za-z])|[/=*※→-]|없으면|없다면")
 # 1국그릇
 UNKNOWN_UNIT = re.compile(r"[가-힣]{1,4}(?![가-힣])")
+# The unit before its number: 식용유 숟가락으로 2개, 물 종이컵 반
+LEADING_MEASURE = re.compile(r"(\S{0,2}(?:컵|잔|숟가락|숟갈|수저|스푼|큰술))(?: ?기준)?(?:으?로)?")
 LENGTH_UNIT_IDS = frozenset(["cm", "inch"])
 
 
@@ -42,6 +44,8 @@ def parse_entry(entry: str) -> ExtractedIngredient:
         quantity, notes = take_parenthesized_quantity(notes, default=quantity)
     elif not quantity.unit and (unit := UNKNOWN_UNIT.match(entry, quantity.end)) and not is_food(unit[0]):
         quantity, tail = replace(quantity, unit=unit[0]), tail.removeprefix(unit[0])
+    elif quantity.unit in ("", "개") and (measure := LEADING_MEASURE.fullmatch(name_note)):
+        quantity, name_note = replace(quantity, unit=measure[1]), ""
     return quantity.create_ingredient(name, note=join_notes(name_note, size, tail, *notes), original_text=entry)
 
 

@@ -22,8 +22,8 @@ TRAILING_NOTE = re.compile(
     rf"(?: {NOTE_WORD}|(?<=[가-힣])(?:작은|큰) ?것| ?[大中小×]| [xX]"
     r"| ?\d[\d.~x×*]{0,6} ?(?:호|cm|센티|센치|mm)(?: ?(?:짜리|크기|길이))?)$"
 )
-# 큰 양파, 색 내기용 고춧가루
-LEADING_NOTE = re.compile(rf"(?:{build_word_pattern('names.prefixes_korean')}|.{{1,20}} \S{{0,5}}기용) (?=\S)")
+# 큰 양파, 취향껏 후추
+LEADING_NOTE = re.compile(rf"{build_word_pattern('names.prefixes_korean')} (?=\S)")
 # 작은 것, 등
 NOTE_ONLY = re.compile(rf"(?:{NOTE_WORD} ?){{1,3}}|등등?|끝")
 MAX_TRAILING_NOTE_COUNT = 5

@@ -21,16 +21,18 @@ BRACKETED_LABEL = re.compile(r"[\[<《〈【{]([^\[\]<>《》〈〉【】{}]{1,4
 COLON_LABEL = re.compile(r"([^:,]{1,40}?) ?(?::|(?<=[가-힣])\)| [-–=](?= )) ?(?=\S)")
 # 물 100g 드레싱: 홍시 30g
 INNER_LABEL = re.compile(r"(\d[^\s\d:]{1,4},?) ([가-힣]{2,12}) ?: ?(?=[가-힣])")
-# 양념장 간장 1큰술, (양념) 간장 1큰술
+# 양념장 간장 1큰술, (양념) 간장 1큰술, 재료 | 달걀 3개
 LABEL_WORD = build_word_pattern("headings.ingredients", "headings.groups")
-BARE_LABEL = re.compile(rf"\(?((?:[가-힣]{{1,6}} ?)??{LABEL_WORD}(?: ?재료)?)\)?(?: ?\([^()]{{1,20}}\))? (?=[가-힣])")
+BARE_LABEL = re.compile(
+    rf"\(?((?:[가-힣]{{1,6}} ?)??{LABEL_WORD}(?: ?재료)?)\)?(?: ?\([^()]{{1,20}}\))?(?: ?\| ?| )(?=[가-힣])"
+)
 # 2 tbsp gochugaru 고춧가루
 ENGLISH_START = re.compile(rf"{NUMBER} ?(?:{LATIN_UNIT})? ?[A-Za-z]{{3}}")
 
 
 def parse_ingredient_line(line: str, group: str = "") -> list[ExtractedIngredient]:
     """Return the ingredients of a normalized `line`. A label within the line replaces `group`."""
-    text = standardize_numbers(remove_bullet(line[:MAX_LINE_LENGTH]))
+    text = expand_ratio(standardize_numbers(remove_bullet(line[:MAX_LINE_LENGTH])))
     ingredients = []
     for label, entries in split_labelled_parts(INNER_LABEL.sub(bracket_label, unwrap_parentheses(text))):
         group = label or group
@@ -46,6 +48,14 @@ def bracket_label(match: re.Match[str]) -> str:
     entries = match.string[match.end() : match.end() + MAX_NAME_LENGTH]
     is_outside_parentheses = MASK not in mask_parentheses(match.string[: match.end()])[-1]
     return f"{match[1]} [{match[2]}] " if is_outside_parentheses and is_group_label(match[2], entries) else match[0]
+
+
+def expand_ratio(text: str) -> str:
+    """간장 : 물 = 1컵 : 2컵 becomes 간장 1컵, 물 2컵."""
+    names, _, amounts = (side.split(":") for side in text.partition("="))
+    if len(names) < 2 or len(names) != len(amounts) or not all(is_food(name.strip()) for name in names):
+        return text
+    return ", ".join(f"{name.strip()} {amount.strip()}" for name, amount in zip(names, amounts, strict=True))
 
 
 def remove_bullet(line: str) -> str:
@@ -77,8 +87,8 @@ def take_leading_label(label: str, entries: str) -> tuple[str, str]:
     if match and is_group_label(entries[: match.end(1)], entries[match.end() :]):
         return entries[: match.end(1)], entries[match.end() :]
     match = BARE_LABEL.match(entries)
-    if match and is_bare_label(match[0].strip(), entries[match.end() :]):
-        return match[0].strip(), entries[match.end() :]
+    if match and is_bare_label(bare_label := match[0].strip(" |"), entries[match.end() :]):
+        return bare_label, entries[match.end() :]
     return label, entries
 
 

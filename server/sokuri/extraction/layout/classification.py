@@ -15,6 +15,7 @@ from sokuri.extraction.layout.reflow import reflow_lines
 from sokuri.extraction.lexicon import find_exact_food, is_food
 from sokuri.extraction.normalization import collapse_spaces, has_hangul
 from sokuri.extraction.prose.instructions import NOISE, has_cooking_action
+from sokuri.extraction.quantities import find_quantities
 from sokuri.extraction.servings import SERVINGS
 from sokuri.extraction.vocabulary import get_words
 
@@ -30,6 +31,8 @@ METADATA = re.compile(
     r"|^(?:track|music|출처|(?:prep|cook|total) time|(?:조리|소요) ?시간|난이도)\b",
     re.IGNORECASE,
 )
+# 파를 볶아요 Stir-fry the green onion
+INLINE_TRANSLATION = re.compile(r"(?:(?<=[요다])|(?<=[요다]\.)) (?:/ )?[A-Z][a-z-]+ [ -~]{5,200}$")
 SPOON_OR_CUP = r"(?:스푼|숟가락|숟갈|수저|술|컵|cup|tbsp|tsp|\d[Tt])"
 # 1컵 = 200ml, 계량은 밥숟가락 기준, 종이컵 계량, 296 kcal
 LEGEND = re.compile(
@@ -57,7 +60,19 @@ def classify_lines(texts: list[str]) -> list[Line]:
             mark_link_card(lines)
         lines.append(replace(classify_line(text), starts_paragraph=starts_paragraph))
         starts_paragraph = False
-    return remove_translation(mark_repeated_lines(mark_annotated_entries(lines)))
+    return remove_translation(mark_repeated_lines(mark_annotated_entries(mark_dish_with_servings(lines))))
+
+
+def mark_dish_with_servings(lines: list[Line]) -> list[Line]:
+    """Above the list, 순두부 열라면 (1인분) names the dish and its servings rather than an ingredient."""
+    for index, line in enumerate(lines):
+        if line.kind in (LineKind.MEASURED_FOOD, LineKind.INGREDIENT_HEADING):
+            name = remove_parentheses(line.text)
+            is_dish = SERVINGS.search(line.text) and not find_quantities(name) and not find_exact_food(name)
+            if is_dish and line.kind is LineKind.MEASURED_FOOD:
+                return [*lines[:index], replace(line, kind=LineKind.LEGEND, ingredients=[]), *lines[index + 1 :]]
+            break
+    return lines
 
 
 def mark_annotated_entries(lines: list[Line]) -> list[Line]:
@@ -108,6 +123,8 @@ def classify_line(raw_text: str) -> Line:
             kind = LineKind.NOISE
         elif is_legend(text):
             kind = LineKind.LEGEND
+    if kind is LineKind.PROSE:
+        text = INLINE_TRANSLATION.sub("", text)
     has_entries = kind in (*FOOD_KINDS, LineKind.PHRASE)
     return Line(text, kind, number=number, marker=marker, ingredients=ingredients if has_entries else [])
 

@@ -8,7 +8,7 @@ from sokuri.extraction.lexicon import is_food
 from sokuri.extraction.normalization import collapse_spaces, has_hangul
 from sokuri.extraction.prose.instructions import ENGLISH_IMPERATIVE, has_cooking_action
 from sokuri.extraction.servings import SERVINGS
-from sokuri.extraction.vocabulary import build_word_pattern
+from sokuri.extraction.vocabulary import build_word_pattern, get_words
 
 MAX_HEADING_LENGTH = 40
 MAX_DECORATED_LENGTH = 120
@@ -67,7 +67,11 @@ def is_content(heading: str) -> bool:
 
 
 def is_group_heading(text: str, heading: str) -> bool:
-    if GROUP_HEADING.fullmatch(heading) or FOR_THE.match(heading):
+    if (
+        GROUP_HEADING.fullmatch(heading)
+        or heading.lower() in get_words("headings.whole_groups")
+        or FOR_THE.match(heading)
+    ):
         return True
     if BRACKETED.fullmatch(text) and not text.startswith("("):
         return True

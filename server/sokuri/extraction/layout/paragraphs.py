@@ -1,12 +1,19 @@
 """Joins wrapped lines into paragraphs, and keeps the sentences that instruct."""
 
 import re
-from itertools import pairwise
+from itertools import pairwise, takewhile
 
 from sokuri.extraction.ingredients.brackets import remove_parentheses
 from sokuri.extraction.layout.line import FOOD_KINDS, Line, LineKind
 from sokuri.extraction.normalization import has_hangul
-from sokuri.extraction.prose.instructions import ENGLISH_IMPERATIVE, NOISE, has_cooking_action, is_instruction
+from sokuri.extraction.prose.instructions import (
+    ENGLISH_IMPERATIVE,
+    NOISE,
+    describes_action,
+    has_cooking_action,
+    is_instruction,
+)
+from sokuri.extraction.prose.mentions import find_mentions
 from sokuri.extraction.prose.sentences import is_sentence_end, split_sentences
 
 TEXT_KINDS = (*FOOD_KINDS, LineKind.PROSE, LineKind.PHRASE)
@@ -18,6 +25,8 @@ OPEN_CLAUSE_LENGTH = 5
 COMPLETION = re.compile(
     r"(?<!념장 )(?<!소스 )(?<!육수 )(?<!반죽 )완성(?![된한])|끝(?:[!.입이]|$)|\benjoy\b", re.IGNORECASE
 )
+# ...썰어 주세요, ...헹궈 줍니다, unlike the past tense of an introduction
+DIRECTIVE = re.compile(r"(?:주세요|줍니다|줘요|준다|주시고요|주고요|니다)(?<!었습니다)(?<!했습니다)(?<![입랍답]니다)")
 # With fewer, blank lines do not separate the steps, so each line that ends a sentence is one.
 MIN_PARAGRAPH_COUNT = 3
 
@@ -28,12 +37,19 @@ def read_paragraph_steps(lines: list[Line], *, is_strict: bool = True) -> list[s
     Unless `is_strict`, as under a steps heading, advice that names a cooking action also counts.
     """
     is_step = is_instruction if is_strict else has_cooking_action
-    steps = []
-    for paragraph in split_paragraphs(lines):
-        sentences = [sentence for sentence in split_sentences(paragraph) if not NOISE.search(sentence)]
-        if any(map(is_step, sentences)):
-            steps.append(" ".join(filter(is_relevant, sentences)))
-    return remove_closing(steps)
+    paragraphs = [
+        [sentence for sentence in split_sentences(paragraph) if not NOISE.search(sentence)]
+        for paragraph in split_paragraphs(lines)
+    ]
+    indexes = {index for index, sentences in enumerate(paragraphs) if any(map(is_step, sentences))}
+    inner_indexes = range(min(indexes), max(indexes)) if indexes else range(0)
+    indexes |= {index for index in inner_indexes if any(map(is_narrated_step, paragraphs[index]))}
+    return remove_closing([" ".join(filter(is_relevant, paragraphs[index])) for index in sorted(indexes)])
+
+
+def is_narrated_step(sentence: str) -> bool:
+    """Between two instructions, 두부 넣고 5분 끓여줬네요 is a step rather than a remark."""
+    return describes_action(sentence) and bool(find_mentions(sentence))
 
 
 def is_relevant(sentence: str) -> bool:
@@ -43,9 +59,11 @@ def is_relevant(sentence: str) -> bool:
 
 
 def remove_closing(steps: list[str]) -> list[str]:
-    """Drop the remarks after the step that completes the dish."""
+    """Drop the remarks after the step that completes the dish. Directions that follow it show that it did not."""
     completed = [count for count, step in enumerate(steps, 1) if COMPLETION.search(step) and 2 * count >= len(steps)]
-    return steps[: completed[-1]] if completed else steps
+    if not completed:
+        return steps
+    return steps[: completed[-1]] + list(takewhile(DIRECTIVE.search, steps[completed[-1] :]))
 
 
 def split_paragraphs(lines: list[Line]) -> list[str]:

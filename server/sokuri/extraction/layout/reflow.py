@@ -6,6 +6,9 @@ from itertools import pairwise
 
 from sokuri.extraction.ingredients.brackets import remove_parentheses
 from sokuri.extraction.ingredients.lines import remove_bullet
+from sokuri.extraction.layout.markers import take_marker
+from sokuri.extraction.lexicon import is_food
+from sokuri.extraction.prose.instructions import has_cooking_action
 from sokuri.extraction.quantities import KOREAN_VAGUE, find_quantities
 from sokuri.extraction.vocabulary import build_word_pattern, get_words
 
@@ -20,6 +23,11 @@ INLINE_HEADING = re.compile(
 INLINE_NUMBER = re.compile(
     r"(?<![\d/~(\-])(?<!\d\.)(\d{1,2})(?:\. ?(?!\d)|\) (?!\d))|([①-⑳]) ?(?![에의을를과와은는번])"
 )
+# ...3 cloves garlic, basil. bake for 30 minutes. The group is the last word of the list.
+ENGLISH_LIST_END = re.compile(rf"\b(\w+)[.!]+ (?={ENGLISH_VERB} )")
+# 채소 썰기 → 볶기 → 간하기
+ARROW = re.compile(r" ?(?:→|[-=]>| > ) ?")
+MIN_ARROW_ACTION_COUNT = 3
 VAGUE_QUANTITY = re.compile(KOREAN_VAGUE)
 # 1 양파를 썬다, 1 Preheat the oven, or the number alone
 BARE_NUMBER = re.compile(rf"^(\d{{1,2}})(?:$| (?=[가-힣]|\d+(?:분|도|등분)|{ENGLISH_VERB} (?:the|a|an|in|to) ))")
@@ -34,7 +42,8 @@ MAX_PARENTHESIS_LENGTH = 200
 def reflow_lines(lines: list[str]) -> list[str]:
     reflowed: list[str] = []
     sections = (section for line in punctuate_numbers(lines) for section in split_headings(line))
-    for line in (item for section in sections for item in split_numbered_items(section)):
+    items = (item for section in sections for item in split_numbered_items(section))
+    for line in (part for item in items for part in split_arrow_chain(item)):
         if reflowed and is_continuation(reflowed[-1], line):
             reflowed[-1] = f"{reflowed[-1]} {line}".strip()
         else:
@@ -80,12 +89,31 @@ def is_quantity(text: str) -> bool:
 def split_headings(line: str) -> list[str]:
     boundaries: list[int] = []
     for match in INLINE_HEADING.finditer(line):
+        is_english_list = match[0].lower().startswith("ingredients")
         if match.start() <= MAX_HEADING_PREFIX_LENGTH and not boundaries:
             boundaries.append(match.end())
-        elif not match[0][0].islower():
+        elif is_english_list or not match[0][0].islower():
             boundaries += match.span()
+        if is_english_list:
+            boundaries += find_list_end(line, match.end())
     parts = split_at(line, boundaries)
     return [part for part in parts if remove_bullet(part)] if boundaries else parts
+
+
+def find_list_end(line: str, start: int) -> list[int]:
+    """Return the index at which instructions follow the English list at `start` with no heading between, if any."""
+    next_heading = INLINE_HEADING.search(line, start)
+    ends = ENGLISH_LIST_END.finditer(line, start, next_heading.start() if next_heading else len(line))
+    return [match.end() for match in ends if is_food(match[1])][:1]
+
+
+def split_arrow_chain(line: str) -> list[str]:
+    """Turn a chain of actions into bulleted lines. In a numbered item the chain is one step."""
+    parts = ARROW.split(line)
+    if len(parts) < MIN_ARROW_ACTION_COUNT or take_marker(line).number is not None:
+        return [line]
+    is_chain = sum(" " in part and has_cooking_action(part) for part in parts) >= MIN_ARROW_ACTION_COUNT
+    return [f"- {part}" for part in parts] if is_chain else [line]
 
 
 def split_numbered_items(line: str) -> list[str]:

@@ -44,6 +44,9 @@ def ends_run(run: Run, lines: list[Line], index: int) -> bool:
     if line.kind is LineKind.FOOD and len(gap) > 1 and gap[-1].kind in (LineKind.NOISE, LineKind.PROSE):
         # Search keywords below the list
         return True
+    if line.kind is LineKind.FOOD and line.number == 1 and lines[run.last_index].number is None:
+        # A first step without a verb: 1. 토마토 슬라이스
+        return True
     if line.kind in FOOD_KINDS:
         # After prose, a food that is listed already is part of a wrapped step.
         return prose_count > 0 and (get_food_key(line.ingredients[0].name) in run.food_keys or not run.has_amount)

@@ -1,21 +1,26 @@
 """Finds the steps among classified lines."""
 
-import re
-from itertools import takewhile
+from itertools import dropwhile, takewhile
 
 from sokuri.extraction.layout.headings import is_plain_step_heading
 from sokuri.extraction.layout.ingredient_lists import IngredientList
 from sokuri.extraction.layout.line import Line, LineKind
 from sokuri.extraction.layout.numbered_steps import read_numbered_steps
-from sokuri.extraction.layout.paragraphs import COMPLETION, TEXT_KINDS, TIP, read_paragraph_steps, remove_closing
+from sokuri.extraction.layout.paragraphs import (
+    COMPLETION,
+    DIRECTIVE,
+    TEXT_KINDS,
+    TIP,
+    read_paragraph_steps,
+    remove_closing,
+)
+from sokuri.extraction.normalization import has_hangul
 from sokuri.extraction.prose.instructions import has_cooking_action
 from sokuri.extraction.prose.mentions import find_mentions
 from sokuri.extraction.prose.sentences import split_sentences
 
-# ...썰어 주세요, ...헹궈 줍니다, unlike the past tense of an introduction
-DIRECTIVE = re.compile(r"(?:주세요|줍니다|줘요|준다|주시고요|주고요|니다)(?<!었습니다)(?<!했습니다)(?<![입랍답]니다)")
-# A lone paragraph above this length is split into one step per instruction.
-MAX_SINGLE_STEP_LENGTH = 180
+# A lone paragraph with this many instructions is split into one step for each.
+MIN_SPLIT_INSTRUCTION_COUNT = 3
 # With fewer steps before it, a tip is an aside rather than the closing section.
 MIN_STEP_COUNT_BEFORE_NOTES = 3
 # In a text with one line per paragraph, at most this share of the lines is wrapped.
@@ -31,11 +36,18 @@ def find_steps(lines: list[Line], ingredient_lists: list[IngredientList]) -> lis
     if steps := read_marked_steps(after):
         return steps
     steps = split_single_step(read_paragraph_steps(after))
+    if not ingredient_lists:
+        return list(dropwhile(is_introduction, steps))
     # A blogger can wash and blanch first, and list the seasoning only where it is used.
     earlier_steps = read_marked_steps(before) or [
         step for step in read_paragraph_steps(before) if not steps or DIRECTIVE.search(step)
     ]
     return earlier_steps + steps if len(earlier_steps) > 1 else steps
+
+
+def is_introduction(text: str) -> bool:
+    """배달앱 켰다가 껐어요 has a cooking verb, but neither a food nor a directive ending."""
+    return has_hangul(text) and not find_mentions(text) and not DIRECTIVE.search(text)
 
 
 def read_marked_steps(lines: list[Line]) -> list[str]:
@@ -72,7 +84,7 @@ def read_line_steps(lines: list[Line]) -> list[str]:
 
 
 def split_single_step(steps: list[str]) -> list[str]:
-    if len(steps) != 1 or len(steps[0]) <= MAX_SINGLE_STEP_LENGTH:
+    if len(steps) != 1:
         return steps
     groups: list[list[str]] = []
     for sentence in split_sentences(steps[0]):
@@ -80,7 +92,7 @@ def split_single_step(steps: list[str]) -> list[str]:
             groups.append([sentence])
         elif groups:
             groups[-1].append(sentence)
-    return [" ".join(sentences) for sentences in groups] or steps
+    return [" ".join(sentences) for sentences in groups] if len(groups) >= MIN_SPLIT_INSTRUCTION_COUNT else steps
 
 
 def remove_notes(lines: list[Line]) -> list[Line]:

@@ -8,16 +8,20 @@ from sokuri.extraction.normalization import has_hangul
 from sokuri.extraction.vocabulary import build_word_pattern, get_words
 
 NOISE = re.compile(build_word_pattern("headings.noise"), re.IGNORECASE)
+NARRATION = re.compile(build_word_pattern("instructions.narration_korean"))
 SUGGESTION = re.compile(build_word_pattern("instructions.suggestions_korean"))
-REVIEW_WORD = re.compile(build_word_pattern("instructions.reviews"), re.IGNORECASE)
-CRAFT_WORD = re.compile(rf"(?<![A-Za-z]){build_word_pattern('instructions.crafts')}(?![A-Za-z])", re.IGNORECASE)
-MIN_REVIEW_WORD_COUNT = 3
 # A verb at the start of a clause: "Whisk the eggs", "In a bowl, mash", "we're going to dunk"
 ENGLISH_IMPERATIVE = re.compile(
     rf"(?:^|[,:;.!(→] ?|\b{build_word_pattern('instructions.lead_ins_english')} )"
     rf"{build_word_pattern('instructions.verbs_english')}(?![\w'-])(?! (?:is|are|was|of|sugar|rice|cream)\b)"
     r"|\b(?:start|begin) by \w+ing\b",
     re.IGNORECASE,
+)
+# I'm adding the garlic. The group is the verb without -ing.
+ENGLISH_PROGRESSIVE = re.compile(r"\b(?:i'm|i am|we're|we are) (?:just |now |also )?([a-z]{2,12})ing\b", re.IGNORECASE)
+# That goes in the oven, in goes the butter
+ENGLISH_GOES_IN = re.compile(
+    r"\b(?:goes|go) (?:right |straight )?(?:in|into|on top)\b|\bin (?:goes|go)\b", re.IGNORECASE
 )
 # 볶은 후 is an instruction; 볶은 양파 only describes the onion.
 SEQUENCE_NOUNS = frozenset(["후", "뒤", "다음", "채", "거", "것", "건"])
@@ -32,6 +36,11 @@ LOOKAHEAD_COUNT = 4
 
 
 def is_instruction(sentence: str) -> bool:
+    return describes_action(sentence) and not NARRATION.search(sentence)
+
+
+def describes_action(sentence: str) -> bool:
+    """Like `is_instruction`, but also true for a narrated step: 5분 끓여줬네요."""
     return has_cooking_action(sentence) and not (
         sentence.rstrip(" !").endswith("?") or SUGGESTION.search(sentence) or NOISE.search(sentence)
     )
@@ -39,11 +48,18 @@ def is_instruction(sentence: str) -> bool:
 
 def has_cooking_action(text: str) -> bool:
     if not has_hangul(text):
-        return ENGLISH_IMPERATIVE.search(text) is not None
+        return has_english_action(text)
     morphemes = split_morphemes(text)
     return any(
         is_action(item, morphemes[index + 1 : index + 1 + LOOKAHEAD_COUNT]) for index, item in enumerate(morphemes)
     )
+
+
+def has_english_action(text: str) -> bool:
+    # adding, slicing, chopping
+    verbs = {verb for stem in ENGLISH_PROGRESSIVE.findall(text.lower()) for verb in (stem, f"{stem}e", stem[:-1])}
+    is_narrated = not verbs.isdisjoint(get_words("instructions.verbs_english"))
+    return is_narrated or bool(ENGLISH_IMPERATIVE.search(text) or ENGLISH_GOES_IN.search(text))
 
 
 def is_action(morpheme: Morpheme, following: Sequence[Morpheme]) -> bool:
@@ -74,7 +90,3 @@ def is_predicate(following: Sequence[Morpheme]) -> bool:
         noun_index = tags.index("ETM") + 1
         return not SEQUENCE_NOUNS.isdisjoint(forms[noun_index : noun_index + 1])
     return EATING_VERBS.isdisjoint(forms[1:2]) or not SERVING_ENDINGS.isdisjoint(forms)
-
-
-def is_review(text: str) -> bool:
-    return len({word.lower() for word in REVIEW_WORD.findall(text)}) >= MIN_REVIEW_WORD_COUNT

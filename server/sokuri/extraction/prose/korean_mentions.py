@@ -19,7 +19,14 @@ GAP = re.compile(
 )
 VAGUE_WORD = re.compile(rf" ?({KOREAN_VAGUE})(?:이고|이랑|과|[을를])?(?:요|(?![가-힣]))")
 # A food that is replaced, absent, or only a flavour or a tool: 설탕 대신, 마늘 향, 감자 칼로
-NON_USE = re.compile(r" ?(?:대신|없|말고|맛|향|냄새|칼로|크기|모양|생략|안 넣)")
+NON_USE = re.compile(r" ?(?:대신|없|말고|맛|향|냄새|칼로|크기|모양|생략|안 넣|도둑|생각|보다|처럼)")
+# An option or a side, which can follow a second food: 만두 넣으셔도, 콩나물이나 두부 넣는 분, 상추에 싸서 먹어
+OPTIONAL_USE = re.compile(
+    r"(?:(?<=[나랑]) [가-힣]{1,6})? ?"
+    r"(?:(?:넣으|하|쓰)셔도|(?:넣어|해|써)도 |넣으?시?는 분|(?:싸|찍어)서? (?:한 ?번 )?[먹드])"
+)
+# An amount that is eaten rather than cooked: 콜라 한 잔 마실게요
+CONSUMPTION = re.compile(r" ?(?:먹[고었을어]|마[시실셨셔])")
 # 2배 and 두 배 are multiples, not pears.
 MULTIPLE = re.compile(r"(?:(?<=\d)|(?<=[한두세] ))배")
 # Water for rinsing or soaking is not an ingredient: 찬물에 헹궈
@@ -44,7 +51,11 @@ def find_korean_mentions(sentence: str) -> Iterator[ExtractedIngredient]:
         quantity = read_quantity(sentence, end, quantities)
         position = max(end, quantity.end)
         is_location = particle in LOCATION_PARTICLES and get_food_key(name) == "water"
-        if quantity.amount is not None or not (is_location or NON_USE.match(sentence, end)):
+        if quantity.amount is None:
+            is_unused = is_location or NON_USE.match(sentence, end) or OPTIONAL_USE.match(sentence, end)
+        else:
+            is_unused = CONSUMPTION.match(sentence, position)
+        if not is_unused:
             yield quantity.create_ingredient(sentence[start:name_end], original_text=sentence[start:position])
 
 

@@ -1,9 +1,10 @@
 """Ingredients named inside sentences: 양배추(500g)는 썰고, add 2 tbsp of soy sauce."""
 
+import re
 from collections.abc import Iterable
 from dataclasses import replace
 
-from sokuri.extraction.ingredient import ExtractedIngredient
+from sokuri.extraction.ingredient import ExtractedIngredient, count_amounts
 from sokuri.extraction.lexicon import find_exact_food, get_food_key
 from sokuri.extraction.normalization import has_hangul
 from sokuri.extraction.prose.english_mentions import find_english_mentions
@@ -11,13 +12,18 @@ from sokuri.extraction.prose.instructions import has_cooking_action
 from sokuri.extraction.prose.korean_mentions import find_korean_mentions
 from sokuri.extraction.quantities import standardize_numbers
 
+# A sentence with this many amounts lists ingredients even without a verb.
+MIN_LISTED_AMOUNT_COUNT = 2
+# 설탕을 각각 2큰술
+EACH = re.compile(r" 각각? ")
+
 
 def find_ingredients(sentences: Iterable[str]) -> list[ExtractedIngredient]:
     """Return each mention that has an amount or is part of an instruction, in order."""
     ingredients = []
     for sentence in sentences:
         mentions = find_mentions(sentence)
-        is_used = bool(mentions) and has_cooking_action(sentence)
+        is_used = count_amounts(mentions) >= MIN_LISTED_AMOUNT_COUNT or (mentions and has_cooking_action(sentence))
         ingredients += [mention for mention in mentions if is_used or mention.amount is not None]
     return ingredients
 
@@ -51,4 +57,18 @@ def get_short_names(name: str) -> set[str]:
 
 def find_mentions(sentence: str) -> list[ExtractedIngredient]:
     find = find_korean_mentions if has_hangul(sentence) else find_english_mentions
-    return list(find(standardize_numbers(sentence)))
+    return share_quantities(list(find(standardize_numbers(sentence))), sentence)
+
+
+def share_quantities(mentions: list[ExtractedIngredient], sentence: str) -> list[ExtractedIngredient]:
+    """Give each food of 간장, 설탕을 각각 2큰술 the last one's quantity."""
+    shared = list(mentions)
+    source = None
+    for index, mention in reversed(list(enumerate(mentions))):
+        if mention.has_quantity:
+            source = mention if EACH.search(mention.original_text) else None
+        elif source and f"{mention.original_text} {mentions[index + 1].name}" in sentence.replace(",", ""):
+            shared[index] = mention.with_quantity_of(source)
+        else:
+            source = None
+    return shared

@@ -54,4 +54,6 @@ def split_at_endings(text: str) -> list[str]:
 
 def is_final_ending(morpheme: Morpheme, text: str) -> bool:
     is_polite = text.endswith(("요", "니다", "죠"), 0, morpheme.end)
-    return morpheme.tag in ("EF", "EC", "JX") and (is_polite or morpheme.form in ("ᆫ다", "는다"))
+    # 싱겁다 싶으면 and 익는다 하면 continue the sentence.
+    is_plain = morpheme.form in ("ᆫ다", "는다") and not text.startswith((" 싶", " 하면", " 생각"), morpheme.end)
+    return morpheme.tag in ("EF", "EC", "JX") and (is_polite or is_plain)

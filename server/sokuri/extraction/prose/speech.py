@@ -3,8 +3,10 @@
 import re
 from itertools import groupby
 
+from sokuri.extraction.ingredient import count_spoon_amounts
 from sokuri.extraction.normalization import collapse_spaces, has_hangul, remove_decoration
 from sokuri.extraction.prose.instructions import ENGLISH_IMPERATIVE, has_cooking_action, is_instruction
+from sokuri.extraction.prose.korean_speech import ends_with_command, join_casual_cues, split_clauses
 from sokuri.extraction.prose.mentions import find_mentions
 from sokuri.extraction.prose.sentences import split_sentences
 from sokuri.extraction.vocabulary import build_alternation, build_word_pattern, get_table
@@ -14,8 +16,6 @@ SOUND_LABEL = re.compile(r"\[[^\[\]]{1,40}\]|>>")
 CORRECTIONS = get_table("speech.corrections")
 # 2부를, 마술
 MISHEARD_WORD = re.compile(rf"(?<![\w]){build_alternation(CORRECTIONS)}(?=(?:[을를은는도]|이?랑)?(?!\w))")
-# ...썰어 주고 | 팬에...
-KOREAN_BOUNDARY = re.compile(r"(?:(?<=주고)|(?<=다음)|(?<=다음에)|(?<=주시고)) | (?=그리고 |이제 |마지막으로 )")
 # ...in a pan | add the garlic... The group is a word after which the verb continues the clause.
 ENGLISH_BOUNDARY = re.compile(
     rf"(?P<continuation>\b{build_word_pattern('speech.continuations_english')})?,? (?:and (?=then|now|once))?"
@@ -25,12 +25,12 @@ LEADING_FILLER = re.compile(rf"(?:{build_word_pattern('speech.fillers')},? )+", 
 INNER_FILLER = re.compile(r"(?<= )(?:아|어|음|으|뭐|막|이제|um|uh),? ")
 # 3분, 약불, 180도, 5 minutes
 COOKING_CONDITION = re.compile(
-    r"\d ?(?:분|초|시간|도)|[약중강센] ?불|뚜껑|오븐|\b(?:minutes?|hours?|heat|oven|until|till)\b"
+    r"[\d십] ?(?:분|초|시간|도)(?!의)|[약중강센] ?불|뚜껑|오븐|\b(?:minutes?|hours?|heat|oven|until|till)\b"
 )
 # An explanation or a remark rather than a direction: ...길어져요, ...다르잖아요
 KOREAN_REMARK = re.compile(r"(?:잖아요?|거든요?|[^어]져요|어져요|[있없]어서?요|[네나까]요|죠|려고요)\W*$")
 # ...눌러 주고
-KOREAN_DIRECTION = re.compile(r"(?:주고요?|주세요|줍니다|줄게요|줘요)\W*$")
+KOREAN_DIRECTION = re.compile(r"(?:주시?고요?|주세요|줍니다|줄게요|줘요?|주겠습니다)\W*$")
 MAX_KOREAN_SENTENCE_LENGTH = 70
 MAX_ENGLISH_SENTENCE_LENGTH = 180
 # Anything longer, even after splitting, is conversation.
@@ -38,13 +38,20 @@ MAX_STEP_LENGTH_FACTOR = 1.4
 # A Korean direction ends with its verb, so the verb is among the last words.
 FINAL_WORD_COUNT = 4
 MIN_STEP_WORD_COUNT = 2
+MIN_DICTATED_AMOUNT_COUNT = 2
+# With this many foods, an instruction is a step even if a remark ends it.
+MIN_DIRECTION_FOOD_COUNT = 3
 
 
 def split_spoken_sentences(lines: list[str]) -> list[str]:
     cues = [cue for cue, _ in groupby(remove_decoration(SOUND_LABEL.sub(" ", line)) for line in lines) if cue]
-    text = " ".join(punctuate_cues(cues) if is_edited(cues) else cues)
-    text = MISHEARD_WORD.sub(lambda match: CORRECTIONS.get(match[0], match[0]), text)
-    return [part for sentence in split_sentences(collapse_spaces(text)) for part in split_run_on(sentence) if part]
+    passages = join_casual_cues(punctuate_cues(cues) if is_edited(cues) else cues)
+    sentences = (sentence for passage in passages for sentence in split_sentences(correct_words(passage)))
+    return [part for sentence in sentences for part in split_run_on(sentence) if part]
+
+
+def correct_words(text: str) -> str:
+    return MISHEARD_WORD.sub(lambda match: CORRECTIONS.get(match[0], match[0]), collapse_spaces(text))
 
 
 def is_edited(cues: list[str]) -> bool:
@@ -66,7 +73,7 @@ def split_run_on(sentence: str) -> list[str]:
     if len(sentence) <= get_max_length(sentence):
         return [sentence]
     if has_hangul(sentence):
-        return KOREAN_BOUNDARY.split(sentence)
+        return split_clauses(sentence, MAX_KOREAN_SENTENCE_LENGTH)
     return ENGLISH_BOUNDARY.sub(lambda match: match[0] if match["continuation"] else "\n", sentence).split("\n")
 
 
@@ -75,22 +82,27 @@ def get_max_length(sentence: str) -> int:
 
 
 def select_spoken_steps(sentences: list[str]) -> list[str]:
-    """Return the directions that name a food, a time or a heat level, without fillers and repetitions."""
+    """Return the directions, without fillers and repetitions."""
     steps = (remove_fillers(sentence) for sentence in sentences if is_direction(sentence))
     return list(dict.fromkeys(step for step in steps if len(step.split()) >= MIN_STEP_WORD_COUNT))
 
 
 def is_direction(sentence: str) -> bool:
-    if len(sentence) > MAX_STEP_LENGTH_FACTOR * get_max_length(sentence) or not is_instruction(sentence):
+    if len(sentence) > MAX_STEP_LENGTH_FACTOR * get_max_length(sentence) or KOREAN_REMARK.search(sentence):
+        return False
+    mentions = find_mentions(sentence)
+    # A sauce is often dictated without a verb: 간장 두 스푼 설탕 한 스푼
+    if count_spoon_amounts(mentions) >= MIN_DICTATED_AMOUNT_COUNT:
+        return True
+    if not is_instruction(sentence):
         return False
     if COOKING_CONDITION.search(sentence):
-        return not KOREAN_REMARK.search(sentence)
+        return True
     if not has_hangul(sentence):
-        return bool(find_mentions(sentence) or ENGLISH_IMPERATIVE.match(sentence))
-    ending = " ".join(sentence.split()[-FINAL_WORD_COUNT:])
-    if KOREAN_REMARK.search(sentence) or not (has_cooking_action(ending) or KOREAN_DIRECTION.search(ending)):
-        return False
-    return bool(find_mentions(sentence)) or sentence.endswith("주세요")
+        return bool(mentions or ENGLISH_IMPERATIVE.match(sentence))
+    if KOREAN_DIRECTION.search(sentence) or ends_with_command(sentence) or len(mentions) >= MIN_DIRECTION_FOOD_COUNT:
+        return True
+    return bool(mentions) and has_cooking_action(" ".join(sentence.split()[-FINAL_WORD_COUNT:]))
 
 
 def remove_fillers(sentence: str) -> str:

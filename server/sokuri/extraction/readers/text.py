@@ -3,17 +3,23 @@
 from dataclasses import replace
 
 from sokuri.extraction.document import Origin
+from sokuri.extraction.lookalikes import is_lookalike
 from sokuri.extraction.normalization import normalize_lines
 from sokuri.extraction.ocr import review_ingredients
-from sokuri.extraction.readers.partial import (
-    PartialRecipe,
-)
+from sokuri.extraction.readers.partial import PartialRecipe
 from sokuri.extraction.readers.transcribed import read_on_screen_text, read_speech
 from sokuri.extraction.readers.written import read_written_text
 
 
-def read_text(origin: Origin, text: str) -> PartialRecipe:
+def read_text(origin: Origin, text: str, source_title: str) -> PartialRecipe:
     texts = normalize_lines(text)
+    recipe = read_lines(origin, texts)
+    if is_lookalike(source_title, texts, recipe.ingredients):
+        return PartialRecipe(recipe.reliability, introduction=recipe.introduction)
+    return recipe
+
+
+def read_lines(origin: Origin, texts: list[str]) -> PartialRecipe:
     match origin:
         case Origin.SUBTITLES | Origin.SPEECH:
             return read_speech(texts)

@@ -1,10 +1,8 @@
 """Reads a video's speech and on-screen text."""
 
-from sokuri.extraction.ingredient import count_amounts
 from sokuri.extraction.layout.classification import classify_lines
 from sokuri.extraction.layout.line import FOOD_KINDS, LineKind
-from sokuri.extraction.prose.instructions import is_review
-from sokuri.extraction.prose.mentions import find_ingredients, merge_mentions
+from sokuri.extraction.prose.mentions import find_ingredients, find_mentions, merge_mentions
 from sokuri.extraction.prose.speech import select_spoken_steps, split_spoken_sentences
 from sokuri.extraction.readers.partial import MAX_INTRODUCTION_LINE_COUNT, PartialRecipe, Reliability, describes_recipe
 from sokuri.extraction.readers.written import find_written_servings
@@ -17,11 +15,11 @@ def read_speech(texts: list[str]) -> PartialRecipe:
     ingredients = merge_mentions(mentions, keep_repeated_amounts=False)
     steps = select_spoken_steps(sentences)
     introduction = sentences[:MAX_INTRODUCTION_LINE_COUNT]
-    if is_review(" ".join(texts)) and not count_amounts(ingredients):
-        return PartialRecipe(Reliability.TRANSCRIBED, introduction=introduction)
+    # In 소면 1인분을 삶아요, the servings are an amount.
+    servings = find_servings(text for text in sentences if all(item.unit != "인분" for item in find_mentions(text)))
     # Too few foods for a recipe can still be the steps of another origin's list.
     ingredients = ingredients if describes_recipe(ingredients, steps) else []
-    return PartialRecipe(Reliability.TRANSCRIBED, ingredients, steps, find_servings(sentences), introduction, mentions)
+    return PartialRecipe(Reliability.TRANSCRIBED, ingredients, steps, servings, introduction, mentions)
 
 
 def read_on_screen_text(texts: list[str]) -> PartialRecipe:

@@ -7,10 +7,10 @@ from sokuri.extraction.layout.classification import classify_lines
 from sokuri.extraction.layout.ingredient_lists import IngredientList, find_ingredient_lists
 from sokuri.extraction.layout.line import FOOD_KINDS, HEADING_KINDS, NAME_KINDS, Line, LineKind
 from sokuri.extraction.layout.paragraphs import split_paragraphs
+from sokuri.extraction.layout.recipes import find_first_recipe_end
 from sokuri.extraction.layout.steps import find_steps
 from sokuri.extraction.lexicon import get_food_key
 from sokuri.extraction.normalization import has_hangul
-from sokuri.extraction.prose.instructions import is_review
 from sokuri.extraction.prose.mentions import find_ingredients, find_mentions, merge_mentions
 from sokuri.extraction.prose.sentences import split_sentences
 from sokuri.extraction.prose.unlisted import find_unlisted_ingredients
@@ -24,18 +24,16 @@ from sokuri.extraction.readers.partial import (
 from sokuri.extraction.servings import find_servings
 from sokuri.extraction.titles import HASHTAG, is_dish_name
 
-# With this many amounts, a text is a recipe even if it also mentions a restaurant.
-MIN_AMOUNT_COUNT_IN_REVIEW = 6
-
 
 def read_written_text(texts: list[str]) -> PartialRecipe:
     lines = classify_lines(texts)
     ingredient_lists = find_ingredient_lists(lines)
+    if (end := find_first_recipe_end(lines, ingredient_lists)) < len(lines):
+        lines = lines[:end]
+        ingredient_lists = find_ingredient_lists(lines)
     recipe = read_listed_recipe(lines, ingredient_lists)
     if not any(ingredient_list.has_heading for ingredient_list in ingredient_lists):
         recipe = select_unheaded_recipe(recipe, read_prose_recipe(lines))
-        if is_review(" ".join(texts)) and count_amounts(recipe.ingredients) < MIN_AMOUNT_COUNT_IN_REVIEW:
-            recipe = PartialRecipe(Reliability.PROSE)
     if recipe.reliability is Reliability.LIST:
         unlisted = find_unlisted_ingredients(recipe.ingredients, split_all(recipe.steps))
         recipe = replace(recipe, ingredients=recipe.ingredients + unlisted)

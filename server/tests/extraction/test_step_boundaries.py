@@ -1,0 +1,73 @@
+import pytest
+
+from tests.extraction.helpers import extract_text, format_ingredients
+
+LIST = "재료\n감자 2개\n양파 1개\n간장 2큰술\n\n"
+ACTIONS = ["감자 썰기", "양파 볶기", "간장 넣고 조리기"]
+SECOND_LIST = "오이 1개, 식초 1큰술, 설탕 1큰술\n1. 오이를 썬다\n2. 모두 섞는다"
+
+
+@pytest.mark.parametrize("arrow", [" → ", " -> ", " > ", "➡️"])
+def test_splits_chain_of_actions(arrow):
+    assert extract_text(LIST + arrow.join(ACTIONS)).steps == ACTIONS
+
+
+def test_keeps_numbered_chain_as_one_step():
+    assert len(extract_text(f"{LIST}1. {' → '.join(ACTIONS)}\n2. 그릇에 담기").steps) == 2
+
+
+def test_splits_only_paragraph_into_instructions():
+    sentences = ["감자를 썹니다.", "양파를 볶습니다.", "간장에 조립니다."]
+
+    assert extract_text(LIST + " ".join(sentences)).steps == sentences
+
+
+def test_separates_english_list_from_instructions_on_same_line():
+    recipe = extract_text("so good!! ingredients: 2 eggs, 1 cup rice, scallions. fry the eggs and add the rice")
+
+    assert format_ingredients(recipe.ingredients) == "eggs 2, rice 1 cup, scallions"
+    assert recipe.steps == ["fry the eggs and add the rice"]
+
+
+@pytest.mark.parametrize(
+    ("ending", "step_count"), [("그릇에 담고 깨를 뿌려 주세요", 3), ("남은 건 얼려 두니 든든해요", 2)]
+)
+def test_keeps_only_directions_after_completion(ending, step_count):
+    text = f"{LIST}감자를 썰어 주세요\n\n간장에 조리면 완성\n\n{ending}"
+
+    assert len(extract_text(text).steps) == step_count
+
+
+def test_drops_opening_remark_of_post_without_list():
+    text = "알람을 끄고 한참 누워 있었음\n\n감자 2개를 썰어 줌\n\n양파 1개랑 간장 2큰술 넣고 조림"
+
+    assert extract_text(text).steps[0] == "감자 2개를 썰어 줌"
+
+
+def test_keeps_narrated_step_only_between_instructions():
+    paragraphs = ["감자를 썰어 주세요", "양파는 5분 볶아줬네요", "간장에 조려 주세요", "깨를 뿌리니 예쁘더라고요"]
+
+    assert extract_text(LIST + "\n\n".join(paragraphs)).steps == paragraphs[:3]
+
+
+def test_drops_translation_on_line_of_step():
+    text = f"{LIST}1. 감자를 썰어요 Cut the potatoes\n2. 간장에 조려요. Braise in soy sauce."
+
+    assert extract_text(text).steps == ["감자를 썰어요", "간장에 조려요."]
+
+
+def test_keeps_first_step_that_has_no_verb():
+    assert extract_text(f"{LIST}1. 양파 슬라이스\n2. 간장에 조리기").steps == ["양파 슬라이스", "간장에 조리기"]
+
+
+def test_keeps_condition_with_its_instruction():
+    step = "간이 모자란다 싶으면 소금을 넣어 주세요."
+
+    assert extract_text(LIST + step).steps == [step]
+
+
+@pytest.mark.parametrize(("title", "ingredient_count"), [("오이무침", 3), ("오이 소스", 6)])
+def test_reads_first_of_several_dishes_but_all_parts_of_one(title, ingredient_count):
+    text = f"감자조림\n{LIST}1. 감자를 썬다\n2. 간장에 조린다\n\n{title}\n재료\n{SECOND_LIST}"
+
+    assert len(extract_text(text).ingredients) == ingredient_count
