@@ -36,6 +36,10 @@ ENGLISH_FILLER = re.compile(
 ENGLISH_ANNOUNCEMENT = re.compile(
     r"\b(?:(?:we're|we are|i'm) making|(?:let's|to) make) (?:an? |some |my )?([^.!?,]{3,70})", re.IGNORECASE
 )
+# Char Kway Teow Recipe (4 servings). The group is the name.
+ENGLISH_NAMED_RECIPE = re.compile(
+    r"(?!Full |The |This )((?:[A-Z][\w'-]{0,20} (?:(?:&|and|with) )?){1,7})Recipe(?= ?\(|$)"
+)
 ENGLISH_CLAUSE = re.compile(
     r"^(?:and|one|two|\d+) |\b(?:i|you|we|it|is|are|this|these|that|your|if|why|what|who|each)\b", re.IGNORECASE
 )
@@ -169,7 +173,8 @@ def find_english_dish(texts: list[str]) -> str:
                 return dish.capitalize() if dish.isupper() or dish.islower() else dish
             if dish := find_embedded_dish(segment.split()):
                 return dish.capitalize()
-    return ""
+    named = (match[1] for text in texts if (match := ENGLISH_NAMED_RECIPE.match(text)))
+    return collapse_spaces(ENGLISH_FILLER.sub(" ", next(named, "")))
 
 
 def find_embedded_dish(words: list[str]) -> str:

@@ -22,6 +22,8 @@ from tests.extraction.helpers import format_ingredients, parse_ingredients
         ("2 quinces peeled", "quinces", 2, ""),
         ("2 garlic cloves", "garlic", 2, "cloves"),
         ("Potatoes 3 nos. (boiled)", "Potatoes", 3, ""),
+        ("1 tsp sea or kosher salt", "sea salt", 1, "tsp"),
+        ("2 tbsp room temperature, salted butter", "room temperature salted butter", 2, "tbsp"),
         ("3 cloves", "cloves", 3, ""),
         ("1 lb boneless, skinless chicken thighs", "boneless skinless chicken thighs", 1, "lb"),
         ("1 (14-ounce) can coconut milk", "coconut milk", 1, "can"),

@@ -76,6 +76,18 @@ def test_reads_improvised_separator(text):
     assert format_ingredients(extract_text(f"재료\n{text}").ingredients) == "간장 1 컵, 식초 2 컵"
 
 
+@pytest.mark.parametrize(
+    "line",
+    ["4 pieces quenelle (https://example.com/quenelle)", "1 pack Aunt Mary Original Slow Smoked Sunday Brisket Rub"],
+)
+def test_keeps_unknown_entry_that_starts_with_quantity(line):
+    assert len(extract_text(f"Ingredients\n2 eggs\n{line}\n1 cup milk").ingredients) == 3
+
+
+def test_reads_unmeasured_group_below_title_that_ends_in_recipe():
+    assert format_ingredients(extract_text("Flatbread Recipe\nDough:\nflour\nmilk").ingredients) == "flour, milk"
+
+
 def test_applies_declared_spoon_only_to_foods_measured_in_spoons():
     recipe = extract_text("양념(밥숟갈)\n간장 3\n청양고추 2")
 

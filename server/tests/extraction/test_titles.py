@@ -38,3 +38,8 @@ def test_cleans_source_title(source_title, expected):
 )
 def test_finds_dish_in_text_if_title_names_none(name, expected):
     assert extract_text(read_sample(name), title="이건 꼭 보세요!").title == expected
+
+
+@pytest.mark.parametrize(("line", "expected"), [("Mee Rebus Recipe (2 servings)", "Mee Rebus"), ("Full Recipe", "")])
+def test_reads_unknown_english_dish_before_word_recipe(line, expected):
+    assert extract_text(f"{line}\n\nIngredients\n2 eggs\n1 cup milk").title == expected

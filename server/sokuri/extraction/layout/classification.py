@@ -86,7 +86,7 @@ def mark_annotated_entries(lines: list[Line]) -> list[Line]:
             item.kind in (*FOOD_KINDS, LineKind.GROUP_HEADING, LineKind.LEGEND) for item in lines[index + 1 : index + 3]
         )
         first = parse_ingredient_line(line.text)[:1]
-        if is_before_entry and first and find_exact_food(first[0].name) and first[0].unit:
+        if is_before_entry and first and first[0].unit and (line.text[0].isdigit() or find_exact_food(first[0].name)):
             marked[index] = replace(line, kind=LineKind.MEASURED_FOOD, ingredients=first)
     return marked
 
@@ -119,7 +119,8 @@ def classify_line(raw_text: str) -> Line:
     # A list can state its measures, and an ingredient can have a shop's link.
     is_known_entry = kind is LineKind.MEASURED_FOOD and is_food(ingredients[0].name)
     if number is None and not is_known_entry and kind not in (LineKind.INGREDIENT_HEADING, LineKind.GROUP_HEADING):
-        if url_count and len(text) <= MAX_NOISE_LINE_LENGTH:
+        is_quantity_first = kind is LineKind.MEASURED_FOOD and text[0].isdigit()
+        if url_count and len(text) <= MAX_NOISE_LINE_LENGTH and not is_quantity_first:
             kind = LineKind.NOISE
         elif is_legend(text):
             kind = LineKind.LEGEND

@@ -76,9 +76,6 @@ def is_plausible(candidate: IngredientList) -> bool:
 
 
 def read_list(lines: list[Line], indexes: range) -> IngredientList:
-    first_line = lines[indexes.start]
-    has_inline_heading = any(ingredient.group for ingredient in first_line.ingredients[:1])
-    has_heading = has_inline_heading or first_line.kind in (LineKind.INGREDIENT_HEADING, LineKind.GROUP_HEADING)
     ingredients = []
     group = ""
     has_spoon_default = False
@@ -93,7 +90,18 @@ def read_list(lines: list[Line], indexes: range) -> IngredientList:
         for ingredient in line.ingredients:
             group = get_group_name(ingredient.group) if ingredient.group else group
             ingredients.append(replace(apply_spoon_unit(ingredient) if has_spoon_default else ingredient, group=group))
-    return IngredientList(indexes, remove_single_group(ingredients), has_heading)
+    return IngredientList(indexes, remove_single_group(ingredients), starts_with_heading(lines, indexes))
+
+
+def starts_with_heading(lines: list[Line], indexes: range) -> bool:
+    """Return whether a heading precedes the first entry, on a line of its own or on the entry's."""
+    for index in indexes:
+        line = lines[index]
+        if line.kind in (LineKind.INGREDIENT_HEADING, LineKind.GROUP_HEADING):
+            return True
+        if line.ingredients:
+            return bool(line.ingredients[0].group)
+    return False
 
 
 def is_label(line: Line, following: Line, *, is_first: bool) -> bool:

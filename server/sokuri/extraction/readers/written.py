@@ -50,7 +50,8 @@ def find_introduction(texts: list[str], lines: list[Line], ingredient_lists: lis
     headings = [
         line.text
         for line in lines[list_start:]
-        if (line.kind in HEADING_KINDS and has_hangul(line.text))
+        if line.kind is LineKind.STEP_HEADING
+        or (line.kind in HEADING_KINDS and has_hangul(line.text))
         or (line.kind in NAME_KINDS and line.text not in listed and is_dish_name(line.text))
     ]
     parts = (opening, headings, HASHTAG.findall(" ".join(texts)))
