@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildImportJob, buildIngredient, buildRecipe } from '../factories';
 import { FakeServer } from '../fakes/FakeServer';
@@ -49,6 +49,17 @@ const importFailure = overrides =>
       }),
     ),
   );
+
+test('the return key sends no second request while one is pending', async () => {
+  const server = new FakeServer();
+  server.mock.onPost('/imports').reply(() => new Promise(() => {}));
+  await importLink(server);
+
+  await fireEvent(screen.getByLabelText('Recipe link'), 'submitEditing');
+  await advanceTime();
+
+  expect(getImportRequests(server)).toHaveLength(1);
+});
 
 test('the paste button fills the field', async () => {
   const { device } = await renderApp();

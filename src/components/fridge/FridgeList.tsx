@@ -17,6 +17,9 @@ import { SectionHeader } from '../layout/SectionHeader';
 import { VirtualList } from '../layout/VirtualList';
 import { FridgeItemRow } from './FridgeItemRow';
 
+/** Two rows beyond the viewport. FlashList's default makes the tab slower to open. */
+const DRAW_DISTANCE = 120;
+
 interface FridgeListProps {
   items: readonly FridgeItem[];
   query: string;
@@ -92,6 +95,7 @@ export function FridgeList({ items, query, onSelect }: FridgeListProps) {
             message={t('fridge.noMatchMessage')}
           />
         }
+        drawDistance={DRAW_DISTANCE}
         paddingBottom={FLOATING_BUTTON_CLEARANCE}
       />
     </>

@@ -9,6 +9,7 @@ import { useMainNavigation } from '../../navigation/types';
 import { getErrorCode } from '../../services/errors';
 import { limits } from '../../services/limits';
 import { createStyles, spacing } from '../../theme';
+import { formatInteger } from '../../utils/quantities';
 import { Button } from '../forms/Button';
 import { TextField } from '../forms/TextField';
 
@@ -42,7 +43,7 @@ export function LinkField() {
       setInputError(
         isEmpty
           ? t('errors.link_missing')
-          : t('common.tooLong', { max: maxLength }),
+          : t('common.tooLong', { max: formatInteger(maxLength) }),
       );
       return;
     }
@@ -69,7 +70,7 @@ export function LinkField() {
 
         value={link}
         onChangeText={changeLink}
-        onSubmitEditing={submitLink}
+        onSubmitEditing={startImport.isPending ? undefined : submitLink}
         error={
           startImport.error ? getErrorMessage(startImport.error) : inputError
         }

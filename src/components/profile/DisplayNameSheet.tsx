@@ -56,7 +56,7 @@ export function DisplayNameSheet({ onClose }: { onClose(): void }) {
           updateProfile.error ? getErrorMessage(updateProfile.error) : undefined
         }
         enterKeyHint="done"
-        onSubmitEditing={() => saveName()}
+        onSubmitEditing={updateProfile.isPending ? undefined : () => saveName()}
       />
       <Text variant="secondary" color="textSecondary">
         {t('profile.displayNameHint')}

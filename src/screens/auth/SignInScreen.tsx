@@ -61,7 +61,9 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
             autoCorrect={false}
             inputMode="email"
             enterKeyHint="send"
-            onSubmitEditing={() => submitEmail()}
+            onSubmitEditing={
+              sendCode.isPending ? undefined : () => submitEmail()
+            }
           />
           <Button
             label={t('auth.sendCode')}

@@ -32,9 +32,8 @@ type Tab = 'ingredients' | 'steps' | 'nutrition' | 'reviews';
 
 export function RecipeDetailScreen({ route }: MainScreenProps<'RecipeDetail'>) {
   const recipe = useRecord('recipes', route.params.recipeId);
-  // The key resets the chosen servings when the recipe's own servings change.
   return recipe ? (
-    <RecipeDetail key={`${recipe.id}/${recipe.servings}`} recipe={recipe} />
+    <RecipeDetail key={recipe.id} recipe={recipe} />
   ) : (
     <MissingRecipe />
   );
@@ -44,7 +43,15 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const [tab, setTab] = useState<Tab>('ingredients');
-  const [servings, setServings] = useState(recipe.servings);
+  const [choice, setChoice] = useState<{
+    servings: number;
+    recipeServings: number;
+  }>();
+  // A change of the recipe's own servings discards the choice.
+  const servings =
+    choice?.recipeServings === recipe.servings
+      ? choice.servings
+      : recipe.servings;
   const isNutritionPending = useSyncStatus('recipes', recipe.id) !== 'synced';
   const cookedCount = useRecords('diary-entries').filter(
     entry => entry.recipeId === recipe.id,
@@ -90,7 +97,12 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
         }>
         {(tab === 'ingredients' || tab === 'steps') && (
           <View style={styles.controls}>
-            <ServingsStepper servings={servings} onChange={setServings} />
+            <ServingsStepper
+              servings={servings}
+              onChange={count =>
+                setChoice({ servings: count, recipeServings: recipe.servings })
+              }
+            />
             <Button
               variant="tonal"
               size="small"
