@@ -26,6 +26,10 @@ export const recipeScenes = [
       await app.capture('menu');
       await app.pressButton('common.delete');
       await app.capture('delete');
+      await app.pressButton('common.cancel');
+      await app.pressButton('common.more');
+      await app.pressButton('common.edit');
+      await app.capture('edit');
     },
   },
   {
@@ -93,6 +97,7 @@ export const recipeScenes = [
       await app.closeSheet();
       await app.phone.getByRole('button', new RegExp(retailer)).last().click();
       await app.phone.page.bringToFront();
+      await app.pressButton('cart.handoff.skip');
       await app.capture('handoff');
       await app.pressButton('cart.handoff.stop');
       await app.capture('bought');

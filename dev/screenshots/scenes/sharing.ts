@@ -35,6 +35,9 @@ export const sharingScenes = [
       await app.fillField('feed.search', '마카롱');
       await app.waitForText(app.t('feed.noMatchTitle'));
       await app.capture('no-match');
+      await app.pressButton('feed.showAll');
+      await app.phone.setAirplaneMode(true);
+      await app.capture('offline');
     },
   },
 ];
