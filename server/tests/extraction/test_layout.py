@@ -88,6 +88,21 @@ def test_reads_unmeasured_group_below_title_that_ends_in_recipe():
     assert format_ingredients(extract_text("Flatbread Recipe\nDough:\nflour\nmilk").ingredients) == "flour, milk"
 
 
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("무 200g, 양념(식초 1큰술, 설탕)", "무 200 g, 식초 1 큰술, 설탕"),
+        ("무 200g, 데리야끼소스(시판, 선택)", "무 200 g, 데리야끼소스"),
+        ("무 200g\n쌈장 1큰술 *없으면 된장+고추장", "무 200 g, 쌈장 1 큰술"),
+        ("당근, 오이\n1개씩", "당근 1 개, 오이 1 개"),
+        ("(단위: g)\n박력분 100\n버터 50", "박력분 100, 버터 50"),
+        ("200g | 1 cup sugar\n2 eggs", "sugar 200 g, eggs 2"),
+    ],
+)
+def test_distinguishes_entries_from_their_notes(text, expected):
+    assert format_ingredients(extract_text(f"재료\n{text}").ingredients) == expected
+
+
 def test_applies_declared_spoon_only_to_foods_measured_in_spoons():
     recipe = extract_text("양념(밥숟갈)\n간장 3\n청양고추 2")
 

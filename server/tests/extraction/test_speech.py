@@ -73,6 +73,7 @@ def test_ignores_food_that_is_not_used(sentence):
     [
         ("간장 셋 식초 둘 설탕 하나 넣어 주세요", "간장 3, 식초 2, 설탕 1"),
         ("간장, 식초, 설탕을 각각 한 스푼씩 넣어 주세요", "간장 1 스푼, 식초 1 스푼, 설탕 1 스푼"),
+        ("Chop 1 medium onion, 2 carrots and some celery.", "onion 1, carrots 2, celery"),
         ("대파를 볶다가 간장 설탕 각각 한 스푼 넣어요", "대파, 간장 1 스푼, 설탕 1 스푼"),
         ("양념은 간장 두 스푼 설탕 한 스푼 후추 약간이에요", "간장 2 스푼, 설탕 1 스푼, 후추"),
     ],

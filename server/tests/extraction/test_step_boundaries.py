@@ -30,7 +30,13 @@ def test_separates_english_list_from_instructions_on_same_line():
 
 
 @pytest.mark.parametrize(
-    ("ending", "step_count"), [("그릇에 담고 깨를 뿌려 주세요", 3), ("남은 건 얼려 두니 든든해요", 2)]
+    ("ending", "step_count"),
+    [
+        ("그릇에 담고 깨를 뿌려 주세요", 3),
+        ("깨를 뿌려요", 3),
+        ("저는 깨를 뿌렸어요", 2),
+        ("남은 건 얼려 두니 든든해요", 2),
+    ],
 )
 def test_keeps_only_directions_after_completion(ending, step_count):
     text = f"{LIST}감자를 썰어 주세요\n\n간장에 조리면 완성\n\n{ending}"
@@ -58,6 +64,18 @@ def test_drops_translation_on_line_of_step():
 
 def test_keeps_first_step_that_has_no_verb():
     assert extract_text(f"{LIST}1. 양파 슬라이스\n2. 간장에 조리기").steps == ["양파 슬라이스", "간장에 조리기"]
+
+
+def test_reads_sentences_after_timestamps_as_steps():
+    text = f"{LIST}0:00 인트로\n0:20 감자를 썰어요\n1:05 간장에 조려요"
+
+    assert extract_text(text).steps == ["감자를 썰어요", "간장에 조려요"]
+
+
+def test_joins_line_that_ends_in_unit_abbreviation():
+    text = "Melt 2 tbsp butter.\nAdd 1 cup milk and 1/2 lb.\nCheddar cheese.\nStir until smooth."
+
+    assert format_ingredients(extract_text(text).ingredients) == "butter 2 tbsp, milk 1 cup, Cheddar cheese 0.5 lb"
 
 
 def test_keeps_condition_with_its_instruction():

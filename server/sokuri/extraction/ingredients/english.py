@@ -15,11 +15,13 @@ from sokuri.extraction.ingredients.brackets import (
 from sokuri.extraction.ingredients.english_names import split_name
 from sokuri.extraction.ingredients.english_quantities import SplitEntry, take_leading_quantity, take_trailing_quantity
 from sokuri.extraction.lexicon import MAX_NAME_LENGTH, find_exact_food, is_food
-from sokuri.extraction.quantities import NO_QUANTITY
+from sokuri.extraction.quantities import LATIN_UNIT, NO_QUANTITY, NUMBER
 from sokuri.extraction.vocabulary import build_word_pattern
 
 # Not the comma of 1,200 ml or of 1, 4 oz box.
 SEPARATOR = re.compile(r"(?<!^\d),(?!\d{3})(?: and\b)?|[;|•·]")
+# 250g | 2 cups flour. The group is the first quantity.
+BAR_AFTER_QUANTITY = re.compile(rf"^({NUMBER} ?{LATIN_UNIT}) ?\|")
 # cilantro + mint
 CONJUNCTION = re.compile(r" (?:and|&|\+) |,(?: and\b)?", re.IGNORECASE)
 # 1, 4 oz box; 2 boneless, skinless thighs. The group is the word before the comma.
@@ -37,6 +39,7 @@ NOTE_START = re.compile(r"(?:about|approx|plus|or|for|from|such as|like|cut|i|if
 
 
 def parse_english_list(text: str) -> list[ExtractedIngredient]:
+    text = BAR_AFTER_QUANTITY.sub(r"\1 /", text)
     text = INNER_COMMA.sub(lambda match: match[0] if is_after_name(match) else match[1], text)
     quantity, description, _ = take_leading_quantity(text)
     if quantity.amount is not None and (each := EACH.match(description)):

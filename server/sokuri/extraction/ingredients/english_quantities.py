@@ -57,6 +57,7 @@ SECOND_QUANTITY = re.compile(
 PREPOSITION = re.compile(r"\b(?:into|in|to|or|for|with|at)\b", re.IGNORECASE)
 # Stands for the name where only a quantity is parsed.
 PLACEHOLDER_NAME = "food"
+BARE_PLACEHOLDER = re.compile(rf"(?:of |{SIZE} )?{PLACEHOLDER_NAME}")
 
 
 class SplitEntry(NamedTuple):
@@ -99,9 +100,9 @@ def read_leading_number(masked: str) -> Quantity | None:
 
 
 def parse_quantity(text: str) -> Quantity:
-    """Return the quantity that is all of `text` (2 tbsp of), or `NO_QUANTITY`."""
+    """Return the quantity that is all of `text` (2 tbsp of, 1 medium), or `NO_QUANTITY`."""
     quantity, description, _ = take_leading_quantity(f"{text.strip()} {PLACEHOLDER_NAME}")
-    return quantity if description.strip().removeprefix("of ") == PLACEHOLDER_NAME else NO_QUANTITY
+    return quantity if BARE_PLACEHOLDER.fullmatch(description.strip()) else NO_QUANTITY
 
 
 def take_trailing_quantity(entry: str) -> SplitEntry:

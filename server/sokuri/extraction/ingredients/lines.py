@@ -26,13 +26,19 @@ LABEL_WORD = build_word_pattern("headings.ingredients", "headings.groups")
 BARE_LABEL = re.compile(
     rf"\(?((?:[가-힣]{{1,6}} ?)??{LABEL_WORD}(?: ?재료)?)\)?(?: ?\([^()]{{1,20}}\))?(?: ?\| ?| )(?=[가-힣])"
 )
+# 두반장 1큰술 *없으면 고추장+된장
+STARRED_REMARK = re.compile(r" \*((?:없으면|없다면|또는|대신|생략)[^()]*)$")
+# The groups are the sauce's name and its entries.
+PARENTHESIZED_SAUCE = re.compile(r"(?:^|, ?)([가-힣]{0,6} ?(?:양념장?|소스|드레싱|밑간)) ?\(([^()]+)\)$")
+MIN_SAUCE_FOOD_COUNT = 2
 # 2 tbsp gochugaru 고춧가루
 ENGLISH_START = re.compile(rf"{NUMBER} ?(?:{LATIN_UNIT})? ?[A-Za-z]{{3}}")
 
 
 def parse_ingredient_line(line: str, group: str = "") -> list[ExtractedIngredient]:
     """Return the ingredients of a normalized `line`. A label within the line replaces `group`."""
-    text = expand_ratio(standardize_numbers(remove_bullet(line[:MAX_LINE_LENGTH])))
+    text = standardize_numbers(remove_bullet(line[:MAX_LINE_LENGTH]))
+    text = expand_sauce(expand_ratio(STARRED_REMARK.sub(r" (\1)", text)))
     ingredients = []
     for label, entries in split_labelled_parts(INNER_LABEL.sub(bracket_label, unwrap_parentheses(text))):
         group = label or group
@@ -48,6 +54,14 @@ def bracket_label(match: re.Match[str]) -> str:
     entries = match.string[match.end() : match.end() + MAX_NAME_LENGTH]
     is_outside_parentheses = MASK not in mask_parentheses(match.string[: match.end()])[-1]
     return f"{match[1]} [{match[2]}] " if is_outside_parentheses and is_group_label(match[2], entries) else match[0]
+
+
+def expand_sauce(text: str) -> str:
+    """양념(간장 1큰술, 설탕 1큰술) becomes [양념] 간장 1큰술, 설탕 1큰술."""
+    match = PARENTHESIZED_SAUCE.search(text)
+    if not match or sum(is_food(item.name) for item in parse_korean_list(match[2])) < MIN_SAUCE_FOOD_COUNT:
+        return text
+    return f"{text[: match.start()]} [{match[1]}] {match[2]}".strip()
 
 
 def expand_ratio(text: str) -> str:

@@ -14,7 +14,7 @@ from sokuri.extraction.layout.markers import take_marker
 from sokuri.extraction.layout.reflow import reflow_lines
 from sokuri.extraction.lexicon import find_exact_food, is_food
 from sokuri.extraction.normalization import collapse_spaces, has_hangul
-from sokuri.extraction.prose.instructions import NOISE, has_cooking_action
+from sokuri.extraction.prose.instructions import NOISE, has_cooking_action, is_instruction
 from sokuri.extraction.quantities import find_quantities
 from sokuri.extraction.servings import SERVINGS
 from sokuri.extraction.vocabulary import get_words
@@ -33,11 +33,13 @@ METADATA = re.compile(
 )
 # 파를 볶아요 Stir-fry the green onion
 INLINE_TRANSLATION = re.compile(r"(?:(?<=[요다])|(?<=[요다]\.)) (?:/ )?[A-Z][a-z-]+ [ -~]{5,200}$")
+# 1:30 양파를 볶아요. The group is the sentence.
+TIMESTAMPED_SENTENCE = re.compile(r"\(?\d{1,2}:\d\d\)?[ -]++(.{1,200}[요다.])")
 SPOON_OR_CUP = r"(?:스푼|숟가락|숟갈|수저|술|컵|cup|tbsp|tsp|\d[Tt])"
 # 1컵 = 200ml, 계량은 밥숟가락 기준, 종이컵 계량, 296 kcal
 LEGEND = re.compile(
     rf"{SPOON_OR_CUP} ?=|^\d ?\S{{0,3}}{SPOON_OR_CUP} ?[:은는]|{SPOON_OR_CUP}\S{{0,3}} ?(?:계량|기준)"
-    r"|^계량[은 :]|계량.{0,30}기준|\d ?(?i:k?cals?|calories|칼로리)\b"
+    r"|^계량[은 :]|^\(?단위 ?:|계량.{0,30}기준|\d ?(?i:k?cals?|calories|칼로리)\b"
 )
 MAX_LEGEND_LENGTH = 70
 # The text besides its servings: 넉넉한 2인분 기준
@@ -109,7 +111,9 @@ def mark_link_card(lines: list[Line]) -> None:
 
 def classify_line(raw_text: str) -> Line:
     content, url_count = URL.subn(" ", raw_text)
-    text, number, marker = take_marker(collapse_spaces(HASHTAG_RUN.sub(" ", content).replace("#", "")))
+    text, number, marker = take_marker(
+        remove_step_timestamp(collapse_spaces(HASHTAG_RUN.sub(" ", content).replace("#", "")))
+    )
     if len(text) > MAX_LINE_LENGTH:
         return Line(text, LineKind.PROSE, number=number, marker=marker)
     ingredients = parse_ingredient_line(text)
@@ -128,6 +132,12 @@ def classify_line(raw_text: str) -> Line:
         text = INLINE_TRANSLATION.sub("", text)
     has_entries = kind in (*FOOD_KINDS, LineKind.PHRASE)
     return Line(text, kind, number=number, marker=marker, ingredients=ingredients if has_entries else [])
+
+
+def remove_step_timestamp(text: str) -> str:
+    """A sentence after a timestamp is a step (1:30 양파를 볶아요), unlike a chapter's title (1:30 양파 볶기)."""
+    match = TIMESTAMPED_SENTENCE.fullmatch(text)
+    return match[1] if match and is_instruction(match[1]) else text
 
 
 def is_noise(text: str, ingredients: list[ExtractedIngredient]) -> bool:

@@ -5,6 +5,7 @@ from itertools import pairwise, takewhile
 
 from sokuri.extraction.ingredients.brackets import remove_parentheses
 from sokuri.extraction.layout.line import FOOD_KINDS, Line, LineKind
+from sokuri.extraction.morphology import split_morphemes
 from sokuri.extraction.normalization import has_hangul
 from sokuri.extraction.prose.instructions import (
     ENGLISH_IMPERATIVE,
@@ -19,7 +20,9 @@ from sokuri.extraction.prose.sentences import is_sentence_end, split_sentences
 TEXT_KINDS = (*FOOD_KINDS, LineKind.PROSE, LineKind.PHRASE)
 TIP = re.compile(r"[\[(]?(?:tip|note|꿀?팁|참고|주의)(?![a-z가-힣])", re.IGNORECASE)
 # A clause that the next paragraph continues, as around a photo: ...넣고
-OPEN_CLAUSE = re.compile(r"(?:(?<![요다]),|[고서며면에을를]|다가|[후뒤]|다음| (?:and|then|or|to|the|a|with))$")
+OPEN_CLAUSE = re.compile(
+    r"(?:(?<![요다]),|[고서며면에을를]|다가|[후뒤]|다음| (?:and|then|or|to|the|a|with|in|lb\.|oz\.))$"
+)
 OPEN_CLAUSE_LENGTH = 5
 # ...졸이면 완성! But not 양념장 완성 or 완성된 반죽.
 COMPLETION = re.compile(
@@ -63,7 +66,15 @@ def remove_closing(steps: list[str]) -> list[str]:
     completed = [count for count, step in enumerate(steps, 1) if COMPLETION.search(step) and 2 * count >= len(steps)]
     if not completed:
         return steps
-    return steps[: completed[-1]] + list(takewhile(DIRECTIVE.search, steps[completed[-1] :]))
+    return steps[: completed[-1]] + list(takewhile(is_direction, steps[completed[-1] :]))
+
+
+def is_direction(step: str) -> bool:
+    """노릇하게 구워요 and 뿌려 주세요 direct the reader, unlike 구웠어요, 구워 볼게요 and 뿌리니 맛있어요."""
+    last_word = step.rpartition(" ")[2]
+    morphemes = split_morphemes(last_word)
+    is_present = any(item.form == "어요" for item in morphemes) and all(item.tag != "EP" for item in morphemes)
+    return (is_present and has_cooking_action(last_word)) or DIRECTIVE.search(step) is not None
 
 
 def split_paragraphs(lines: list[Line]) -> list[str]:
@@ -103,7 +114,7 @@ def starts_step(previous: Line, line: Line, *, has_paragraphs: bool) -> bool:
     if has_hangul(line.text):
         return is_sentence_end(previous.text)
     is_capital_or_verb = line.text[0].isupper() or ENGLISH_IMPERATIVE.match(line.text) is not None
-    return is_sentence_end(previous.text) or (is_capital_or_verb and not is_open_clause(previous.text))
+    return (is_sentence_end(previous.text) or is_capital_or_verb) and not is_open_clause(previous.text)
 
 
 def is_open_clause(text: str) -> bool:
@@ -114,6 +125,6 @@ def join_lines(lines: list[Line]) -> str:
     """Join with spaces, and with commas between foods that had a line each."""
     parts = [lines[0].text]
     for previous, line in pairwise(lines):
-        is_list = previous.kind is LineKind.MEASURED_FOOD and line.kind in FOOD_KINDS and previous.text[-1] != ","
+        is_list = previous.kind is LineKind.MEASURED_FOOD and line.kind in FOOD_KINDS and previous.text[-1] not in ",."
         parts.append(f"{',' if is_list else ''} {line.text}")
     return "".join(parts)

@@ -76,7 +76,7 @@ def is_continuation(previous: str, line: str) -> bool:
         # 간장 1T, 다진 | 마늘 1T
         return bool(line)
     is_name = len(last_entry) <= MAX_NAME_LINE_LENGTH and last_entry.replace(" ", "").isalpha()
-    return is_name and "인분" not in line and is_quantity(remove_parentheses(line).partition(", ")[0].removesuffix(","))
+    return is_name and "인분" not in line and is_quantity(remove_parentheses(line).partition(", ")[0].rstrip(",씩"))
 
 
 def is_quantity(text: str) -> bool:

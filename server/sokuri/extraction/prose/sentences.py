@@ -15,7 +15,7 @@ NOMINAL_ENDING = re.compile(r"(?:기|끝|완성)\W*$")
 VERB_ENDING = re.compile(r"(?:[요죠]|(?<![보마])다)[\W_]*$")
 # After a period, unless it ends an abbreviation (tsp.) or a remark in parentheses follows.
 PUNCTUATED_BOUNDARY = re.compile(
-    r"(?<=[.!?])(?<!\b[a-z]\.)(?<!tsp\.)(?<!bsp\.)(?<!oz\.) (?![a-z(])|(?<=[가-힣][.!?])(?=[가-힣])"
+    r"(?<=[.!?])(?<!\b[a-z]\.)(?<!tsp\.)(?<!bsp\.)(?<!oz\.)(?<!lb\.) (?![a-z(])|(?<=[가-힣][.!?])(?=[가-힣])"
 )
 
 
