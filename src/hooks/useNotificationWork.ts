@@ -18,7 +18,7 @@ import { useNotificationPermission } from './useNotificationPermission';
 import { usePlannedMeals } from './usePlan';
 import { useProfile } from './useProfile';
 import { useRecords } from './useRecords';
-import { useSignOutListener } from './useSessionUpkeep';
+import { useSignOutListener } from './useSessionLifecycle';
 import { useTimeZone } from './useTimeZone';
 import { useToast } from './useToast';
 import { useToday } from './useToday';

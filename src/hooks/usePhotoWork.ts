@@ -10,7 +10,7 @@ import { useMediaCache } from './useMedia';
 import { usePhotoQueueActions } from './usePhotoQueue';
 import { useAttachmentOptions, useUploadOptions } from './usePhotoTransfer';
 import { useEntityStore } from './useRecords';
-import { useSignOutListener } from './useSessionUpkeep';
+import { useSignOutListener } from './useSessionLifecycle';
 
 /** Sends the queued diary photos, and deletes the photo files that are no longer needed. */
 export function usePhotoWork(): void {

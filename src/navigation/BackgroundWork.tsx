@@ -3,12 +3,12 @@ import { useImportQueueWork } from '../hooks/useImportQueue';
 import { useLexicon } from '../hooks/useLexicon';
 import { useNotificationWork } from '../hooks/useNotificationWork';
 import { usePhotoWork } from '../hooks/usePhotoWork';
-import { useSessionUpkeep } from '../hooks/useSessionUpkeep';
+import { useSessionLifecycle } from '../hooks/useSessionLifecycle';
 import { useSharedTextImport } from '../hooks/useSharedTextImport';
 
 /** Runs while a user is signed in. It is rendered beside the tabs, so that its hooks can navigate. */
 export function BackgroundWork(): null {
-  useSessionUpkeep();
+  useSessionLifecycle();
   useBackgroundSync();
   useLexicon();
   useImportQueueWork();

@@ -23,7 +23,7 @@ function isTokenRefused(error: unknown): boolean {
 }
 
 /** Renews a day-old token when the app is in use, and signs out when the server refuses the token. */
-export function useSessionUpkeep(): void {
+export function useSessionLifecycle(): void {
   const http = useHttpClient();
   const { saveSession } = useAuth();
   const { session, signOut } = useUserScope();
