@@ -7,6 +7,7 @@ import { kitchenScenes } from './scenes/kitchen';
 import { overviewScenes } from './scenes/overview';
 import { recipeScenes } from './scenes/recipes';
 import { sharingScenes } from './scenes/sharing';
+import { syncingScenes } from './scenes/syncing';
 
 const LOCALE_BY_LANGUAGE = { ko: 'ko-KR', en: 'en-US' };
 
@@ -17,6 +18,7 @@ const SCENES = [
   ...recipeScenes,
   ...kitchenScenes,
   ...sharingScenes,
+  ...syncingScenes,
   ...accountScenes,
 ];
 
