@@ -41,6 +41,42 @@ from tests.extraction.helpers import format_ingredients, parse_ingredients
         ("Pork belly 300g", "Pork belly", 300, "g"),
         ("Eggs: 2", "Eggs", 2, ""),
         ("Tofu (1 block)", "Tofu", 1, "block"),
+        ("Ginger - 2 slices, smashed", "Ginger", 2, "slices"),
+        ("Garlic: 6 cloves", "Garlic", 6, "cloves"),
+        ("Carrot - 1 small", "Carrot", 1, ""),
+        ("Sugar - a pinch", "Sugar", 1, "pinch"),
+        ("Chili oil according to taste", "Chili oil", None, "according to taste"),
+        ("x3 shallots", "shallots", 3, ""),
+        ("2 dozen mussels", "mussels", 24, ""),
+        ("3ish cups dashi", "dashi", 3, "cups"),
+        ("2 and a half cups rice", "rice", 2.5, "cups"),
+        ("two thirds cup barley", "barley", 0.667, "cup"),
+        ("up to 2 tbsp milk", "milk", 2, "tbsp"),
+        ("2 8-ounce mackerel fillets", "mackerel fillets", 2, ""),
+        ("One 2- to 3-pound napa cabbage", "napa cabbage", 1, ""),
+        ("3-15 oz cans pinto beans", "pinto beans", 3, "cans"),
+        ("6-8 oz package udon", "udon", 6, "oz"),
+        ("2 x 200g/7oz tins tuna", "tuna", 2, "tins"),
+        ("750g/1lb 10oz pork ribs", "pork ribs", 750, "g"),
+        ("200g/7oz long grain rice", "long grain rice", 200, "g"),
+        ("1 cup, plus 1 tbsp water", "water", 1, "cup"),
+        ("1 cup rice flour 130g", "rice flour", 1, "cup"),
+        ("1 large or 2 small leeks", "leeks", 1, ""),
+        ("3 ripe medium peaches", "ripe peaches", 3, ""),
+        ("5 thin slices of radish", "radish", 5, "slices"),
+        ("1 loaf milk bread", "milk bread", 1, "loaf"),
+        ("Small head cabbage", "cabbage", 1, "head"),
+        ("Wedges of lime", "lime", None, ""),
+        ("Finely grated zest of 2 tangerines", "tangerines", 2, ""),
+        ("2 tbsp roughly chopped dill", "roughly chopped dill", 2, "tbsp"),
+        ("2 tsp mustard seed", "mustard seed", 2, "tsp"),
+        ("2 tbsp grape jelly", "grape jelly", 2, "tbsp"),
+        ("4 slices thick cut ham", "thick cut ham", 4, "slices"),
+        ("1 tbsp @somebrand gochujang", "gochujang", 1, "tbsp"),
+        ("1 cup your favorite granola", "granola", 1, "cup"),
+        ("2 tbsp mirin preferably hon", "mirin", 2, "tbsp"),
+        ("2 turnips cut small", "turnips", 2, ""),
+        ("1 can tuna w/ oil", "tuna", 1, "can"),
     ],
 )
 def test_parses_entry(line, name, amount, unit):
@@ -64,10 +100,38 @@ def test_keeps_both_bounds_of_range(line):
         ("Lettuce, cucumber, avocado", "Lettuce, cucumber, avocado"),
         ("2 eggs, 1 cup milk, salt", "eggs 2, milk 1 cup, salt"),
         ("1 cup flour 2 eggs", "flour 1 cup, eggs 2"),
+        ("1 cup each carrots and celery, diced", "carrots 1 cup, celery 1 cup"),
     ],
 )
 def test_splits_line_into_entries(line, expected):
     assert format_ingredients(parse_ingredients(line)) == expected
+
+
+@pytest.mark.parametrize(
+    ("alternatives", "name"),
+    [
+        ("warm beef or vegetable broth", "warm beef broth"),
+        ("olive, corn or canola oil", "olive oil"),
+        ("red, yellow or white onions", "red onions"),
+        ("light or dark brown sugar", "light brown sugar"),
+        ("fresh or thawed frozen mango", "fresh mango"),
+        ("duck or chicken stock", "duck stock"),
+        ("peach or apricot jam", "peach jam"),
+        ("Bosc or Anjou pears", "Bosc pears"),
+        ("butter or olive oil", "butter"),
+        ("water or chicken stock", "water"),
+        ("garlic or garlic powder", "garlic"),
+        ("clam juice or fish stock", "clam juice"),
+    ],
+)
+def test_names_first_alternative_in_full(alternatives, name):
+    assert [ingredient.name for ingredient in parse_ingredients(f"1 cup {alternatives}")] == [name]
+
+
+def test_keeps_weight_of_one_piece_as_note():
+    [ingredient] = parse_ingredients("2 8-ounce mackerel fillets")
+
+    assert ingredient.note == "8-ounce"
 
 
 def test_keeps_size_and_preparation_as_note():

@@ -31,6 +31,9 @@ from tests.extraction.helpers import format_ingredients, parse_ingredients
         ("우유 종이컵으로 1/2", "우유", 0.5, "종이컵"),
         ("들기름 숟가락으로 2개", "들기름", 2, "숟가락"),
         ("마지막에 참기름 1T", "참기름", 1, "T"),
+        ("당근다진 것 2T", "당근", 2, "T"),
+        ("감자 삶은 것 2개", "감자", 2, "개"),
+        ("다시마 손바닥만큼", "다시마", None, ""),
         ("쪽파 마무리용", "쪽파", None, ""),
         ("재료 | 달걀 2개", "달걀", 2, "개"),
         ("후추 약간", "후추", None, "약간"),
@@ -131,3 +134,8 @@ def test_keeps_second_quantity_as_note():
     [ingredient] = parse_ingredients("두부 1모(300g)")
 
     assert (ingredient.note, ingredient.original_text) == ("300g", "두부 1모(300g)")
+
+
+@pytest.mark.parametrize("line", ["두유 1컵과 바나나 2개", "두유 1컵이랑 바나나 2개", "두유 1컵(200ml)에 바나나 2개"])
+def test_splits_entries_at_particle(line):
+    assert format_ingredients(parse_ingredients(line)) == "두유 1 컵, 바나나 2 개"

@@ -95,7 +95,7 @@ def test_reads_unmeasured_group_below_title_that_ends_in_recipe():
         ("무 200g, 데리야끼소스(시판, 선택)", "무 200 g, 데리야끼소스"),
         ("무 200g\n쌈장 1큰술 *없으면 된장+고추장", "무 200 g, 쌈장 1 큰술"),
         ("당근, 오이\n1개씩", "당근 1 개, 오이 1 개"),
-        ("(단위: g)\n박력분 100\n버터 50", "박력분 100, 버터 50"),
+        ("(단위: g)\n박력분 100\n버터 50", "박력분 100 g, 버터 50 g"),
         ("200g | 1 cup sugar\n2 eggs", "sugar 200 g, eggs 2"),
     ],
 )
@@ -188,3 +188,27 @@ def test_takes_missing_amount_only_if_steps_state_exactly_one(steps, expected):
 )
 def test_reads_servings(text, servings):
     assert extract_text(f"{text}\n{LIST}").servings == servings
+
+
+def test_applies_gram_unit_declared_below_list():
+    recipe = extract_text("재료\n박력분 120\n버터 60\n달걀 1개\n(단위: g)")
+
+    assert format_ingredients(recipe.ingredients) == "박력분 120 g, 버터 60 g, 달걀 1 개"
+
+
+def test_joins_name_that_wraps():
+    recipe = extract_text("재료\n간장 2T, 들깨\n가루 1T, 설탕 1T")
+
+    assert format_ingredients(recipe.ingredients) == "간장 2 T, 들깨 가루 1 T, 설탕 1 T"
+
+
+def test_reads_two_entries_without_heading():
+    recipe = extract_text("청귤 1kg, 설탕 1kg\n\n깨끗이 씻어 얇게 썰어요.\n\n병에 켜켜이 담아요.")
+
+    assert format_ingredients(recipe.ingredients) == "청귤 1 kg, 설탕 1 kg"
+
+
+def test_reads_two_measured_foods_without_list():
+    recipe = extract_text("레몬 3개를 얇게 썰어요.\n\n설탕 300g과 섞어 병에 담아요.\n\n실온에서 하루 숙성해요.")
+
+    assert format_ingredients(recipe.ingredients) == "레몬 3 개, 설탕 300 g"

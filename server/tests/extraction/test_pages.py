@@ -169,3 +169,13 @@ def test_reads_microdata_through_recipe_scrapers():
         "bread 2 slices",
         ["Brown it."],
     )
+
+
+@pytest.mark.parametrize(
+    ("heading", "expected"), [("Ingredients", "eggs 3, butter 1 tbsp, milk 2 tbsp"), ("Popular this week", "")]
+)
+def test_reads_aside_only_if_it_lists_ingredients(heading, expected):
+    html = f"""<main><aside><h3>{heading}</h3><ul><li>3 eggs</li><li>1 tbsp butter</li><li>2 tbsp milk</li></ul>
+      </aside><p>Whisk everything and cook gently.</p></main>"""
+
+    assert format_ingredients(extract_page(html).ingredients) == expected

@@ -89,3 +89,20 @@ def test_reads_first_of_several_dishes_but_all_parts_of_one(title, ingredient_co
     text = f"감자조림\n{LIST}1. 감자를 썬다\n2. 간장에 조린다\n\n{title}\n재료\n{SECOND_LIST}"
 
     assert len(extract_text(text).ingredients) == ingredient_count
+
+
+@pytest.mark.parametrize(
+    "steps",
+    [
+        ["감자 썰고", "양파랑 같이 볶고", "간장 넣고 조리면 끝"],
+        ["믹싱 10분", "1차 발효 50분", "휴지 20분", "180도 12분 굽기"],
+    ],
+)
+def test_reads_each_terse_line_as_step(steps):
+    assert extract_text(LIST + "\n".join(steps)).steps == steps
+
+
+def test_reads_english_steps_without_verbs():
+    steps = ["Oven to 375°F.", "Slice the potatoes.", "Onto a tray with the oil.", "Roast 30 min."]
+
+    assert extract_text("2 potatoes\n1 tbsp oil\n1 tsp salt\n\n" + "\n".join(steps)).steps == steps

@@ -12,21 +12,31 @@ from sokuri.extraction.ingredients.brackets import (
     remove_parentheses,
     split_outside_parentheses,
 )
-from sokuri.extraction.ingredients.english_names import split_name
-from sokuri.extraction.ingredients.english_quantities import SplitEntry, take_leading_quantity, take_trailing_quantity
+from sokuri.extraction.ingredients.english_names import POSSIBLE_PREPARATION, split_name
+from sokuri.extraction.ingredients.english_quantities import (
+    CONTAINER,
+    SplitEntry,
+    take_leading_quantity,
+    take_trailing_quantity,
+)
 from sokuri.extraction.lexicon import MAX_NAME_LENGTH, find_exact_food, is_food
 from sokuri.extraction.quantities import LATIN_UNIT, NO_QUANTITY, NUMBER
 from sokuri.extraction.vocabulary import build_word_pattern
 
 # Not the comma of 1,200 ml or of 1, 4 oz box.
-SEPARATOR = re.compile(r"(?<!^\d),(?!\d{3})(?: and\b)?|[;|•·]")
+SEPARATOR = re.compile(r"(?<!^\d),(?!\d{3})(?: and\b(?!/))?|[;|•·]")
 # 250g | 2 cups flour. The group is the first quantity.
 BAR_AFTER_QUANTITY = re.compile(rf"^({NUMBER} ?{LATIN_UNIT}) ?\|")
 # cilantro + mint
-CONJUNCTION = re.compile(r" (?:and|&|\+) |,(?: and\b)?", re.IGNORECASE)
-# 1, 4 oz box; 2 boneless, skinless thighs. The group is the word before the comma.
+CONJUNCTION = re.compile(r" (?:and|&|\+|n) |,(?: and\b)?", re.IGNORECASE)
+# 2-15 oz cans and 1 - 7 oz pkg are a count and a size, but 6-8 oz package is a range. The group is the count.
+DASH_AFTER_COUNT = re.compile(
+    rf"^(1|[2-9](?=.{{1,16}} {CONTAINER}s\b)) ?- ?(?={NUMBER}[ -]?(?:oz|ounce|g|ml)\.? {CONTAINER})", re.IGNORECASE
+)
+# 1, 4 oz box; 2 boneless, skinless thighs; but not white, brown or wild rice. The group is the word before the comma.
 INNER_COMMA = re.compile(
-    rf"(^\d(?=, \d)|(?<![\w-]){build_word_pattern('names.modifiers_english')}(?=, [a-z])),", re.IGNORECASE
+    rf"(^\d(?=, \d)|(?<![\w-]){build_word_pattern('names.modifiers_english')}(?=, (?![\w-]+,? or )[a-z])),",
+    re.IGNORECASE,
 )
 # 2 garlic cloves
 TRAILING_UNIT = re.compile(rf"(.+) ({build_word_pattern('quantities.trailing_counters_english')})", re.IGNORECASE)
@@ -35,17 +45,24 @@ COLUMN_BOUNDARY = re.compile(r"(?<=[a-z]{2})(?: [+&]| and)? ?(?=\d)")
 # 1 tsp each: cumin, coriander
 EACH = re.compile(r" ?each\b(?: of)?:? ?", re.IGNORECASE)
 # 1 cup stock, or water
-NOTE_START = re.compile(r"(?:about|approx|plus|or|for|from|such as|like|cut|i|if|preferably|with)\b", re.IGNORECASE)
+NOTE_START = re.compile(
+    r"(?:about|approx|plus|or|and/or|to|for|from|such as|like|cut|i|if|preferably|with)\b", re.IGNORECASE
+)
 
 
 def parse_english_list(text: str) -> list[ExtractedIngredient]:
     text = BAR_AFTER_QUANTITY.sub(r"\1 /", text)
+    text = DASH_AFTER_COUNT.sub(r"\1 x ", text)
     text = INNER_COMMA.sub(lambda match: match[0] if is_after_name(match) else match[1], text)
     quantity, description, _ = take_leading_quantity(text)
     if quantity.amount is not None and (each := EACH.match(description)):
         names = split_outside_parentheses(description[each.end() :], CONJUNCTION)
-        return [create_ingredient(text, SplitEntry(quantity, name)) for name in names]
+        return [create_ingredient(text, SplitEntry(quantity, name)) for name in names if not is_preparation(name)]
     return [ingredient for entry in split_entries(text) for ingredient in split_pair(parse_entry(entry))]
+
+
+def is_preparation(text: str) -> bool:
+    return POSSIBLE_PREPARATION.match(f" {text}") is not None and not is_food(text)
 
 
 def is_after_name(match: re.Match[str]) -> bool:

@@ -4,25 +4,41 @@ import re
 from functools import lru_cache
 
 from sokuri.extraction.ingredients.brackets import join_notes
+from sokuri.extraction.ingredients.english_alternatives import ALTERNATIVES, complete_alternative
 from sokuri.extraction.lexicon import find_exact_food, is_food
-from sokuri.extraction.vocabulary import build_word_pattern, get_words
+from sokuri.extraction.quantities import LATIN_UNIT, NUMBER
+from sokuri.extraction.vocabulary import build_word_pattern
 
 EDGE_PUNCTUATION = ' .,:;-–—~=*_"“”!?/+'
 SIZE = build_word_pattern("names.sizes_english")
-# of large, 96/4, optional:
-LEADING_NOTE = re.compile(
-    rf"(?:(?:{SIZE}(?: (?:or|to) {SIZE})?|of|an?|the|your|optional:?|\d\d/\d\d?|x)\.?,? )+", re.IGNORECASE
+# 6-ounce, 5- to 6-pound, 2in, 1-inch-thick
+MEASURE = (
+    rf"(?:{NUMBER}|one)(?:-? ?(?:to|-|–) ?{NUMBER})?[ -]{{0,2}}(?:{LATIN_UNIT}|in\b|[”\"])\.?"
+    r"(?:(?:-|(?<=inch) )(?:thick|long))?"
 )
-# rice cake for topokki, butter or margarine, onion - diced, gochugaru 고춧가루
+# 400g/14oz
+MEASURES = rf"{MEASURE}(?:/{MEASURE})?"
+# of large, 6-ounce, 96/4, optional:, or 2 small, thin strips of
+LEADING_NOTE = re.compile(
+    rf"(?:(?:{SIZE}(?: (?:or|to) {SIZE})?|{MEASURES}|or (?:more|less|so|{NUMBER})|\d\d/\d\d?|@[\w.]+"
+    rf"|(?:thin |thick )?{build_word_pattern('names.cuts_english')} of|{build_word_pattern('names.fillers_english')})"
+    r"[.:]?,? )+",
+    re.IGNORECASE,
+)
+KEPT_NOTE = re.compile(rf"\b(?:{SIZE}\b|{MEASURES}|optional)", re.IGNORECASE)
+# ripe medium tomatoes, but not cooked medium grain rice
+INNER_SIZE = re.compile(r" ((?:extra[ -])?(?:large|medium|small)(?:-sized?)?)(?= (?!grain|curd|or |to )\w)")
+# rice cake for topokki, butter or margarine, onion - diced, flour 120g, gochugaru 고춧가루
 TRAILING_NOTE = re.compile(
-    rf" (?:{build_word_pattern('names.purposes_english')}\b|or |and/or |[-–—] |\+ (?=\d))"
+    rf" (?:{build_word_pattern('names.purposes_english')}\b|or |and/or |w/|- |[–—@]|\+ (?=\d)|{NUMBER} ?{LATIN_UNIT}$)"
     r"| ?(?:[,;:*]|(?<!\d)/)|\. | ?[가-힣]",
     re.IGNORECASE,
 )
-# chicken or vegetable stock, fresh or dried noodles
-ALTERNATIVE_MODIFIERS = re.compile(r"([\w-]+(?: [\w-]+)?)(?: or |/)[\w-]+ ([\w -]+)", re.IGNORECASE)
-# onion finely chopped, butter at room temperature
-POSSIBLE_PREPARATION = re.compile(r" (?:\w+(?:ed|ly)|beaten|torn|ground|thin|cold|warm|room)\b", re.IGNORECASE)
+# onion finely chopped, butter at room temperature; but not celery seed, pork belly or coffee flavored liqueur
+POSSIBLE_PREPARATION = re.compile(
+    r" (?!jelly|belly|flavou?red)(?:\w+[^\We]ed|(?:pure|saute)ed|\w+ly|beaten|torn|ground|thin|cold|warm|room)\b",
+    re.IGNORECASE,
+)
 
 
 def split_name(text: str) -> tuple[str, str]:
@@ -30,22 +46,29 @@ def split_name(text: str) -> tuple[str, str]:
     text = text.strip(EDGE_PUNCTUATION)
     leading = LEADING_NOTE.match(text)
     prefix = leading[0] if leading else ""
-    text = text.removeprefix(prefix)
-    size = " ".join(re.findall(rf"\b{SIZE}\b|optional", prefix, re.IGNORECASE))
-    if name := join_first_alternative(text):
-        return name, join_notes(size, text)
+    name, note = split_trailing_note(text.removeprefix(prefix))
+    if not find_exact_food(name) and (size := INNER_SIZE.search(name)):
+        name, prefix = name.replace(size[0], "", 1), prefix + size[1]
+    return name, join_notes(" ".join(KEPT_NOTE.findall(prefix)), note)
+
+
+def split_trailing_note(text: str) -> tuple[str, str]:
+    name = take_name(text)
+    match = ALTERNATIVES.match(text)
+    if (
+        name
+        and match
+        and match["first"] == name
+        and (completed := complete_alternative(name, take_name(match["last"])))
+    ):
+        return completed, text
+    return name.strip(EDGE_PUNCTUATION), text.removeprefix(name)
+
+
+def take_name(text: str) -> str:
+    """Return the start of `text`, up to its first note."""
     trailing = TRAILING_NOTE.search(text)
-    end = find_name_end(text[: trailing.start()] if trailing else text)
-    return text[:end].strip(EDGE_PUNCTUATION), join_notes(size, text[end:])
-
-
-def join_first_alternative(text: str) -> str:
-    """Return `cherry tomatoes` for `cherry or grape tomatoes`, and "" if each alternative is a whole name."""
-    match = ALTERNATIVE_MODIFIERS.match(text)
-    if not match:
-        return ""
-    name = f"{match[1]} {split_name(match[2])[0]}"
-    return name if find_exact_food(name) or match[1].lower() in get_words("names.modifiers_english") else ""
+    return text[: find_name_end(text[: trailing.start()] if trailing else text)]
 
 
 @lru_cache(maxsize=1024)

@@ -36,6 +36,8 @@ BOTH_CHILIES = re.compile(r"청 ?[·,/.] ?홍 ?고추")
 SHARED_QUANTITY = re.compile(r"(?:^| )각각? ?(?=[\d한두세반약])|씩")
 # Words after a quantity that still describe the same ingredient: 1컵 가득
 QUANTITY_SUFFIX = re.compile(rf"(?:[ {MASK}]|씩|(?:정도|가량|내외|분량|기준|가득|듬뿍|수북이|크게)(?![가-힣]))*")
+# 우유 1L와 요구르트 1병
+JOINING_PARTICLE = re.compile(r"(?<! )(?:[와과에]|이?랑|하고) ")
 
 
 def parse_korean_list(text: str) -> list[ExtractedIngredient]:
@@ -81,10 +83,12 @@ def split_after_quantities(segment: str) -> list[str]:
     for end in ends:
         suffix = QUANTITY_SUFFIX.match(masked, end)
         boundary = suffix.end() if suffix else end
-        is_followed_by_entry = starts_entry(segment[boundary : boundary + MAX_NAME_LENGTH])
+        particle = JOINING_PARTICLE.match(masked, boundary)
+        next_start = particle.end() if particle else boundary
+        is_followed_by_entry = starts_entry(segment[next_start : next_start + MAX_NAME_LENGTH])
         if is_followed_by_entry and has_hangul(parse_entry(segment[start:boundary][:MAX_NAME_LENGTH]).name):
             entries.append(segment[start:boundary].strip())
-            start = boundary
+            start = next_start
     return [*entries, segment[start:].strip()]
 
 

@@ -17,9 +17,10 @@ SHORT_ALTERNATIVE = re.compile(r"(\S+)나 (.+)")
 TRAILING_TRANSLATION = re.compile(r"(?<=[가-힣]) ?[A-Za-z][A-Za-z '&-]+$")
 LEADING_TRANSLATION = re.compile(r"^[A-Za-z][a-z][A-Za-z '&-]* (?=[가-힣])")
 NOTE_WORD = build_word_pattern("names.measure_modifiers", "names.preparations_korean")
-# 굴소스 듬뿍, 대파 잘게 다진, 감자 大, 닭 10호
+PREPARATION = build_word_pattern("names.modifiers_korean")
+# 굴소스 듬뿍, 대파 잘게 다진, 양파다진 것, 생강 엄지만큼, 감자 大, 닭 10호
 TRAILING_NOTE = re.compile(
-    rf"(?: {NOTE_WORD}|(?<=[가-힣])(?:작은|큰) ?것| ?[大中小×]| [xX]"
+    rf"(?: {NOTE_WORD}|(?<=[가-힣])(?:작은|큰|다진|채썬| {PREPARATION}) ?것| [가-힣]{{1,6}}만큼| ?[大中小×]| [xX]"
     r"| ?\d[\d.~x×*]{0,6} ?(?:호|cm|센티|센치|mm)(?: ?(?:짜리|크기|길이))?)$"
 )
 # 큰 양파, 취향껏 후추

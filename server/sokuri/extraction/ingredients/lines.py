@@ -6,10 +6,11 @@ from dataclasses import replace
 from sokuri.extraction.ingredient import ExtractedIngredient
 from sokuri.extraction.ingredients.brackets import MASK, mask_parentheses, remove_parentheses, unwrap_parentheses
 from sokuri.extraction.ingredients.english import parse_english_list
+from sokuri.extraction.ingredients.english_quantities import parse_quantity
 from sokuri.extraction.ingredients.korean import parse_korean_list
 from sokuri.extraction.lexicon import MAX_NAME_LENGTH, find_exact_food, is_food
 from sokuri.extraction.normalization import has_hangul, remove_decoration
-from sokuri.extraction.quantities import LATIN_UNIT, NUMBER, find_quantities, standardize_numbers
+from sokuri.extraction.quantities import LATIN_UNIT, NO_QUANTITY, NUMBER, find_quantities, standardize_numbers
 from sokuri.extraction.servings import SERVINGS
 from sokuri.extraction.vocabulary import build_word_pattern, get_words
 
@@ -118,6 +119,9 @@ def is_bare_label(label: str, entries: str) -> bool:
 def is_group_label(label: str, entries: str) -> bool:
     """In `달걀: 6개` the label is the name, and in `소스: 간장 2큰술` it is a group."""
     if find_quantities(SERVINGS.sub("", remove_parentheses(label))):
+        return False
+    if is_food(label) and parse_quantity(entries.partition(",")[0]) is not NO_QUANTITY:
+        # Garlic: 4 cloves
         return False
     parse = parse_korean_list if has_hangul(entries) else parse_english_list
     names = [ingredient.name for ingredient in parse(entries)]

@@ -78,10 +78,12 @@ def ends_with_particle(name: str) -> bool:
 
 def is_english_instruction(text: str, first: ExtractedIngredient) -> bool:
     """`Brown the beef` is an instruction, and `Brown sugar 2 tbsp` is not."""
-    if has_hangul(text) or text[0].isdigit() or find_exact_food(first.name):
+    if has_hangul(text) or text[0].isdigit():
         return False
     outside = remove_parentheses(text)
     is_sentence = len(outside.split()) > MAX_ENGLISH_NAME_WORD_COUNT and outside.endswith(".")
+    if find_exact_food(first.name):
+        return is_sentence and ENGLISH_IMPERATIVE.match(outside) is not None
     if first.unit and not ENGLISH_IMPERATIVE.match(outside) and is_food(first.name):
         return False
     return is_sentence or ENGLISH_IMPERATIVE.search(SERVING_PURPOSE.sub("", outside)) is not None

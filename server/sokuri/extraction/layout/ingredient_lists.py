@@ -23,6 +23,8 @@ MAX_ADJACENT_GAP = 1
 # 양념(밥숟갈), 계량은 밥숟가락 기준
 SPOON_DECLARATION = re.compile(r"숟가락|숟갈|수저|스푼|큰술")
 MAX_SPOON_COUNT = 20
+# (단위: g)
+GRAM_DECLARATION = re.compile(r"단위 ?[:는]? ?(?:g|그램)(?![a-z])")
 
 
 @dataclass(frozen=True)
@@ -90,6 +92,8 @@ def read_list(lines: list[Line], indexes: range) -> IngredientList:
         for ingredient in line.ingredients:
             group = get_group_name(ingredient.group) if ingredient.group else group
             ingredients.append(replace(apply_spoon_unit(ingredient) if has_spoon_default else ingredient, group=group))
+    if any(GRAM_DECLARATION.search(line.text) for line in lines[max(indexes.start - 1, 0) : indexes.stop + 1]):
+        ingredients = [replace(item, unit="g") if item.amount and not item.unit else item for item in ingredients]
     return IngredientList(indexes, remove_single_group(ingredients), starts_with_heading(lines, indexes))
 
 

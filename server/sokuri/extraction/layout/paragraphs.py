@@ -108,7 +108,8 @@ def starts_step(previous: Line, line: Line, *, has_paragraphs: bool) -> bool:
     if line.marker or TIP.match(line.text):
         return True
     if line.starts_paragraph:
-        return not (is_open_clause(previous.text) or previous.kind is LineKind.MEASURED_FOOD)
+        completes_list = previous.kind is LineKind.MEASURED_FOOD and not ENGLISH_IMPERATIVE.match(line.text)
+        return not (is_open_clause(previous.text) or completes_list)
     if has_paragraphs or line.text.startswith("("):
         return False
     if has_hangul(line.text):

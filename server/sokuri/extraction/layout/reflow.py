@@ -7,7 +7,8 @@ from itertools import pairwise
 from sokuri.extraction.ingredients.brackets import remove_parentheses
 from sokuri.extraction.ingredients.lines import remove_bullet
 from sokuri.extraction.layout.markers import take_marker
-from sokuri.extraction.lexicon import is_food
+from sokuri.extraction.lexicon import find_exact_food, is_food
+from sokuri.extraction.normalization import has_hangul
 from sokuri.extraction.prose.instructions import has_cooking_action
 from sokuri.extraction.quantities import KOREAN_VAGUE, find_quantities
 from sokuri.extraction.vocabulary import build_word_pattern, get_words
@@ -75,6 +76,9 @@ def is_continuation(previous: str, line: str) -> bool:
     if last_entry != previous and last_entry in get_words("names.modifiers_korean"):
         # 간장 1T, 다진 | 마늘 1T
         return bool(line)
+    if last_entry != previous and has_hangul(last_entry) and line and find_exact_food(last_entry + line.split()[0]):
+        # 설탕 1T, 카레 | 가루 1T
+        return True
     is_name = len(last_entry) <= MAX_NAME_LINE_LENGTH and last_entry.replace(" ", "").isalpha()
     return is_name and "인분" not in line and is_quantity(remove_parentheses(line).partition(", ")[0].rstrip(",씩"))
 

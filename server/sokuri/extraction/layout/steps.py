@@ -35,7 +35,7 @@ def find_steps(lines: list[Line], ingredient_lists: list[IngredientList]) -> lis
     after = remove_notes([line for index, line in enumerate(lines) if index >= start and index not in list_indexes])
     if steps := read_marked_steps(after):
         return steps
-    steps = split_single_step(read_paragraph_steps(after))
+    steps = split_single_step(split_clause_lines(read_paragraph_steps(after), after))
     if not ingredient_lists:
         return list(dropwhile(is_introduction, steps))
     # A blogger can wash and blanch first, and list the seasoning only where it is used.
@@ -59,7 +59,8 @@ def read_marked_steps(lines: list[Line]) -> list[str]:
         if line.kind is LineKind.STEP_HEADING and is_plain_step_heading(line.text):
             section = lines[index + 1 :]
             steps = read_bulleted_steps(section) or read_line_steps(section)
-            return split_single_step(steps or read_paragraph_steps(section, is_strict=False))
+            steps = steps or split_clause_lines(read_paragraph_steps(section, is_strict=False), section)
+            return split_single_step(steps)
     return []
 
 
@@ -81,6 +82,16 @@ def read_line_steps(lines: list[Line]) -> list[str]:
         return []
     candidates = texts[action_indexes[0] : action_indexes[-1] + 1]
     return remove_closing([text for text in candidates if has_cooking_action(text) or find_mentions(text)])
+
+
+def split_clause_lines(steps: list[str], lines: list[Line]) -> list[str]:
+    """If the only step is a sentence with one action on each line (...볶고, ...넣고, ...덮으면 끝), split it."""
+    if len(steps) != 1:
+        return steps
+    clauses = [line.text for line in lines if line.kind is LineKind.PROSE and line.text in steps[0]]
+    is_chain = " ".join(clauses) == steps[0] and all(clause.endswith(("고", "고,")) for clause in clauses[:-1])
+    has_actions = len(clauses) >= MIN_SPLIT_INSTRUCTION_COUNT and all(map(has_cooking_action, clauses))
+    return clauses if is_chain and has_actions else steps
 
 
 def split_single_step(steps: list[str]) -> list[str]:

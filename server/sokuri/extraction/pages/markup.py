@@ -6,8 +6,10 @@ import lxml.html
 from lxml import etree
 from lxml.html import HtmlElement
 
+from sokuri.extraction.vocabulary import build_word_pattern
+
 SKIPPED_TAGS = frozenset(
-    ["script", "style", "noscript", "template", "svg", "iframe", "button", "select", "nav", "aside", "footer", "head"]
+    ["script", "style", "noscript", "template", "svg", "iframe", "button", "select", "nav", "footer", "head"]
 )
 # Link cards, product cards, players, maps and comments, which can contain another recipe.
 SKIPPED_CLASS = re.compile(
@@ -19,6 +21,7 @@ LINE_TAGS = frozenset(["p", "div", "tr", "dt", "dd", "figcaption", "section", "a
 PARAGRAPH_TAGS = frozenset(["h1", "h2", "h3", "h4", "h5", "h6", "li", "table", "blockquote", "figure", "hr", "img"])
 CELL_TAGS = frozenset(["td", "th"])
 PARAGRAPH_CLASS = re.compile(r"(?:^|\s)se[-_]component(?:\s|$)")
+INGREDIENT_COLUMN = re.compile(rf"\W*{build_word_pattern('headings.ingredients')}", re.IGNORECASE)
 WHITESPACE = re.compile(r"\s+")
 
 
@@ -51,13 +54,20 @@ def render_text(root: HtmlElement) -> str:
             writer.close_element(element)
             if element is not root:
                 writer.write_text(element.tail)
-        elif element.tag in SKIPPED_TAGS or SKIPPED_CLASS.search(element.get("class", "")):
+        elif is_skipped(element):
             walker.skip_subtree()
         else:
             writer.open_element(element)
             writer.write_text(element.text)
     writer.end_line()
     return "\n".join(writer.lines).strip()
+
+
+def is_skipped(element: HtmlElement) -> bool:
+    """An <aside> holds related posts or advertisements, unless it is the column of ingredients."""
+    if element.tag == "aside" and not INGREDIENT_COLUMN.match(element.text_content()):
+        return True
+    return element.tag in SKIPPED_TAGS or SKIPPED_CLASS.search(element.get("class", "")) is not None
 
 
 class TextWriter:

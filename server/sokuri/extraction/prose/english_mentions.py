@@ -13,6 +13,8 @@ from sokuri.extraction.vocabulary import get_words
 MAX_NAME_WORD_COUNT = 4
 CONTEXT_LENGTH = 40
 WORD = re.compile(r"[A-Za-zÀ-ÿ]+(?:-[A-Za-z]+)?")
+# These name no ingredient at the start of a sentence: Brown beef, Cream the butter, Make cheese sauce:
+VERB_PHRASE = re.compile(r"brown\b|cream (?=the |together |\d[\d /]* \S+ [a-z])|make [a-z ]{1,30}:", re.IGNORECASE)
 # honey instead of sugar, butter or oil
 NON_USE = re.compile(r"\b(?:instead of|without|no|don't have|don't use|never use|like|or) (?:\w+ )?$", re.IGNORECASE)
 # Mushroom soup is not a mushroom, even if the food table lacks it.
@@ -24,8 +26,8 @@ FOLLOWING_QUANTITY = re.compile(rf" \(?({NUMBER} ?{LATIN_UNIT})(?= ?(?:[,.()]|$)
 
 def find_english_mentions(sentence: str) -> Iterator[ExtractedIngredient]:
     words = list(WORD.finditer(sentence))
-    # In `Brown beef`, the first word is a verb rather than a modifier.
-    position = 1 if words and words[0][0].lower() == "brown" and words[0].start() == 0 else 0
+    opening = VERB_PHRASE.match(sentence)
+    position = opening.end() if opening else 0
     for index, word in enumerate(words):
         if word.start() < position or not (name := match_name(words[index : index + MAX_NAME_WORD_COUNT])):
             continue

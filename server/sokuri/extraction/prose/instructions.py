@@ -14,14 +14,17 @@ SUGGESTION = re.compile(build_word_pattern("instructions.suggestions_korean"))
 ENGLISH_IMPERATIVE = re.compile(
     rf"(?:^|[,:;.!(→] ?|\b{build_word_pattern('instructions.lead_ins_english')} )"
     rf"{build_word_pattern('instructions.verbs_english')}(?![\w'-])(?! (?:is|are|was|of|sugar|rice|cream)\b)"
-    r"|\b(?:start|begin) by \w+ing\b",
+    # Not verbs in general: "Make sure to subscribe", "Cream cheese"
+    r"|\b(?:start|begin) by \w+ing\b|^make [a-z ]{1,30}: \d|^cream (?:the |together |\d[\d /]* \S+ [a-z]+ and )",
     re.IGNORECASE,
 )
 # I'm adding the garlic. The group is the verb without -ing.
 ENGLISH_PROGRESSIVE = re.compile(r"\b(?:i'm|i am|we're|we are) (?:just |now |also )?([a-z]{2,12})ing\b", re.IGNORECASE)
-# That goes in the oven, in goes the butter
+# That goes in the oven, in goes the butter, Oven to 400°F, Into a baking dish
 ENGLISH_GOES_IN = re.compile(
-    r"\b(?:goes|go) (?:right |straight )?(?:in|into|on top)\b|\bin (?:goes|go)\b", re.IGNORECASE
+    r"\b(?:goes|go) (?:right |straight )?(?:in|into|on top)\b|\bin (?:goes|go)\b"
+    r"|^oven (?:to|at|on) \d|^(?:into|onto) (?:a|the) ",
+    re.IGNORECASE,
 )
 # 볶은 후 is an instruction; 볶은 양파 only describes the onion.
 SEQUENCE_NOUNS = frozenset(["후", "뒤", "다음", "채", "거", "것", "건"])
@@ -32,6 +35,10 @@ SERVING_ENDINGS = frozenset(["세요", "ᆫ다", "는다", "습니다"])
 AFTER_MAKE = frozenset(["주", "두", "놓", "ᆫ다", "ᆸ니다"])
 # These name a thing unless 하다 follows.
 OBJECT_NOUNS = frozenset(["간", "양념", "반죽", "토핑"])
+# A line of a baking schedule: 1차 발효 60분
+SCHEDULE_ENTRY = re.compile(
+    rf"(?<![가-힣]){build_word_pattern('instructions.processes_korean')} ?[\d~]{{1,7}}(?:분|시간)$"
+)
 LOOKAHEAD_COUNT = 4
 
 
@@ -49,6 +56,8 @@ def describes_action(sentence: str) -> bool:
 def has_cooking_action(text: str) -> bool:
     if not has_hangul(text):
         return has_english_action(text)
+    if SCHEDULE_ENTRY.search(text):
+        return True
     morphemes = split_morphemes(text)
     return any(
         is_action(item, morphemes[index + 1 : index + 1 + LOOKAHEAD_COUNT]) for index, item in enumerate(morphemes)

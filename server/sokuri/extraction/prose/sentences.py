@@ -5,6 +5,7 @@ import re
 from sokuri.extraction.ingredients.brackets import MASK, mask_parentheses
 from sokuri.extraction.morphology import Morpheme, get_last_morpheme, split_morphemes
 from sokuri.extraction.normalization import has_hangul
+from sokuri.extraction.prose.instructions import SCHEDULE_ENTRY
 
 # Enough for the last few words.
 ENDING_LENGTH = 60
@@ -21,7 +22,7 @@ PUNCTUATED_BOUNDARY = re.compile(
 
 def is_sentence_end(text: str) -> bool:
     ending = text[-ENDING_LENGTH:]
-    if FINAL_PUNCTUATION.search(ending):
+    if FINAL_PUNCTUATION.search(ending) or SCHEDULE_ENTRY.search(ending):
         return True
     if not has_hangul(ending) or ending.endswith(","):
         return False

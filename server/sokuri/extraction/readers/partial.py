@@ -35,4 +35,6 @@ def describes_recipe(ingredients: list[ExtractedIngredient], steps: list[str]) -
     """Without a list, a few foods and one cooking verb also occur in a teaser or a diary."""
     is_measured = count_amounts(ingredients) >= MIN_MENTIONED_AMOUNT_COUNT
     is_detailed = len(steps) >= MIN_UNMEASURED_STEP_COUNT or len(COOKING_CONDITION.findall(" ".join(steps))) > 1
-    return len(ingredients) >= MIN_MENTIONED_FOOD_COUNT and (is_measured or is_detailed)
+    if len(ingredients) < MIN_MENTIONED_FOOD_COUNT:
+        return is_measured and is_detailed
+    return is_measured or is_detailed

@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from sokuri.extraction.document import Origin
+from sokuri.extraction.layout.wrapped_sentences import join_wrapped_sentences
 from sokuri.extraction.lookalikes import is_lookalike
 from sokuri.extraction.normalization import normalize_lines
 from sokuri.extraction.ocr import review_ingredients
@@ -26,7 +27,7 @@ def read_lines(origin: Origin, texts: list[str]) -> PartialRecipe:
         case Origin.ON_SCREEN_TEXT:
             return review_ocr(read_on_screen_text(texts))
         case Origin.PHOTO_TEXT:
-            return review_ocr(read_written_text(texts))
+            return review_ocr(read_written_text(join_wrapped_sentences(texts)))
         case _:
             return read_written_text(texts)
 

@@ -1,6 +1,7 @@
 """Reads captions, comments, posts and photos, whose line breaks are layout."""
 
 from dataclasses import replace
+from itertools import takewhile
 
 from sokuri.extraction.ingredient import ExtractedIngredient, count_amounts
 from sokuri.extraction.layout.classification import classify_lines
@@ -75,11 +76,30 @@ def read_prose_recipe(lines: list[Line]) -> PartialRecipe:
         else find_ingredients(sentences)
     )
     step_mentions = set(mentions)
-    mentions = [*(mention for mention in find_enumerations(lines) if mention not in step_mentions), *mentions]
+    entries = find_opening_entries(lines, steps)
+    entry_keys = {get_food_key(entry.name) for entry in entries}
+    enumerated = [
+        mention
+        for mention in find_enumerations(lines)
+        if mention not in step_mentions and get_food_key(mention.name) not in entry_keys
+    ]
+    mentions = [*entries, *enumerated, *mentions]
     ingredients = merge_mentions(mentions, keep_repeated_amounts=True)
     if describes_recipe(ingredients, steps):
         return PartialRecipe(Reliability.PROSE, ingredients, steps, mentions=mentions)
     return PartialRecipe(Reliability.PROSE, steps=steps if has_marked_steps else [], mentions=mentions)
+
+
+def find_opening_entries(lines: list[Line], steps: list[str]) -> list[ExtractedIngredient]:
+    """Return the entries above the first step, which are too few for a list: 1 lb noodles, boiled."""
+    opening = takewhile(lambda line: line.text not in steps[0], lines) if steps else []
+    return [item for line in opening if is_short_list(line) for item in line.ingredients]
+
+
+def is_short_list(line: Line) -> bool:
+    """A title can have one amount too (양배추 1통 소진), but rarely starts with it."""
+    is_measured_pair = len(line.ingredients) == count_amounts(line.ingredients) == MIN_MENTIONED_AMOUNT_COUNT
+    return line.kind is LineKind.MEASURED_FOOD and (line.text[0].isdigit() or is_measured_pair)
 
 
 def find_enumerations(lines: list[Line]) -> list[ExtractedIngredient]:
