@@ -3,12 +3,13 @@ import { execSync } from 'node:child_process';
 
 import { createEndToEndEnvironment } from './dev/scripts/environment.mjs';
 
-const { PREVIEW_PORT, CHROMIUM_PATH } = createEndToEndEnvironment();
+const { API_PORT, PREVIEW_PORT, CHROMIUM_PATH } = createEndToEndEnvironment();
 const baseURL = `http://127.0.0.1:${PREVIEW_PORT}`;
 
 export default defineConfig({
   testDir: 'e2e',
   outputDir: 'build/e2e',
+  metadata: { apiUrl: `http://127.0.0.1:${API_PORT}` },
   reporter: 'list',
   workers: 2,
   timeout: 120_000,

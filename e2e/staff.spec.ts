@@ -1,13 +1,12 @@
 import { readFile } from 'node:fs/promises';
 
-import { createEndToEndEnvironment } from '../dev/scripts/environment.mjs';
 import { expect, test } from './support/fixtures';
 import { createUniqueWord, saveEntry, searchFeed } from './support/posts';
 
-const STAFF_URL = `http://127.0.0.1:${createEndToEndEnvironment().API_PORT}/staff/`;
+const getStaffUrl = () => `${test.info().config.metadata.apiUrl}/staff/`;
 
 async function signIn(page, email = 'moderator@example.com') {
-  await page.goto(STAFF_URL);
+  await page.goto(getStaffUrl());
   await page.getByLabel('Email').fill(email);
   await page.getByLabel('Password').fill('sokuri-development');
   await page.getByRole('button', { name: 'Log in' }).click();
