@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterator, Mapping
 from functools import cache, lru_cache
+from itertools import islice
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
@@ -23,9 +24,10 @@ from sokuri.foods.units import find_unit
 
 MAX_NAME_LENGTH = 100
 # These bound the lookups for one name, since a sync request can hold 10,000 names.
-MAX_AFFIX_COUNT = 4
-MAX_KEYS_PER_AFFIX_COUNT = 12
+MAX_KEY_COUNT = 24
+MAX_QUALIFIER_COUNT = 3
 MAX_WORD_COUNT = 10
+MAX_FINAL_NAME_LENGTH = 16
 MAX_LEAFY_FOOD_GRAMS_PER_ML = 0.45
 # In syllables. Shorter names and prefixes form other foods: 돼지감자, 산딸기.
 MIN_MISSPELLED_NAME_LENGTH = 3
@@ -52,9 +54,28 @@ PURPOSE_SUFFIX_LENGTHS = (3, 4, 5)
 PURPOSE_ENDINGS = ("용", "감", "거리")
 
 
+class AffixSearch:
+    """Looks up the parts of one name without their modifiers, and tries at most `MAX_KEY_COUNT` keys in total."""
+
+    def __init__(self) -> None:
+        self.remaining_key_count = MAX_KEY_COUNT
+
+    def find_food(self, key: str) -> Food | None:
+        for candidate in islice(generate_shorter_keys(key), self.remaining_key_count):
+            self.remaining_key_count -= 1
+            if food := find_alias(candidate) or match_equivalent_form(candidate):
+                return food
+        return None
+
+    def can_skip(self, word: str) -> bool:
+        """Whether `word` is known to be neither a state nor a food, unlike those in 튀긴 두부 and 딸기 우유."""
+        return not is_state(word) and self.find_food(word) is None and self.remaining_key_count > 0
+
+
 def match_food(name: str) -> Food | None:
     """Return the food that `name` refers to, or None if it is unknown."""
-    return match_text(normalize_characters(name).casefold()) if len(name) <= MAX_NAME_LENGTH else None
+    text = normalize_characters(name).casefold()
+    return match_text(text) if len(text) <= MAX_NAME_LENGTH else None
 
 
 @lru_cache(maxsize=4096)
@@ -63,15 +84,16 @@ def match_text(text: str) -> Food | None:
     words = split_name(TRAILING_STATE.sub(r"\2 \1", name))
     key = "".join(words)
     # A qualifier can select a part or a state: 달걀(노른자), 표고버섯(말린 것).
-    for qualifier in BRACKETED_TEXT.findall(text):
+    for qualifier in BRACKETED_TEXT.findall(text)[:MAX_QUALIFIER_COUNT]:
         qualifier_key = "".join(split_name(qualifier)).removesuffix("것")
         if food := find_alias(key + qualifier_key) or find_alias(qualifier_key + key):
             return food
+    search = AffixSearch()
     return (
-        match_without_affixes(key)
+        search.find_food(key)
         or match_repeated_name(key)
-        or match_final_words(words)
-        or match_prefixed_name(key)
+        or match_final_words(words, search)
+        or match_prefixed_name(key, search)
         or match_misspelled_name(key)
     )
 
@@ -102,21 +124,19 @@ def list_phonetic_keys(length: int) -> list[str]:
     return [key for key in get_phonetic_index() if abs(len(key) - length) <= 1]
 
 
-def match_without_affixes(key: str) -> Food | None:
-    """Remove as few known modifiers as possible: 냉동다진마늘 is 다진마늘."""
+def generate_shorter_keys(key: str) -> Iterator[str]:
+    """Yield `key` without as few modifiers as possible first, so that 냉동다진마늘 is 다진마늘."""
     keys = {key}
-    for _ in range(MAX_AFFIX_COUNT + 1):
-        longest_first = sorted(keys, key=lambda candidate: (-len(candidate), candidate))[:MAX_KEYS_PER_AFFIX_COUNT]
-        for candidate in longest_first:
-            if food := find_alias(candidate) or match_equivalent_form(candidate):
-                return food
-        keys = {shorter for candidate in longest_first for shorter in remove_one_affix(candidate) if shorter}
-    return None
+    seen_keys = {key, ""}
+    while keys:
+        yield from sorted(keys, key=lambda candidate: (-len(candidate), candidate))
+        keys = {shorter for candidate in keys for shorter in remove_one_affix(candidate)} - seen_keys
+        seen_keys |= keys
 
 
 def remove_one_affix(key: str) -> Iterator[str]:
-    yield from remove_prefixes(key, NEUTRAL_PREFIXES)
-    yield from remove_suffixes(key, NEUTRAL_SUFFIXES)
+    yield from NEUTRAL_PREFIXES.remove_from_start(key)
+    yield from NEUTRAL_SUFFIXES.remove_from_end(key)
     if purpose := PURPOSE_PREFIX.match(key):
         yield key[purpose.end() :]
     if key.endswith(PURPOSE_ENDINGS):
@@ -125,67 +145,52 @@ def remove_one_affix(key: str) -> Iterator[str]:
         yield quantity["name"]
 
 
-def remove_prefixes(key: str, prefixes: tuple[str, ...]) -> list[str]:
-    if not key.startswith(prefixes):
-        return []
-    return [key.removeprefix(prefix) for prefix in prefixes if key.startswith(prefix)]
-
-
-def remove_suffixes(key: str, suffixes: tuple[str, ...]) -> list[str]:
-    if not key.endswith(suffixes):
-        return []
-    return [key.removesuffix(suffix) for suffix in suffixes if key.endswith(suffix)]
-
-
 def match_equivalent_form(key: str) -> Food | None:
     """Remove a modifier that changes most foods, but not this one: 건당면, ground cumin, basil leaves."""
-    dried_foods = find_aliases(remove_prefixes(key, DRYING_PREFIXES))
-    ground_foods = find_aliases(remove_prefixes(key, POWDER_AFFIXES) + remove_suffixes(key, POWDER_AFFIXES))
-    plants = find_aliases(remove_suffixes(key, FOLIAGE_SUFFIXES))
-    foods = [
-        *(food for food in dried_foods if food.is_dry),
-        *(food for food in ground_foods if food.role in (Role.SPICE, Role.POWDER)),
-        *(food for food in plants if food.grams_per_ml <= MAX_LEAFY_FOOD_GRAMS_PER_ML),
-    ]
-    return foods[0] if foods else None
-
-
-def find_aliases(keys: list[str]) -> list[Food]:
-    return [food for food in map(find_alias, keys) if food]
+    for shorter in DRYING_PREFIXES.remove_from_start(key):
+        if (food := find_alias(shorter)) and food.is_dry:
+            return food
+    for shorter in POWDER_AFFIXES.remove_from_start(key) + POWDER_AFFIXES.remove_from_end(key):
+        if (food := find_alias(shorter)) and food.role in (Role.SPICE, Role.POWDER):
+            return food
+    for shorter in FOLIAGE_SUFFIXES.remove_from_end(key):
+        if (food := find_alias(shorter)) and food.grams_per_ml <= MAX_LEAFY_FOOD_GRAMS_PER_ML:
+            return food
+    return None
 
 
 def match_repeated_name(key: str) -> Food | None:
     """Match two names of one food: 밀가루중력분."""
     aliases = get_alias_index()
-    for index in range(1, len(key)):
+    for index in range(max(1, len(key) - MAX_FINAL_NAME_LENGTH), len(key)):
         food = aliases.get(key[:index])
         if food and food is aliases.get(key[index:]):
             return food
     return None
 
 
-def match_final_words(words: list[str]) -> Food | None:
+def match_final_words(words: list[str], search: AffixSearch) -> Food | None:
     """Skip unknown leading words, such as a brand: `청정원 순창 고추장`. The last words name the food."""
     if len(words) > MAX_WORD_COUNT:
         return None
     for index in range(1, len(words)):
-        if changes_food(words[index - 1]):
+        if not search.can_skip(words[index - 1]):
             return None
         key = "".join(words[index:])
-        if key not in CLASS_NAMES and (food := match_without_affixes(key)):
+        if key not in CLASS_NAMES and (food := search.find_food(key)):
             return food
     return None
 
 
-def match_prefixed_name(key: str) -> Food | None:
+def match_prefixed_name(key: str, search: AffixSearch) -> Food | None:
     """Skip an unknown brand or variety that is attached to a Korean name: 범일고추장, 황금팽이버섯."""
     if key.isascii():
         return None
-    for index in range(MIN_UNKNOWN_PREFIX_LENGTH, len(key)):
+    for index in range(max(MIN_UNKNOWN_PREFIX_LENGTH, len(key) - MAX_FINAL_NAME_LENGTH), len(key)):
         prefix, name = key[:index], key[index:]
         food = None if name in CLASS_NAMES else get_alias_index().get(name)
         if food and len(name) >= MIN_PREFIXED_NAME_LENGTH_BY_CATEGORY.get(food.category, MAX_NAME_LENGTH):
-            return None if changes_food(prefix) else food
+            return food if search.can_skip(prefix) else None
     return None
 
 
@@ -199,7 +204,5 @@ def match_misspelled_name(key: str) -> Food | None:
     return next(iter(candidates.values())) if len(candidates) == 1 else None
 
 
-def changes_food(word: str) -> bool:
-    """Whether `word` is a state or itself a food, as in 튀긴 두부 and 딸기 우유."""
-    is_state = word in STATE_WORDS if word.isascii() else word.startswith(STATE_WORDS) or word.endswith(STATE_WORDS)
-    return is_state or match_without_affixes(word) is not None
+def is_state(word: str) -> bool:
+    return word in STATE_WORDS if word.isascii() else word.startswith(STATE_WORDS) or word.endswith(STATE_WORDS)

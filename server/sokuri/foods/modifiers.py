@@ -1,5 +1,29 @@
 """Words that can surround a food's name."""
 
+from collections import defaultdict
+
+
+class Affixes:
+    """Words that can be removed from a key. They are indexed by character, so a lookup compares only a few."""
+
+    def __init__(self, *words: str) -> None:
+        self.words = words
+        self.words_by_first_character: dict[str, list[str]] = defaultdict(list)
+        self.words_by_last_character: dict[str, list[str]] = defaultdict(list)
+        for word in words:
+            self.words_by_first_character[word[0]].append(word)
+            self.words_by_last_character[word[-1]].append(word)
+
+    def remove_from_start(self, key: str) -> list[str]:
+        """Return the rest of `key` for each word that it starts with."""
+        words = self.words_by_first_character.get(key[:1])
+        return [key.removeprefix(word) for word in words if key.startswith(word)] if words else []
+
+    def remove_from_end(self, key: str) -> list[str]:
+        """Return the rest of `key` for each word that it ends with."""
+        words = self.words_by_last_character.get(key[-1:])
+        return [key.removesuffix(word) for word in words if key.endswith(word)] if words else []
+
 
 def split_words(text: str) -> tuple[str, ...]:
     return tuple(text.split())
@@ -25,7 +49,7 @@ BRANDS = split_words(
 )
 
 # These are removed, with or without a space, only if the rest of the name is a food.
-NEUTRAL_PREFIXES = (
+NEUTRAL_PREFIXES = Affixes(
     *PREPARATION_WORDS,
     *BRANDS,
     *split_words(
@@ -43,31 +67,33 @@ NEUTRAL_PREFIXES = (
     ),
 )
 
-NEUTRAL_SUFFIXES = split_words(
-    """
-    다진것 다진거 썬것 썬거 간것 간거 갈은것 채썬것 데친것 불린것 으깬것 다짐 채 편 슬라이스 조각 토막 필렛 필레
-    과육 알갱이 살 흰부분 흰대 흰대부분 초록부분 파란부분 푸른부분 작은것 작은거 큰것 큰거 작은 중간
-    중간것 중간크기 중사이즈 작은사이즈 큰사이즈 小 中 大 중 크게 듬뿍 약간 조금 적당량 소량 빨강 노랑 주황 초록
-    빨간색 노란색 생것 냉동 국용 탕용 찜용 전용 중간사이즈 갈아서 장식 고명 필요량 불린거
-    적당히 넉넉히 취향껏 살짝 정도
-    fillet fillets filet slice slices wedges pieces chunks cubes strips halves florets chopped minced diced sliced
-    grated shredded melted softened divided optional totaste asneeded
-    """
+NEUTRAL_SUFFIXES = Affixes(
+    *split_words(
+        """
+        다진것 다진거 썬것 썬거 간것 간거 갈은것 채썬것 데친것 불린것 으깬것 다짐 채 편 슬라이스 조각 토막 필렛 필레
+        과육 알갱이 살 흰부분 흰대 흰대부분 초록부분 파란부분 푸른부분 작은것 작은거 큰것 큰거 작은 중간
+        중간것 중간크기 중사이즈 작은사이즈 큰사이즈 小 中 大 중 크게 듬뿍 약간 조금 적당량 소량 빨강 노랑 주황 초록
+        빨간색 노란색 생것 냉동 국용 탕용 찜용 전용 중간사이즈 갈아서 장식 고명 필요량 불린거
+        적당히 넉넉히 취향껏 살짝 정도
+        fillet fillets filet slice slices wedges pieces chunks cubes strips halves florets chopped minced diced sliced
+        grated shredded melted softened divided optional totaste asneeded
+        """
+    )
 )
 
 # These leave a leafy food the same (basil leaves), but not a fruit or a seed (lime leaves, 콩잎).
-FOLIAGE_SUFFIXES = split_words("잎 줄기 leaf leaves sprig sprigs stalk stalks stems")
+FOLIAGE_SUFFIXES = Affixes(*split_words("잎 줄기 leaf leaves sprig sprigs stalk stalks stems"))
 
 # These make a fresh food another food (건표고버섯), but leave a dry one the same (건소면, toasted walnuts).
-DRYING_PREFIXES = split_words("건 건조 마른 말린 볶은 구운 dried dry toasted roasted")
+DRYING_PREFIXES = Affixes(*split_words("건 건조 마른 말린 볶은 구운 dried dry toasted roasted"))
 
 # These make any food but a spice another food.
-POWDER_AFFIXES = split_words("가루 분말 파우더 ground powder powdered")
+POWDER_AFFIXES = Affixes(*split_words("가루 분말 파우더 ground powder powdered"))
 
 # An unknown name that contains one of these before a food's name is not that food.
 STATE_WORDS = (
-    *DRYING_PREFIXES,
-    *POWDER_AFFIXES,
+    *DRYING_PREFIXES.words,
+    *POWDER_AFFIXES.words,
     *split_words(
         """
         삶은 찐 익힌 튀긴 조린 훈제 양념 반건조 동결건조 발효 절임 말랭이 맛 비건 식물성 대체 통조림 제로

@@ -36,12 +36,18 @@ def list_variants(key: str) -> list[str]:
     """Return the other grammatical number of an English name, or the synonyms of a Korean one."""
     if key.isascii():
         return replace_suffixes(key, PLURAL_ENDINGS)
-    prefixes = (prefix for prefix in SYNONYM_PREFIXES if key.startswith(prefix) and key != prefix)
-    variants = [SYNONYM_PREFIXES[prefix] + key.removeprefix(prefix) for prefix in prefixes]
-    return variants + replace_suffixes(key, SYNONYM_SUFFIXES)
+    return replace_prefixes(key, SYNONYM_PREFIXES) + replace_suffixes(key, SYNONYM_SUFFIXES)
+
+
+def replace_prefixes(key: str, replacements: Mapping[str, str]) -> list[str]:
+    if not key.startswith(tuple(replacements)):
+        return []
+    return [new + key.removeprefix(old) for old, new in replacements.items() if key.startswith(old) and key != old]
 
 
 def replace_suffixes(key: str, replacements: Mapping[str, str]) -> list[str]:
+    if not key.endswith(tuple(replacements)):
+        return []
     return [key.removesuffix(old) + new for old, new in replacements.items() if key.endswith(old) and key != old]
 
 

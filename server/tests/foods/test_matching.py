@@ -4,7 +4,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from sokuri.foods.matching import MAX_AFFIX_COUNT, MAX_KEYS_PER_AFFIX_COUNT, match_food
+from sokuri.foods.matching import MAX_KEY_COUNT, match_food
 from sokuri.foods.table import get_foods
 
 
@@ -174,13 +174,18 @@ def test_sentence_that_ends_in_a_food_has_no_match():
     assert match_food("오늘은 날씨가 좋아서 아침 일찍 시장에 가서 한참 고르다가 겨우 사온 마늘") is None
 
 
-def test_name_made_of_modifiers_needs_a_bounded_number_of_lookups(monkeypatch):
+@pytest.mark.parametrize("name", ["생" * 8 + "용" * 40, " ".join(["생용생용생용생용"] * 10)])
+def test_name_made_of_modifiers_needs_a_bounded_number_of_lookups(monkeypatch, name):
     keys = []
     monkeypatch.setattr("sokuri.foods.matching.find_alias", keys.append)
 
-    match_food("생" * 8 + "용" * 40)
+    match_food(name)
 
-    assert len(keys) <= 1 + MAX_AFFIX_COUNT * MAX_KEYS_PER_AFFIX_COUNT
+    assert len(keys) <= MAX_KEY_COUNT
+
+
+def test_prefix_is_not_skipped_after_the_last_lookup():
+    assert match_food("생" * MAX_KEY_COUNT + "딸기고추장") is None
 
 
 @given(st.text(max_size=200) | st.text("생간건용감마늘파 ()/,1", max_size=100))
