@@ -103,7 +103,7 @@ test('Shop this week merges the displayed week into the cart', async ({
   await phone.pressButton('Shop this week');
 
   await expect(phone.getByRole('checkbox', /돼지고기.*1\.4 kg/)).toBeChecked();
-  await expect(phone.getByRole('checkbox', /두부.*2모/)).toBeChecked();
+  await expect(phone.getByRole('checkbox', /두부.*2 blocks/)).toBeChecked();
 });
 
 test('two offline phones that fill one slot agree on the later recipe', async ({

@@ -65,7 +65,7 @@ export function formatQuantity({ amount, amountMax, unit }: Quantity): string {
     bounds
       .map(bound => formatAmount(bound, unit))
       .join(isLatinUnit ? '–' : '~') +
-    (isLatinUnit ? ' ' : '') +
+    (isLatinUnit || unit.includes(' ') ? ' ' : '') +
     unit
   );
 }

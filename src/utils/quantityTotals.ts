@@ -1,12 +1,7 @@
 /** Adds, converts and compares the quantities of one food. */
 import type { Food, Unit } from '../services/types';
 import type { Lexicon } from './Lexicon';
-import {
-  formatQuantity,
-  isMetricUnit,
-  parseNumber,
-  type Quantity,
-} from './quantities';
+import { isMetricUnit, parseNumber, type Quantity } from './quantities';
 import { sortByKey } from './sortByKey';
 import { normalizeText } from './text';
 
@@ -149,26 +144,6 @@ export function findShortfall(
   return missingShare > tolerance
     ? totalMeasures(needMeasures, missingShare)
     : [];
-}
-
-/** English count units are stored in the singular. */
-function pluralizeUnit(quantity: Quantity, lexicon: Lexicon): Quantity {
-  const plural = [`${quantity.unit}s`, `${quantity.unit}es`].find(
-    spelling => lexicon.findUnit(spelling)?.dimension === 'count',
-  );
-  return plural && (quantity.amount ?? 0) > 1
-    ? { ...quantity, unit: plural }
-    : quantity;
-}
-
-/** For example "1개 + 100 g" or "3 pieces". */
-export function formatQuantities(
-  quantities: readonly Quantity[],
-  lexicon: Lexicon,
-): string {
-  return quantities
-    .map(quantity => formatQuantity(pluralizeUnit(quantity, lexicon)))
-    .join(' + ');
 }
 
 /** Reads a number followed by a known unit, such as "500 g" or "2개". */

@@ -2,13 +2,13 @@ import { isCheckedByDefault } from '../../src/utils/cart';
 import { buildCartRows } from '../../src/utils/cartRows';
 import { createFridgeStock } from '../../src/utils/fridgeStock';
 import { Lexicon } from '../../src/utils/Lexicon';
-import { formatQuantities } from '../../src/utils/quantityTotals';
+import { formatQuantities } from '../../src/utils/quantityText';
 import { buildFridgeItem, buildIngredient, buildRecipe } from '../factories';
 import { lexiconResponse } from '../fakes/lexicon';
 
 const TODAY = '2027-01-12';
 const lexicon = new Lexicon(lexiconResponse);
-const format = quantities => formatQuantities(quantities, lexicon);
+const format = quantities => formatQuantities(quantities, lexicon, 'ko');
 
 /** Each of `lines` is the arguments of `buildIngredient`. */
 function buildPortion(lines, { servings = 2, title = '찌개' } = {}) {

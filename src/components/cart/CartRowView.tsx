@@ -2,13 +2,12 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useLexicon } from '../../hooks/useLexicon';
+import { useQuantityFormat } from '../../hooks/useQuantityFormat';
 import type { BrandPref } from '../../services/types';
 import { createStyles, radius, sizes, spacing } from '../../theme';
 import { describeProduct } from '../../utils/brandChoice';
 import { isCheckedByDefault } from '../../utils/cart';
 import type { CartRow } from '../../utils/cartRows';
-import { formatQuantities } from '../../utils/quantityTotals';
 import { IconButton } from '../forms/IconButton';
 import { SelectionMark } from '../forms/SelectionMark';
 import { FoodSummary } from '../fridge/FoodSummary';
@@ -82,10 +81,10 @@ export function CartRowView(props: CartRowViewProps) {
 
 function RowSummary({ row, isChecked, showsRecipes }: CartRowViewProps) {
   const { t } = useTranslation();
-  const lexicon = useLexicon();
-  const need = formatQuantities(row.need, lexicon);
-  const stock = formatQuantities(row.stock, lexicon);
-  const shortfall = formatQuantities(row.shortfall, lexicon);
+  const formatQuantities = useQuantityFormat();
+  const need = formatQuantities(row.need);
+  const stock = formatQuantities(row.stock);
+  const shortfall = formatQuantities(row.shortfall);
   const comparison = [
     need && t('cart.need', { quantity: need }),
     t('cart.stock', { quantity: stock }),

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLexicon } from '../../hooks/useLexicon';
+import { useQuantityFormat } from '../../hooks/useQuantityFormat';
 import { sizes, spacing } from '../../theme';
 import type { Handoff, HandoffItem } from '../../utils/handoff';
-import { formatQuantities } from '../../utils/quantityTotals';
 import { Button } from '../forms/Button';
 import { layoutStyles } from '../layout/layoutStyles';
 import { getFoodIllustration } from '../ui/FoodTile';
@@ -30,9 +30,10 @@ export function HandoffStep({
 }: HandoffStepProps) {
   const { t } = useTranslation();
   const lexicon = useLexicon();
+  const formatQuantities = useQuantityFormat();
   const previousItem = handoff.items[handoff.index - 1];
   const nextItem = handoff.items[handoff.index + 1];
-  const quantity = formatQuantities(item.purchase, lexicon);
+  const quantity = formatQuantities(item.purchase);
   const caption = [
     !item.query.includes(item.name) && item.name,
     quantity && t('cart.handoff.need', { quantity }),

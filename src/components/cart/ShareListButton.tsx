@@ -3,25 +3,24 @@ import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../../device/DeviceServices';
 import { useBrandPrefs } from '../../hooks/useBrandPrefs';
-import { useLexicon } from '../../hooks/useLexicon';
+import { useQuantityFormat } from '../../hooks/useQuantityFormat';
 import { useToast } from '../../hooks/useToast';
 import { describeProduct } from '../../utils/brandChoice';
 import type { CartRow } from '../../utils/cartRows';
-import { formatQuantities } from '../../utils/quantityTotals';
 import { IconButton } from '../forms/IconButton';
 
 /** Shares `rows` as text, one line each. */
 export function ShareListButton({ rows }: { rows: CartRow[] }) {
   const { t } = useTranslation();
   const { sharing } = useDevice();
-  const lexicon = useLexicon();
+  const formatQuantities = useQuantityFormat();
   const brandPrefs = useBrandPrefs();
   const showToast = useToast();
 
   function formatLine({ key, name, shopName, purchase }: CartRow): string {
     const pref = brandPrefs.get(key);
     const product = pref && `(${describeProduct(shopName, pref)})`;
-    return ['•', name, formatQuantities(purchase, lexicon), product]
+    return ['•', name, formatQuantities(purchase), product]
       .filter(Boolean)
       .join(' ');
   }

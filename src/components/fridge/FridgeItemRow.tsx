@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { FridgeItem } from '../../services/types';
 import type { CalendarDate } from '../../utils/dates';
-import { getUnitName } from '../../utils/fridgeItems';
 import type { Lexicon } from '../../utils/Lexicon';
-import { formatQuantities } from '../../utils/quantityTotals';
+import { formatQuantities } from '../../utils/quantityText';
 import { layoutStyles } from '../layout/layoutStyles';
 import { Touchable } from '../ui/Touchable';
 import { ExpiryLabel } from './ExpiryLabel';
@@ -28,8 +27,7 @@ export function FridgeItemRow({
 }: FridgeItemRowProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { name, category, quantity, expiresOn } = item;
-  const unit = getUnitName(item.unit, lexicon, language) || item.unit;
+  const { name, category, quantity, unit, expiresOn } = item;
   const isUsedUp = quantity === 0;
   return (
     <Touchable onPress={onPress} style={layoutStyles.row}>
@@ -41,7 +39,7 @@ export function FridgeItemRow({
         caption={
           isUsedUp
             ? t('fridge.usedUp')
-            : formatQuantities([{ amount: quantity, unit }], lexicon)
+            : formatQuantities([{ amount: quantity, unit }], lexicon, language)
         }
       />
       {expiresOn && !isUsedUp && (

@@ -14,9 +14,9 @@ test('a food in the fridge is unchecked and marked', async () => {
 test('one tap buys a shortfall', async () => {
   await openCart({ fridgeItems: [{ name: '양파', quantity: 1 }] });
 
-  await user.press(screen.getByText('2개 short'));
+  await user.press(screen.getByText('2 pcs short'));
 
-  expect(screen.getByText('Buying 2개')).toBeOnTheScreen();
+  expect(screen.getByText('Buying 2 pcs')).toBeOnTheScreen();
   expect(screen.getByText('Shop 3 items at Coupang')).toBeOnTheScreen();
 });
 
@@ -55,7 +55,7 @@ test('shares the checked rows as text', async () => {
   await pressButton('Share the list');
 
   expect(device.sharing.shareText).toHaveBeenCalledWith(
-    'Shopping list\n• 돼지고기 200 g\n• onion 3개',
+    'Shopping list\n• 돼지고기 200 g\n• onion 3 pcs',
   );
 });
 
