@@ -4,9 +4,13 @@ from django.utils import timezone
 from rest_framework_simplejwt.tokens import AccessToken, Token
 
 from sokuri.accounts.models import DeletionRequest, DeviceSession, User
+from sokuri.core.compiled_queries import CompiledQuery, Parameter
 
 SESSION_CLAIM = "sid"
 USER_CLAIM = "sub"
+
+# A sign-in that races a deletion request can create a session after the request has revoked the others.
+SESSION_USER = CompiledQuery(User.objects.filter(device_sessions=Parameter("session_id"), deletion_requested_at=None))
 
 
 def start_session(user: User) -> str:
@@ -27,9 +31,8 @@ def issue_token(session: DeviceSession) -> str:
 
 def find_session(token: Token) -> DeviceSession | None:
     """Return the session of a verified `token`, or None if it was revoked."""
-    # A sign-in that races a deletion request can create a session after the request has revoked the others.
-    sessions = DeviceSession.objects.filter(user__deletion_requested_at=None)
-    return sessions.select_related("user").filter(pk=token.get(SESSION_CLAIM)).first()
+    users = SESSION_USER.fetch_models(session_id=token.get(SESSION_CLAIM))
+    return DeviceSession(id=token[SESSION_CLAIM], user=users[0]) if users else None
 
 
 def is_user_deleted(token: Token) -> bool:

@@ -5,8 +5,9 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 from enum import IntEnum, StrEnum, auto
 
-from django.db.models import Count, Min, QuerySet
+from django.db.models import Count, F, Min
 
+from sokuri.core.compiled_queries import CompiledQuery, IsAnyOf, Parameter
 from sokuri.products.brand_matching import match_brand
 from sokuri.products.brands import Brand, get_brand
 from sokuri.products.ingredients import match_ingredient
@@ -16,6 +17,15 @@ MAX_SUGGESTED_BRANDS = 8
 MAX_PRODUCTS_PER_RELATION = 12
 MAX_OTHER_BRANDS = 6
 MAX_PRODUCTS_PER_OTHER_BRAND = 2
+
+PRODUCTS = Product.objects.filter(IsAnyOf(F("ingredient"), Parameter("ingredient_names")))
+# The curated brands in catalog order, then those with the most products.
+BRAND_NAMES = CompiledQuery(
+    PRODUCTS.values("brand")
+    .annotate(first_index=Min("catalog_index"), product_count=Count("*"))
+    .order_by("first_index", "-product_count", "brand")
+)
+BRAND_PRODUCTS = CompiledQuery(PRODUCTS.filter(IsAnyOf(F("brand"), Parameter("brand_names"))))
 
 
 class Relation(StrEnum):
@@ -51,23 +61,17 @@ class Alternatives:
 def find_alternatives(*, name: str, brand: str, grams: float) -> Alternatives:
     """Return the products for the ingredient `name`. `brand` may be empty, and `grams` is 0 if the need is unknown."""
     ingredient = match_ingredient(name)
-    products = Product.objects.filter(ingredient__in=[ingredient.name, *ingredient.kinds] if ingredient else [])
-    brand_names = list_brand_names(products)
+    ingredient_names = [ingredient.name, *ingredient.kinds] if ingredient else []
+    brand_names = BRAND_NAMES.fetch_column(ingredient_names=ingredient_names)
     named_brand = match_brand(brand, brand_names)
     relation_by_brand = {brand_name: get_relation(brand_name, named_brand) for brand_name in brand_names}
     is_unavailable = bool(brand) and set(relation_by_brand.values()) <= {Relation.OTHER}
-    alternatives = [] if is_unavailable else rank_products(products, relation_by_brand, grams)
+    alternatives = [] if is_unavailable else rank_products(ingredient_names, relation_by_brand, grams)
     return Alternatives(
         brand=named_brand.name if named_brand else None,
         suggested_brands=brand_names[:MAX_SUGGESTED_BRANDS],
         products=alternatives if brand else sort_by_brand(alternatives, brand_names),
     )
-
-
-def list_brand_names(products: QuerySet[Product]) -> list[str]:
-    """Return the brands of `products`: the curated ones in catalog order, then those with the most products."""
-    brands = products.values("brand").annotate(first_index=Min("catalog_index"), product_count=Count("*"))
-    return list(brands.order_by("first_index", "-product_count", "brand").values_list("brand", flat=True))
 
 
 def get_relation(brand_name: str, named_brand: Brand | None) -> Relation:
@@ -78,12 +82,14 @@ def get_relation(brand_name: str, named_brand: Brand | None) -> Relation:
 
 
 def rank_products(
-    products: QuerySet[Product], relation_by_brand: Mapping[str, Relation], grams: float
+    ingredient_names: list[str], relation_by_brand: Mapping[str, Relation], grams: float
 ) -> list[Alternative]:
     """Return the best products of the related brands, then a few from each of the best known other brands."""
     related_brands = [name for name, relation in relation_by_brand.items() if relation != Relation.OTHER]
     other_brands = [name for name, relation in relation_by_brand.items() if relation == Relation.OTHER]
-    candidates = products.filter(brand__in=related_brands + other_brands[:MAX_OTHER_BRANDS])
+    candidates = BRAND_PRODUCTS.fetch_models(
+        ingredient_names=ingredient_names, brand_names=related_brands + other_brands[:MAX_OTHER_BRANDS]
+    )
     groups: dict[Relation, list[Alternative]] = {relation: [] for relation in Relation}
     count_by_brand: Counter[str] = Counter()
     for product in sorted(candidates, key=lambda candidate: create_sort_key(candidate, grams)):
