@@ -2871,7 +2871,6 @@ components:
           format: double
         ingredientCount:
           type: integer
-          readOnly: true
       required:
       - id
       - ingredientCount

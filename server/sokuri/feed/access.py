@@ -7,6 +7,7 @@ from uuid import UUID
 from django.db.models import QuerySet
 
 from sokuri.accounts.models import User
+from sokuri.core.compiled_queries import Parameter
 from sokuri.core.errors import ApiError, ErrorCode
 from sokuri.feed.models import Block, Post
 from sokuri.moderation.models import Report
@@ -21,7 +22,7 @@ def select_public_posts() -> QuerySet[Post]:
     return Post.objects.filter(is_listed=True).exclude(author__in=select_deleted_users())
 
 
-def select_visible_posts(viewer: User) -> QuerySet[Post]:
+def select_visible_posts(viewer: User | Parameter) -> QuerySet[Post]:
     """Return the public posts, without those that `viewer` reported or whose author `viewer` blocked."""
     return (
         select_public_posts()

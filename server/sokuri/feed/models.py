@@ -6,6 +6,12 @@ from django.utils import timezone
 
 from sokuri.diary.models import DiaryEntry
 
+# The search index groups posts into segments of consecutive ids. GIN indexes only arrays, hence the one-item array.
+SEGMENT_SIZE = 50_000
+SEGMENT_KEYS = models.Func(
+    models.F("id") / SEGMENT_SIZE, template="ARRAY[%(expressions)s]", output_field=ArrayField(models.BigIntegerField())
+)
+
 
 class Post(models.Model):
     """The feed's index row for an entry, created on its first publication. `id` is therefore the publication order."""
@@ -20,7 +26,7 @@ class Post(models.Model):
 
     class Meta:
         # Without fastupdate there is no pending list, which every search would have to scan.
-        indexes = [GinIndex(fields=["search_keys"], name="post_search_keys", fastupdate=False)]
+        indexes = [GinIndex(models.F("search_keys"), SEGMENT_KEYS, name="post_search", fastupdate=False)]
 
 
 class Like(models.Model):

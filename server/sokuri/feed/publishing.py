@@ -22,11 +22,11 @@ def build_post(entry: DiaryEntry) -> Post:
     )
 
 
-def update_post(instance: DiaryEntry, **kwargs: Any) -> None:
+def update_post(instance: DiaryEntry, created: bool, **kwargs: Any) -> None:
     """Receives post_save, under the author's revision lock."""
     post = build_post(instance)
-    updated_count = Post.objects.filter(entry=instance).update(
+    is_updated = not created and Post.objects.filter(entry=instance).update(
         is_listed=post.is_listed, search_text=post.search_text, search_keys=post.search_keys
     )
-    if updated_count == 0 and post.is_listed:
+    if post.is_listed and not is_updated:
         post.save()

@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from sokuri.core.validation import TextField
 from sokuri.feed.paging import FIRST_CURSOR
+from sokuri.feed.posts import PostRow
 from sokuri.feed.shared_recipes import SHARED_FIELD_NAMES
 from sokuri.recipes.models import MAX_TITLE_LENGTH, Recipe
 from sokuri.recipes.serializers import RecipeSerializer
@@ -30,10 +31,7 @@ class PostRecipeSerializer(serializers.Serializer[Any]):
     title = serializers.CharField()
     servings = serializers.IntegerField()
     kcal_total = serializers.FloatField()
-    ingredient_count = serializers.SerializerMethodField()
-
-    def get_ingredient_count(self, recipe: Recipe) -> int:
-        return len(recipe.ingredients)
+    ingredient_count = serializers.IntegerField()
 
 
 class LikeStateSerializer(serializers.Serializer[Any]):
@@ -44,14 +42,36 @@ class LikeStateSerializer(serializers.Serializer[Any]):
 class PostSerializer(LikeStateSerializer):
     """A public diary entry, under the entry's id."""
 
-    id = serializers.UUIDField(source="entry_id")
+    id = serializers.UUIDField()
     author = AuthorSerializer()
     published_at = serializers.DateTimeField()
-    dish_name = serializers.CharField(source="entry.dish_name")
-    photo_key = serializers.CharField(source="entry.photo_id", allow_null=True)
-    rating = serializers.IntegerField(source="entry.rating")
-    note = serializers.CharField(source="entry.note")
-    recipe = PostRecipeSerializer(source="entry.recipe", allow_null=True)
+    dish_name = serializers.CharField()
+    photo_key = serializers.CharField(allow_null=True)
+    rating = serializers.IntegerField()
+    note = serializers.CharField()
+    recipe = PostRecipeSerializer(allow_null=True)
+
+    def to_representation(self, instance: PostRow) -> dict[str, Any]:
+        """The row's values need no conversion, and visiting each field would dominate a page."""
+        recipe = {
+            "id": instance["entry__recipe_id"],
+            "title": instance["entry__recipe__title"],
+            "servings": instance["entry__recipe__servings"],
+            "kcal_total": instance["entry__recipe__kcal_total"],
+            "ingredient_count": instance["ingredient_count"],
+        }
+        return {
+            "is_liked": instance["is_liked"],
+            "like_count": instance["like_count"],
+            "id": instance["entry_id"],
+            "author": {"id": instance["author_id"], "display_name": instance["author__display_name"]},
+            "published_at": instance["published_at"],
+            "dish_name": instance["entry__dish_name"],
+            "photo_key": instance["entry__photo_id"],
+            "rating": instance["entry__rating"],
+            "note": instance["entry__note"],
+            "recipe": recipe if recipe["id"] else None,
+        }
 
 
 class PostPageSerializer(serializers.Serializer[Any]):

@@ -4,6 +4,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
+from sokuri.feed.models import SEGMENT_SIZE, Post
 from sokuri.feed.paging import PAGE_SIZE
 from sokuri.feed.search_text import compute_index_keys, compute_query_keys
 from tests.feed.posts import collect_pages, get_dish_names, publish_entry, push_entry
@@ -11,7 +12,7 @@ from tests.feed.posts import collect_pages, get_dish_names, publish_entry, push_
 
 @pytest.fixture(params=[1000, 0], ids=["scan", "index"])
 def search_path(request, monkeypatch):
-    monkeypatch.setattr("sokuri.feed.posts.SEARCH_SCAN_SIZE", request.param)
+    monkeypatch.setattr("sokuri.feed.search.SCAN_SIZE", request.param)
 
 
 @pytest.mark.usefixtures("search_path")
@@ -65,7 +66,7 @@ def test_edit_replaces_the_searchable_text(user, owner_client):
 
 
 def test_pages_continue_from_the_scan_into_the_index(user, owner_client, monkeypatch):
-    monkeypatch.setattr("sokuri.feed.posts.SEARCH_SCAN_SIZE", 7)
+    monkeypatch.setattr("sokuri.feed.search.SCAN_SIZE", 7)
     dish_names = [f"김치 {index}" if index % 4 else "된장" for index in range(3 * PAGE_SIZE)]
     for dish_name in dish_names:
         publish_entry(user=user, dish_name=dish_name)
@@ -73,6 +74,18 @@ def test_pages_continue_from_the_scan_into_the_index(user, owner_client, monkeyp
     found_names = [post["dishName"] for post in collect_pages(owner_client, q="김치")]
 
     assert found_names == [dish_name for dish_name in reversed(dish_names) if dish_name != "된장"]
+
+
+def test_pages_continue_across_index_segments(user, owner_client):
+    first_id = Post.objects.get(entry=publish_entry(user=user, dish_name="된장")).id
+    dish_names = [f"김치 {index}" for index in range(2 * PAGE_SIZE)]
+    for index, dish_name in enumerate(dish_names):
+        segment = first_id // SEGMENT_SIZE + 2 + index // 2
+        # The last id of one segment, then the first id of the next.
+        post_id = segment * SEGMENT_SIZE - 1 + index % 2
+        Post.objects.filter(entry=publish_entry(user=user, dish_name=dish_name)).update(id=post_id)
+
+    assert [post["dishName"] for post in collect_pages(owner_client, q="김치")] == dish_names[::-1]
 
 
 @given(prefix=st.text(), query=st.text(min_size=1), suffix=st.text())
