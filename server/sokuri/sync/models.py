@@ -42,3 +42,6 @@ class RevisionCounter(models.Model):
 
     user = models.OneToOneField(settings.AUTH_USER_MODEL, on_delete=models.CASCADE, primary_key=True)
     revision = models.BigIntegerField(default=0)
+    # The push limit's current window. It is kept here, under the lock, because sync works without Redis.
+    window_started_at = models.DateTimeField(null=True)
+    window_change_count = models.PositiveIntegerField(db_default=0)

@@ -10,7 +10,9 @@ from rest_framework.exceptions import ValidationError
 
 from sokuri.core.errors import ApiError, ErrorCode
 from sokuri.core.exception_handler import format_detail
+from sokuri.sync.lookups import find_records, find_tombstones
 from sokuri.sync.models import SyncedModel, Tombstone
+from sokuri.sync.push_limit import enforce_push_limit
 from sokuri.sync.serializers import DeletedReferenceError, SyncedSerializer
 from sokuri.sync.writes import RecordWriter, write_records
 
@@ -45,14 +47,16 @@ def push_changes(serializer: SyncedSerializer[Any], changes: list[Change]) -> Pu
     user = serializer.context["user"]
     model = serializer.get_model()
     record_ids = {change.id for change in changes}
-    tombstones = Tombstone.objects.filter(user=user, entity=model.entity)
     rejections = []
     with write_records(user.id) as writer:
+        enforce_push_limit(writer.counter, len(changes))
         batch = PushBatch(
             serializer=serializer,
             writer=writer,
-            record_by_id=model._default_manager.in_bulk(record_ids),
-            deleted_at_by_id=dict(tombstones.filter(record_id__in=record_ids).values_list("record_id", "deleted_at")),
+            record_by_id={record.id: record for record in find_records(model, record_ids)},
+            deleted_at_by_id={
+                tombstone.record_id: tombstone.deleted_at for tombstone in find_tombstones(user, model, record_ids)
+            },
         )
         for change in changes:
             try:
@@ -65,7 +69,7 @@ def push_changes(serializer: SyncedSerializer[Any], changes: list[Change]) -> Pu
         records = [record for record_id in accepted_ids if (record := batch.find_own_record(record_id))]
         return PushResult(
             records=records,
-            deletions=list(tombstones.filter(record_id__in=accepted_ids - {record.id for record in records})),
+            deletions=find_tombstones(user, model, accepted_ids - {record.id for record in records}),
             rejections=rejections,
         )
 

@@ -10,7 +10,8 @@ from rest_framework import serializers
 
 from sokuri.core.errors import ApiError, ErrorCode
 from sokuri.core.validation import TextField
-from sokuri.sync.models import SyncedModel, Tombstone
+from sokuri.sync.lookups import find_records, find_tombstones
+from sokuri.sync.models import SyncedModel
 
 RecordT = TypeVar("RecordT", bound=SyncedModel)
 
@@ -59,9 +60,9 @@ class OwnedRecordIdField(serializers.UUIDField):
     def to_internal_value(self, data: Any) -> UUID | None:  # type: ignore[override]
         record_id = super().to_internal_value(data)
         user = self.context["user"]
-        if self.model._default_manager.filter(user=user, id=record_id).exists():
+        if any(record.user_id == user.id for record in find_records(self.model, [record_id])):
             return record_id
-        if not Tombstone.objects.filter(user=user, entity=self.model.entity, record_id=record_id).exists():
+        if not find_tombstones(user, self.model, [record_id]):
             raise ApiError(ErrorCode.NOT_FOUND, f"{self.field_name}={record_id} does not exist.")
         if self.allow_null:
             return None

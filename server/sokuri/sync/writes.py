@@ -8,8 +8,11 @@ from uuid import UUID
 
 from django.db import transaction
 
+from sokuri.core.compiled_queries import CompiledQuery, Parameter
 from sokuri.sync.events import publish_change
 from sokuri.sync.models import RevisionCounter, SyncedModel, Tombstone
+
+LOCKED_COUNTER = CompiledQuery(RevisionCounter.objects.select_for_update().filter(user=Parameter("user_id")))
 
 
 class RecordWriter:
@@ -57,10 +60,14 @@ class RecordWriter:
 def write_records(user_id: UUID) -> Iterator[RecordWriter]:
     """Open a transaction that holds the user's revision lock. Read the records to change inside it; do not nest it."""
     with transaction.atomic():
-        counter, _ = RevisionCounter.objects.select_for_update().get_or_create(user_id=user_id)
-        writer = RecordWriter(counter)
+        writer = RecordWriter(lock_counter(user_id))
         yield writer
-        if writer.changed_entities:
-            counter.save(update_fields=["revision"])
+        writer.counter.save()
         for entity in writer.changed_entities:
             publish_change(user_id, entity)
+
+
+def lock_counter(user_id: UUID) -> RevisionCounter:
+    if counters := LOCKED_COUNTER.fetch_models(user_id=user_id):
+        return counters[0]
+    return RevisionCounter.objects.select_for_update().get_or_create(user_id=user_id)[0]
