@@ -151,6 +151,8 @@ OUTBOUND_PROXY_URL = env.str("OUTBOUND_PROXY_URL", "")
 SPEECH_MODEL_DIRECTORY = env.str("SPEECH_MODEL_DIRECTORY", "")
 
 REST_FRAMEWORK: dict[str, Any] = {
+    # The JSON encoder writes the same ISO 8601 text, without looking up the time zone for each value.
+    "DATETIME_FORMAT": None,
     "DEFAULT_AUTHENTICATION_CLASSES": ["sokuri.accounts.authentication.SessionTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["sokuri.core.parsers.JsonParser"],

@@ -6,9 +6,9 @@ from io import RawIOBase
 from typing import Any
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
 
-from django.core.serializers.json import DjangoJSONEncoder
 from django.db.models import F
 from djangorestframework_camel_case.util import camelize
+from rest_framework.utils.encoders import JSONEncoder
 
 from sokuri.accounts.models import Feedback, User
 from sokuri.accounts.serializers import ProfileSerializer
@@ -44,7 +44,7 @@ def stream_archive(user: User) -> Iterator[bytes]:
     buffer = ChunkBuffer()
     with ZipFile(buffer, "w") as archive:
         for path, document in collect_documents(user):
-            text = json.dumps(document, cls=DjangoJSONEncoder, ensure_ascii=False, indent=2)
+            text = json.dumps(document, cls=JSONEncoder, ensure_ascii=False, indent=2)
             archive.writestr(path, text, ZIP_DEFLATED)
             yield buffer.drain()
         for key in MediaFile.objects.filter(user=user).values_list("key", flat=True):
