@@ -5,8 +5,10 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from sokuri.foods.portions import Portion
+from sokuri.foods.states import is_boiled, is_canned, is_soaked
 from sokuri.foods.table import Food, Role
 from sokuri.foods.text import normalize_characters
+from sokuri.foods.weights import is_counted, is_weight_stated
 
 # Deep-fried food absorbs about this share of its own weight in oil.
 OIL_ABSORPTION_RATE = 0.08
@@ -18,6 +20,11 @@ MIN_UNTRIMMED_GRAMS = 100
 # The share of a soaked food's weight that is not absorbed water.
 SOAKED_DRY_SHARE = 0.5
 SOAKED_RICE_DRY_SHARE = 0.8
+# USDA's cooked pasta, rice, quinoa and lentils have 33% to 43% of the energy of the same dry weight.
+BOILED_DRY_SHARE = 0.36
+# A 400 g can holds 250 g of beans, and these foods describe the beans without the liquid.
+DRAINED_SHARE = 0.625
+DRAINED_FOOD_IDS = frozenset({"black_beans", "canned_kidney_beans", "cooked_chickpeas", "cooked_lentils"})
 RICE_FOOD_IDS = frozenset({"rice", "brown_rice", "black_rice", "glutinous_rice"})
 DRIED_STOCK_FOOD_IDS = frozenset({"dried_anchovy", "dried_shrimp", "bonito_flakes", "dried_shiitake", "jujube"})
 
@@ -29,10 +36,6 @@ BRINING = re.compile(
 )
 # "육수 재료", "국물용", "수육 삶을 때", "for the stock"
 STOCK_MAKING = re.compile(r"육수|채수|국물\s?(?:용|내기)|삶[을는]|stock|broth", re.IGNORECASE)
-# "불린 당면", "soaked chickpeas"
-SOAKING = re.compile(r"불린|soaked", re.IGNORECASE)
-# The note of "당면(불린 것)". In "chickpeas, soaked overnight", the weight is the dry one.
-SOAKED_NOTE = re.compile(r"불린 ?(?:것|거)")
 # "멸치와 다시마로 육수를 내요", "멸치는 건져요"
 ANCHOVY_STRAINING = re.compile(r"멸치.{0,40}(?:육수|우[려린]|건[져지진])")
 
@@ -51,11 +54,6 @@ class WeighedPortion:
     @property
     def description(self) -> str:
         return normalize_characters(f"{self.portion.group} {self.portion.name} {self.portion.note}")
-
-    @property
-    def is_soaked(self) -> bool:
-        name, note = normalize_characters(self.portion.name), normalize_characters(self.portion.note)
-        return bool(SOAKING.search(name) or SOAKED_NOTE.match(note))
 
 
 @dataclass(frozen=True)
@@ -88,7 +86,11 @@ def compute_eaten_grams(weighed: WeighedPortion, method: CookingMethod) -> float
         return absorbed_grams if weighed.portion.amount is None else min(weighed.grams, absorbed_grams)
     if weighed.food.is_seasoning and BRINING.search(weighed.description):
         return weighed.grams * BRINE_RETENTION_RATE
-    if weighed.is_soaked and weighed.food.is_dry:
+    if weighed.food.id in DRAINED_FOOD_IDS and is_canned(weighed.portion) and is_weight_stated(weighed.portion):
+        return weighed.grams * DRAINED_SHARE
+    if weighed.food.is_dry and is_boiled(weighed.portion) and not is_counted(weighed.portion):
+        return weighed.grams * BOILED_DRY_SHARE
+    if weighed.food.is_dry and is_soaked(weighed.portion):
         return weighed.grams * (SOAKED_RICE_DRY_SHARE if weighed.food.id in RICE_FOOD_IDS else SOAKED_DRY_SHARE)
     return weighed.edible_grams
 

@@ -3,12 +3,13 @@
 import re
 from collections.abc import Iterator, Mapping
 from functools import cache, lru_cache
-from itertools import islice
+from itertools import groupby, islice
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from sokuri.foods.modifiers import (
+    BOILING_PREFIXES,
     CLASS_NAMES,
     DRYING_PREFIXES,
     FOLIAGE_SUFFIXES,
@@ -34,6 +35,8 @@ MIN_MISSPELLED_NAME_LENGTH = 3
 MIN_MISTYPED_NAME_LENGTH = 5
 MIN_UNKNOWN_PREFIX_LENGTH = 2
 MIN_PREFIXED_NAME_LENGTH_BY_CATEGORY = {"sauce": 2, "produce": 3, "meat": 3}
+# In letters. Shorter names are one edit from other words: batter, paste.
+MIN_MISTYPED_ENGLISH_NAME_LENGTH = 7
 
 # "소고기(양지)", "[냉동] 새우"
 BRACKETED_TEXT = re.compile(r"[(\[]([^()\[\]]*)[)\]]?")
@@ -45,6 +48,8 @@ TRAILING_QUANTITY = re.compile(r"(?<=[가-힣])\s*\d(?:[\d./⁄~ -]|[과와] ?\d
 NATIVE_QUANTITY = re.compile(r"(?P<name>.+)(?:[한두세네열반]|다섯|여섯)(?P<unit>.{1,4})")
 # "달걀 삶은 것", "표고버섯말린것"
 TRAILING_STATE = re.compile(r"^(.+)(삶은|말린|마른|찐|구운|볶은) ?것$")
+# "표고 불린 물", "면 삶을 물"
+COOKING_WATER = re.compile(r"^.+(?:불린|불릴|삶은|삶는|삶을|데친|데칠) ?물$")
 # "all-purpose", "confectioners'", "🧄마늘"
 PUNCTUATION = re.compile(r"[^\w\s]|_")
 # "국거리용소고기", "장식용 파슬리"
@@ -81,7 +86,7 @@ def match_food(name: str) -> Food | None:
 @lru_cache(maxsize=4096)
 def match_text(text: str) -> Food | None:
     name = TRAILING_QUANTITY.sub("", TRAILING_CLAUSE.sub("", BRACKETED_TEXT.sub(" ", text)).strip())
-    words = split_name(TRAILING_STATE.sub(r"\2 \1", name))
+    words = split_name(COOKING_WATER.sub("물", TRAILING_STATE.sub(r"\2 \1", name)))
     key = "".join(words)
     # A qualifier can select a part or a state: 달걀(노른자), 표고버섯(말린 것).
     for qualifier in BRACKETED_TEXT.findall(text)[:MAX_QUALIFIER_COUNT]:
@@ -114,14 +119,14 @@ def find_alias(key: str) -> Food | None:
 
 @cache
 def get_phonetic_index() -> Mapping[str, Food]:
-    aliases = {key: food for key, food in get_alias_index().items() if not key.isascii()}
+    aliases = get_alias_index()
     return {create_phonetic_key(key): food for key, food in aliases.items() if len(key) >= MIN_MISSPELLED_NAME_LENGTH}
 
 
 @cache
-def list_phonetic_keys(length: int) -> list[str]:
-    """Return the keys that can be one edit away from a key of `length` jamo."""
-    return [key for key in get_phonetic_index() if abs(len(key) - length) <= 1]
+def group_phonetic_keys() -> Mapping[str, list[str]]:
+    """Return the keys by their first letter or jamo, which is rarely mistyped: custard is not mustard."""
+    return {initial: list(keys) for initial, keys in groupby(sorted(get_phonetic_index()), key=lambda key: key[0])}
 
 
 def generate_shorter_keys(key: str) -> Iterator[str]:
@@ -137,6 +142,7 @@ def generate_shorter_keys(key: str) -> Iterator[str]:
 def remove_one_affix(key: str) -> Iterator[str]:
     yield from NEUTRAL_PREFIXES.remove_from_start(key)
     yield from NEUTRAL_SUFFIXES.remove_from_end(key)
+    yield from BOILING_PREFIXES.remove_from_start(key)
     if purpose := PURPOSE_PREFIX.match(key):
         yield key[purpose.end() :]
     if key.endswith(PURPOSE_ENDINGS):
@@ -195,10 +201,11 @@ def match_prefixed_name(key: str, search: AffixSearch) -> Food | None:
 
 
 def match_misspelled_name(key: str) -> Food | None:
-    """Match a Korean name that sounds like an alias, or a long one with one mistyped jamo: 사과쥬스, 에벤탈치즈."""
+    """Match a name that sounds like an alias, or a long one with one typing error: 사과쥬스, 에벤탈치즈, tumeric."""
     foods, phonetic_key = get_phonetic_index(), create_phonetic_key(key)
-    choices = list_phonetic_keys(len(phonetic_key))
-    max_distance = 1 if len(key) >= MIN_MISTYPED_NAME_LENGTH else 0
+    choices = group_phonetic_keys().get(phonetic_key[:1], [])
+    min_length = MIN_MISTYPED_ENGLISH_NAME_LENGTH if key.isascii() else MIN_MISTYPED_NAME_LENGTH
+    max_distance = 1 if len(key) >= min_length else 0
     matches = process.extract(phonetic_key, choices, scorer=OSA.distance, score_cutoff=max_distance)
     candidates = {foods[alias].id: foods[alias] for alias, _, _ in matches}
     return next(iter(candidates.values())) if len(candidates) == 1 else None

@@ -59,10 +59,11 @@ NEUTRAL_PREFIXES = Affixes(
         무가당 무설탕 저지방 무지방 라이트 일반 수제 홈메이드 수입 수입산 미국산 호주산 제주 자연산 각종 여분의
         약간의 씨뺀 껍질벗긴 물기뺀 기름뺀 대패 액상 절단 토막낸 얼린 황 레드 그린 다듬은 거피 껍질째 체친 푼 풀은
         해감한 해감된
-        썰은 혼합 모둠 모듬 잔 어린이
+        토막 초벌 밑간한 순한맛 매운맛 썰은 혼합 모둠 모듬 잔 어린이
         whole extra big thick thin hot boiling lean plain pure light dark unsalted salted unsweetened lowfat nonfat
         lowsodium reducedsodium fullfat roomtemperature homemade storebought good quality fine coarse cracked
         squeezed uncooked soaked lightly firmly loosely bonein skinon red green yellow white baby of
+        refrigerated prepared cool icecold natural unbleached reducedsalt nosaltadded noaddedsalt fatfree reducedfat
         """
     ),
 )
@@ -74,7 +75,7 @@ NEUTRAL_SUFFIXES = Affixes(
         과육 알갱이 살 흰부분 흰대 흰대부분 초록부분 파란부분 푸른부분 작은것 작은거 큰것 큰거 작은 중간
         중간것 중간크기 중사이즈 작은사이즈 큰사이즈 小 中 大 중 크게 듬뿍 약간 조금 적당량 소량 빨강 노랑 주황 초록
         빨간색 노란색 생것 냉동 국용 탕용 찜용 전용 중간사이즈 갈아서 장식 고명 필요량 불린거
-        적당히 넉넉히 취향껏 살짝 정도
+        전량 덩어리 사이즈 길이 적당히 넉넉히 취향껏 살짝 정도
         fillet fillets filet slice slices wedges pieces chunks cubes strips halves florets chopped minced diced sliced
         grated shredded melted softened divided optional totaste asneeded
         """
@@ -86,6 +87,9 @@ FOLIAGE_SUFFIXES = Affixes(*split_words("잎 줄기 leaf leaves sprig sprigs sta
 
 # These make a fresh food another food (건표고버섯), but leave a dry one the same (건소면, toasted walnuts).
 DRYING_PREFIXES = Affixes(*split_words("건 건조 마른 말린 볶은 구운 dried dry toasted roasted"))
+
+# These leave a food the same unless the table has its cooked form. `losses.py` subtracts the water in a dry food.
+BOILING_PREFIXES = Affixes(*split_words("삶은 찐 익힌 cooked boiled steamed"))
 
 # These make any food but a spice another food.
 POWDER_AFFIXES = Affixes(*split_words("가루 분말 파우더 ground powder powdered"))

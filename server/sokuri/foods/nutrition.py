@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from sokuri.foods.losses import WeighedPortion, compute_eaten_grams, detect_cooking_method
 from sokuri.foods.matching import match_food
 from sokuri.foods.portions import Portion
+from sokuri.foods.states import select_canned_food
 from sokuri.foods.table import Food
 from sokuri.foods.weights import compute_grams
 
@@ -62,7 +63,8 @@ def estimate_servings(nutrition: Nutrition) -> int:
 def match_portion(portion: Portion) -> Food | None:
     """The note is the bracketed text of the ingredient line, so it can name a part: 닭고기 150g(가슴살)."""
     qualified_food = match_food(f"{portion.name}({portion.note})") if portion.note else None
-    return qualified_food or match_food(portion.name)
+    food = qualified_food or match_food(portion.name)
+    return select_canned_food(portion, food) if food else None
 
 
 def compute_eaten_weights(

@@ -21,6 +21,7 @@ SYNONYM_PREFIXES = {
     "건조": "건",
 }
 SYNONYM_SUFFIXES = {"분말": "가루", "파우더": "가루", "가루": "파우더", "캔": "통조림", "엑기스": "청", "오일": "유"}
+CAN = "통조림"
 PLURAL_ENDINGS = {"ies": "y", "ves": "f", "es": "", "s": "", "": "s"}
 
 # Jamo that writers confuse: ㅐ and ㅔ, ㅙ and ㅞ, and the tense consonants of loanwords (까망베르, 카망베르).
@@ -36,7 +37,9 @@ def list_variants(key: str) -> list[str]:
     """Return the other grammatical number of an English name, or the synonyms of a Korean one."""
     if key.isascii():
         return replace_suffixes(key, PLURAL_ENDINGS)
-    return replace_prefixes(key, SYNONYM_PREFIXES) + replace_suffixes(key, SYNONYM_SUFFIXES)
+    variants = replace_prefixes(key, SYNONYM_PREFIXES) + replace_suffixes(key, SYNONYM_SUFFIXES)
+    # 통조림꽁치 is 꽁치통조림.
+    return [*variants, key.removeprefix(CAN) + CAN] if key.startswith(CAN) else variants
 
 
 def replace_prefixes(key: str, replacements: Mapping[str, str]) -> list[str]:

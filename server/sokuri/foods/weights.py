@@ -44,9 +44,9 @@ SUBSTITUTE_UNIT_IDS = {
     "bunch": ("bag", "pack"),
 }
 
-# "300g", "약 1.2 kg", "1,200ml", "14-ounce"
+# "300g", "약 1.2 kg", "1,200ml", "14-ounce", "10개입/350g"
 STATED_QUANTITY = re.compile(
-    r"(?<![\d./,])(?P<amount>\d{1,4}(?:,\d{3})?(?:\.\d{1,3})?)[ -]?"
+    r"(?<![\d.,])(?<!\d/)(?P<amount>\d{1,4}(?:,\d{3})?(?:\.\d{1,3})?)[ -]?"
     r"(?P<unit>kg|g|그램|grams?|ml|cc|l|oz|ounces?|lbs?|pounds?)(?![a-z])",
     re.IGNORECASE,
 )
@@ -71,6 +71,18 @@ def compute_grams(portion: Portion, food: Food) -> float | None:
         return None
     unit_grams = get_unit_grams(food, unit)
     return None if unit_grams is None else amount * unit_grams
+
+
+def is_weight_stated(portion: Portion) -> bool:
+    unit = find_unit(portion.unit)
+    is_weighed = unit is not None and unit.dimension == Dimension.MASS
+    return is_weighed or STATED_QUANTITY.search(normalize_characters(portion.note)) is not None
+
+
+def is_counted(portion: Portion) -> bool:
+    """Whether the grams come from the food's own piece weights, which describe it as it is sold."""
+    unit = find_unit(portion.unit)
+    return (unit is None or unit.dimension == Dimension.COUNT) and not is_weight_stated(portion)
 
 
 def get_midpoint(portion: Portion) -> float | None:

@@ -54,6 +54,16 @@ def test_dried_cooked_and_powdered_forms_are_other_foods(name, expected_id):
     assert get_food_id(name) == expected_id
 
 
+@pytest.mark.parametrize(("name", "expected_id"), [("삶은 문어", "octopus"), ("cooked quinoa", "quinoa")])
+def test_boiled_food_without_its_own_row_is_the_raw_food(name, expected_id):
+    assert get_food_id(name) == expected_id
+
+
+@pytest.mark.parametrize("name", ["다시마 불린 물", "국수 삶을물"])
+def test_water_for_soaking_or_boiling_is_water(name):
+    assert get_food_id(name) == "water"
+
+
 @pytest.mark.parametrize(
     ("name", "expected_id"),
     [("건당면", "glass_noodles"), ("toasted walnuts", "walnuts"), ("ground cumin", "cumin"), ("basil leaves", "basil")],
@@ -126,6 +136,8 @@ def test_first_alternative_is_the_food(name):
         ("밀가루 중력분", "flour"),
         ("Radishes", "red_radish"),
         ("walnut", "walnuts"),
+        ("tumeric", "turmeric"),
+        ("통조림 고등어", "canned_mackerel"),
         ("gochugaru", "gochugaru"),
     ],
 )
@@ -155,8 +167,8 @@ def test_name_inside_another_name_keeps_its_own_food(name, expected_id):
             "식용색소",
             "커스터드",
         ),
-        *("mustard oil", "rose water", "coconut flour", "lime leaves", "garlic bread", "", "다진"),
-        *("제로 사이다", "카카오 버터", "caramelized onions", "breaded shrimp", "root beer"),
+        *("mustard oil", "rose water", "banana flour", "lime leaves", "garlic bread", "", "다진"),
+        *("제로 사이다", "카카오 버터", "custard", "caramelized onions", "breaded shrimp", "root beer"),
     ],
 )
 def test_unknown_food_has_no_match(name):
