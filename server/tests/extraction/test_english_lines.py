@@ -77,6 +77,36 @@ from tests.extraction.helpers import format_ingredients, parse_ingredients
         ("2 tbsp mirin preferably hon", "mirin", 2, "tbsp"),
         ("2 turnips cut small", "turnips", 2, ""),
         ("1 can tuna w/ oil", "tuna", 1, "can"),
+        ("3 balls bocconcini", "bocconcini", 3, "balls"),
+        ("2 pots of skyr", "skyr", 2, "pots"),
+        ("1 leg of lamb", "leg of lamb", 1, ""),
+        ("2 x tsp mirin", "mirin", 2, "tsp"),
+        ("2 × 150 g / 5 oz tins of tuna", "tuna", 2, "tins"),
+        ("2/3 of a cup of barley", "barley", 0.667, "cup"),
+        ("1/3rd cup doenjang", "doenjang", 0.333, "cup"),
+        ("3 tablepsoons mirin", "mirin", 3, "tablespoons"),
+        ("2 cupsbarley", "barley", 2, "cups"),
+        ("6 cupcakes", "cupcakes", 6, ""),
+        ("Tbsp sesame oil", "sesame oil", 1, "Tbsp"),
+        ("Scoop of ice cream", "ice cream", 1, "Scoop"),
+        ("A lot of scallions", "scallions", None, "a lot"),
+        ("3 crushed cloves of garlic", "crushed garlic", 3, "cloves"),
+        ("2 big sized radishes", "radishes", 2, ""),
+        ("1 thumb sized turmeric", "turmeric", 1, ""),
+        ("2 pears large", "pears", 2, ""),
+        ("2 duck legs skin on", "duck legs", 2, ""),
+        ("1 can peaches with their juice", "peaches", 1, "can"),
+        ("1 tsp gelatin in 2 tbsp water", "gelatin", 1, "tsp"),
+        ("Radish 2 medium size, sliced", "Radish", 2, ""),
+        ("Perilla leaves 5 - 6", "Perilla leaves", 5, ""),
+        ("Saffron a pinch", "Saffron", 1, "pinch"),
+        ("Turmeric- small piece", "Turmeric", 1, "piece"),
+        ("Pancake mix 200g", "Pancake mix", 200, "g"),
+        ("00 flour 300g", "00 flour", 300, "g"),
+        ("Mirin → 2 tbsp", "Mirin", 2, "tbsp"),
+        ("Oil for frying - 2 cups", "Oil", 2, "cups"),
+        ("Tofu (300g, cubed)", "Tofu", 300, "g"),
+        ("Radish, cut into 2 cm cubes", "Radish", None, ""),
     ],
 )
 def test_parses_entry(line, name, amount, unit):
@@ -118,6 +148,12 @@ def test_splits_line_into_entries(line, expected):
         ("duck or chicken stock", "duck stock"),
         ("peach or apricot jam", "peach jam"),
         ("Bosc or Anjou pears", "Bosc pears"),
+        ("walnut or hazelnut oil", "walnut oil"),
+        ("veal or beef stock", "veal stock"),
+        ("barley or almond flour", "barley flour"),
+        ("olive/corn/canola oil", "olive oil"),
+        ("soft or extra soft tofu", "soft tofu"),
+        ("oats or rice flour", "oats"),
         ("butter or olive oil", "butter"),
         ("water or chicken stock", "water"),
         ("garlic or garlic powder", "garlic"),
@@ -128,10 +164,20 @@ def test_names_first_alternative_in_full(alternatives, name):
     assert [ingredient.name for ingredient in parse_ingredients(f"1 cup {alternatives}")] == [name]
 
 
-def test_keeps_weight_of_one_piece_as_note():
-    [ingredient] = parse_ingredients("2 8-ounce mackerel fillets")
+@pytest.mark.parametrize(
+    ("line", "note"),
+    [
+        ("2 8-ounce mackerel fillets", "8-ounce each"),
+        ("3 x 200g tins tuna", "200g each"),
+        ("2 (12 oz.) packages udon", "12 oz each"),
+        ("1 200g tin tuna", "200g"),
+        ("2 (300 g) potatoes", "300 g"),
+    ],
+)
+def test_note_marks_the_weight_of_one_piece_among_several(line, note):
+    [ingredient] = parse_ingredients(line)
 
-    assert ingredient.note == "8-ounce"
+    assert ingredient.note == note
 
 
 def test_keeps_size_and_preparation_as_note():

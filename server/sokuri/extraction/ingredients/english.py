@@ -12,38 +12,38 @@ from sokuri.extraction.ingredients.brackets import (
     remove_parentheses,
     split_outside_parentheses,
 )
-from sokuri.extraction.ingredients.english_names import POSSIBLE_PREPARATION, split_name
+from sokuri.extraction.ingredients.english_names import MEASURE, POSSIBLE_PREPARATION, split_name
 from sokuri.extraction.ingredients.english_quantities import (
-    CONTAINER,
     SplitEntry,
     take_leading_quantity,
     take_trailing_quantity,
 )
+from sokuri.extraction.ingredients.english_spelling import CONTAINER, standardize_spelling
 from sokuri.extraction.lexicon import MAX_NAME_LENGTH, find_exact_food, is_food
-from sokuri.extraction.quantities import LATIN_UNIT, NO_QUANTITY, NUMBER
+from sokuri.extraction.quantities import NO_QUANTITY, NUMBER
 from sokuri.extraction.vocabulary import build_word_pattern
 
 # Not the comma of 1,200 ml or of 1, 4 oz box.
 SEPARATOR = re.compile(r"(?<!^\d),(?!\d{3})(?: and\b(?!/))?|[;|•·]")
-# 250g | 2 cups flour. The group is the first quantity.
-BAR_AFTER_QUANTITY = re.compile(rf"^({NUMBER} ?{LATIN_UNIT}) ?\|")
 # cilantro + mint
 CONJUNCTION = re.compile(r" (?:and|&|\+|n) |,(?: and\b)?", re.IGNORECASE)
-# 2-15 oz cans and 1 - 7 oz pkg are a count and a size, but 6-8 oz package is a range. The group is the count.
-DASH_AFTER_COUNT = re.compile(
-    rf"^(1|[2-9](?=.{{1,16}} {CONTAINER}s\b)) ?- ?(?={NUMBER}[ -]?(?:oz|ounce|g|ml)\.? {CONTAINER})", re.IGNORECASE
-)
 # 1, 4 oz box; 2 boneless, skinless thighs; but not white, brown or wild rice. The group is the word before the comma.
 INNER_COMMA = re.compile(
     rf"(^\d(?=, \d)|(?<![\w-]){build_word_pattern('names.modifiers_english')}(?=, (?![\w-]+,? or )[a-z])),",
     re.IGNORECASE,
 )
-# 2 garlic cloves
-TRAILING_UNIT = re.compile(rf"(.+) ({build_word_pattern('quantities.trailing_counters_english')})", re.IGNORECASE)
+# 2 garlic cloves, 2 crushed cloves of garlic
+UNIT_IN_NAME = re.compile(
+    rf" ({build_word_pattern('quantities.trailing_counters_english')})(?:$| of(?= )|(?= garlic$))", re.IGNORECASE
+)
+# The weight of one piece: 2 8-ounce fillets, 2 x 400g tins, 2 (15 oz) cans. The group is the weight.
+PIECE_SIZE = re.compile(
+    rf"(?>{NUMBER}|two|three|four)(?: ?x ?| (?=\d)| ?\((?=[^()]{{1,20}}\) {CONTAINER}))({MEASURE})", re.IGNORECASE
+)
 # 1/2 cup butter | 2 eggs
 COLUMN_BOUNDARY = re.compile(r"(?<=[a-z]{2})(?: [+&]| and)? ?(?=\d)")
 # 1 tsp each: cumin, coriander
-EACH = re.compile(r" ?each\b(?: of)?:? ?", re.IGNORECASE)
+EACH = re.compile(r" ?(?:of )?each\b(?: of)?:? ?", re.IGNORECASE)
 # 1 cup stock, or water
 NOTE_START = re.compile(
     r"(?:about|approx|plus|or|and/or|to|for|from|such as|like|cut|i|if|preferably|with)\b", re.IGNORECASE
@@ -51,8 +51,7 @@ NOTE_START = re.compile(
 
 
 def parse_english_list(text: str) -> list[ExtractedIngredient]:
-    text = BAR_AFTER_QUANTITY.sub(r"\1 /", text)
-    text = DASH_AFTER_COUNT.sub(r"\1 x ", text)
+    text = standardize_spelling(text)
     text = INNER_COMMA.sub(lambda match: match[0] if is_after_name(match) else match[1], text)
     quantity, description, _ = take_leading_quantity(text)
     if quantity.amount is not None and (each := EACH.match(description)):
@@ -115,7 +114,11 @@ def parse_entry(entry: str) -> ExtractedIngredient:
 def create_ingredient(entry: str, parts: SplitEntry) -> ExtractedIngredient:
     quantity = parts.quantity
     name, name_note = split_name(remove_parentheses(parts.description))
-    if quantity.amount and not quantity.unit and (match := TRAILING_UNIT.fullmatch(name)) and is_food(match[1]):
-        name, quantity = match[1], replace(quantity, unit=match[2])
+    match = UNIT_IN_NAME.search(name) if quantity.amount and not quantity.unit else None
+    if match and is_food(remaining_name := name[: match.start()] + name[match.end() :]):
+        name, quantity = remaining_name, replace(quantity, unit=match[1])
     note = join_notes(parts.note, name_note, *get_parenthesized(parts.description))
+    if quantity.amount != 1 and "each" not in note and (size := PIECE_SIZE.match(entry)):
+        weight = size[1].rstrip(".")
+        note = note.replace(weight, f"{weight} each", 1)
     return quantity.create_ingredient(name, note=note, original_text=entry)

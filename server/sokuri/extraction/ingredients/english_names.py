@@ -10,33 +10,36 @@ from sokuri.extraction.quantities import LATIN_UNIT, NUMBER
 from sokuri.extraction.vocabulary import build_word_pattern
 
 EDGE_PUNCTUATION = ' .,:;-–—~=*_"“”!?/+'
-SIZE = build_word_pattern("names.sizes_english")
+SIZE_WORD = build_word_pattern("names.sizes_english")
+# large, thumb-sized, small to medium
+SIZE = rf"(?:[a-z]{{3,8}}[ -]sized?\b|{SIZE_WORD}(?:(?:[ -]to[ -]|[/-]){SIZE_WORD})?(?:[ -]sized?\b)?)"
 # 6-ounce, 5- to 6-pound, 2in, 1-inch-thick
 MEASURE = (
     rf"(?:{NUMBER}|one)(?:-? ?(?:to|-|–) ?{NUMBER})?[ -]{{0,2}}(?:{LATIN_UNIT}|in\b|[”\"])\.?"
     r"(?:(?:-|(?<=inch) )(?:thick|long))?"
 )
 # 400g/14oz
-MEASURES = rf"{MEASURE}(?:/{MEASURE})?"
+MEASURES = rf"{MEASURE}(?: ?/ ?{MEASURE})?"
 # of large, 6-ounce, 96/4, optional:, or 2 small, thin strips of
 LEADING_NOTE = re.compile(
-    rf"(?:(?:{SIZE}(?: (?:or|to) {SIZE})?|{MEASURES}|or (?:more|less|so|{NUMBER})|\d\d/\d\d?|@[\w.]+"
+    rf"(?:(?:{SIZE}(?: or {SIZE})?|{MEASURES}|or (?:more|less|so|{NUMBER})|\d\d/\d\d?|@[\w.]+"
     rf"|(?:thin |thick )?{build_word_pattern('names.cuts_english')} of|{build_word_pattern('names.fillers_english')})"
     r"[.:]?,? )+",
     re.IGNORECASE,
 )
 KEPT_NOTE = re.compile(rf"\b(?:{SIZE}\b|{MEASURES}|optional)", re.IGNORECASE)
-# ripe medium tomatoes, but not cooked medium grain rice
-INNER_SIZE = re.compile(r" ((?:extra[ -])?(?:large|medium|small)(?:-sized?)?)(?= (?!grain|curd|or |to )\w)")
-# rice cake for topokki, butter or margarine, onion - diced, flour 120g, gochugaru 고춧가루
+# ripe medium tomatoes, eggs large; but not cooked medium grain rice
+INNER_SIZE = re.compile(r" ((?:extra[ -])?(?:large|medium|small)(?:-sized?)?)(?= (?!grain|curd|or |to )\w|$)")
+# rice cake for topokki, butter or margarine, onion - diced, flour 120g, gochugaru 고춧가루, ginger अदरक
 TRAILING_NOTE = re.compile(
-    rf" (?:{build_word_pattern('names.purposes_english')}\b|or |and/or |w/|- |[–—@]|\+ (?=\d)|{NUMBER} ?{LATIN_UNIT}$)"
-    r"| ?(?:[,;:*]|(?<!\d)/)|\. | ?[가-힣]",
+    rf" (?:{build_word_pattern('names.purposes_english')}\b|or |and/or |w/|[-–—@#]|{NUMBER} ?{LATIN_UNIT}$"
+    rf"|(?:\+ ?|in |at )(?=[\d~])|\+ (?:more|extra|some)\b|with {build_word_pattern('names.parts_english')}\b)"
+    r"| ?(?:[,;:*\\]|(?<!\d)/)|\. |(?<=[a-z])- (?!or |and |to )|(?<=[a-z]) ?[\u0900-\u0dff]| ?[가-힣]",
     re.IGNORECASE,
 )
 # onion finely chopped, butter at room temperature; but not celery seed, pork belly or coffee flavored liqueur
 POSSIBLE_PREPARATION = re.compile(
-    r" (?!jelly|belly|flavou?red)(?:\w+[^\We]ed|(?:pure|saute)ed|\w+ly|beaten|torn|ground|thin|cold|warm|room)\b",
+    rf" (?!jelly|belly|flavou?red)(?:\w+[^\We]ed|\w+ly|{build_word_pattern('names.preparations_english')})\b",
     re.IGNORECASE,
 )
 

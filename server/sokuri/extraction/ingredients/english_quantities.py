@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import replace
+from itertools import islice
 from typing import NamedTuple
 
 from sokuri.extraction.ingredients.brackets import (
@@ -11,59 +12,80 @@ from sokuri.extraction.ingredients.brackets import (
     mask_parentheses,
     remove_parentheses,
 )
-from sokuri.extraction.ingredients.english_names import MEASURE, MEASURES, SIZE
+from sokuri.extraction.ingredients.english_names import MEASURE, MEASURES, POSSIBLE_PREPARATION, SIZE
+from sokuri.extraction.ingredients.english_spelling import CONTAINER
 from sokuri.extraction.lexicon import find_exact_food
 from sokuri.extraction.quantities import (
     LATIN_UNIT,
     NO_QUANTITY,
     NUMERIC_QUANTITY,
     Quantity,
-    find_quantities,
     read_numeric_quantity,
 )
 from sokuri.extraction.vocabulary import build_alternation, build_word_pattern, get_table
 
 NUMERALS = get_table("quantities.numerals_english")
 VAGUE = build_word_pattern("quantities.vague_english")
-CONTAINER = build_word_pattern("quantities.containers_english")
 COUNTER = rf"(?:{LATIN_UNIT}|{build_word_pattern('quantities.counters_english')}\b)"
+# Any noun before "of" counts the food (2 pots of yogurt), unless it is part of a name (1 leg of lamb).
+NOUN_BEFORE_OF = (
+    rf"(?!{build_word_pattern('quantities.non_counters_english')} )[a-z]{{3,}}"
+    r"(?= of (?!choice|your|any))"
+)
 PART = r"(?:juice|zest|peel|rind|seeds|leaves)"
 DOZEN = 12
+FLOUR_GRADE = "00 "
 # Juice of 1 lemon, finely grated zest of 2 limes, about 2 cups, optional: 15g, x2
 LEADING_NOTE = re.compile(
     rf"(?:(?:the |\w+ly )?(?:grated |squeezed )?{PART}(?: (?:and|&|\+) {PART})?(?: of| from)?"
-    rf"|{SIZE}\.?|roughly|up to|at least|optional:?|[~x]) ?(?=\d|an? |one |half )",
+    rf"|(?:an? )?squeeze of|{SIZE}\.?|roughly|up to|at least|optional[:*]?|[~x]) ?(?=\d|an? |one |half )",
     re.IGNORECASE,
 )
 # two, half a; but not five spice or half and half
 NUMERAL = re.compile(rf"({build_alternation(NUMERALS)})(?: of)? (?!spice|(?:and|&) half)", re.IGNORECASE)
 # 2 dozen, 2ish, 2+ cups, 1 and a half
-NUMBER_SUFFIX = re.compile(r" ?(?P<dozen>dozen)\b|(?P<half> (?:and|&) a half)\b|-?ish\b|\+(?= [a-z])", re.IGNORECASE)
+NUMBER_SUFFIX = re.compile(
+    r" ?(?P<dozen>dozen)\b|(?P<half> (?:and|&) (?:a )?half)\b|-?ish\b| or so\b|\+(?= [a-z])", re.IGNORECASE
+)
 # a splash of milk, a few sprigs thyme
 LEADING_VAGUE = re.compile(rf"(?:an? )?(?:{SIZE} )?{VAGUE} (?:{LATIN_UNIT} )?", re.IGNORECASE)
 # salt, to taste
 TRAILING_VAGUE = re.compile(rf",? ({VAGUE})\.?$", re.IGNORECASE)
 # pinch of salt, can of tuna, small head fennel
 IMPLIED_ONE = re.compile(
-    rf"(?:{SIZE} )?(?=(?:{build_word_pattern('quantities.implied_units_english')}|(?:{CONTAINER}|slice|head) of) )"
+    rf"(?:{SIZE} |whole )?(?=(?:{build_word_pattern('quantities.implied_units_english')}"
+    rf"|(?:{CONTAINER}|{build_word_pattern('quantities.implied_units_before_of_english')}) of) )"
     rf"|{SIZE} (?=(?:{CONTAINER}|head) )",
     re.IGNORECASE,
 )
-# The unit after a package size or a size word: 1 15-ounce can, 2 x 400g tins, 1 heaped tbsp, 4 thin slices
+# The unit after a package size or a size word: 1 15-ounce can, 2 x 400g tins, 1 heaped tbsp, 3/4 of a cup
 UNIT_AFTER_SIZE = re.compile(
-    rf"[ {MASK}]*+(?P<size>(?:x ?)?{MEASURES} |(?:(?:{SIZE}|very|thin|thick|whole) ){{1,2}})?"
-    rf"(?P<unit>{COUNTER})\.?(?=[ {MASK}]++[^,])",
+    rf"[ {MASK}]*+(?:x ?|(?:of )?an? )?"
+    rf"(?P<size>{MEASURES} |(?:(?:{SIZE}|very|thin|thick|whole|full|fat|metric) ){{1,2}})?[ {MASK}]*+"
+    rf"(?P<unit>{COUNTER}|{NOUN_BEFORE_OF})(?![ -]size)\.?(?=[ {MASK}]++[^,])",
     re.IGNORECASE,
 )
 # 1 cup / 240 ml, 500g/1lb 2oz, 1 cup plus 2 tbsp, 1 inch piece, 14 oz can, 1 bottle or can
 SECOND_QUANTITY = re.compile(
-    rf"\.?[ {MASK}]*+(?:(?:[/|+=]|,? ?plus| ?or| ?and)? ?{MEASURE}){{0,3}}(?: ?\b(?:or )?{CONTAINER}s?\.?(?= \w))?",
+    rf"\.?[ {MASK}]*+(?:(?:[/|+=]|,? ?plus| ?or| ?and)? ?{MEASURE}){{0,3}}"
+    rf"(?: ?\b(?:or )?(?:{CONTAINER}s?\.?(?= \w)|(?:{COUNTER}|full)(?= of )))?",
     re.IGNORECASE,
 )
-# Onion - 1 large, sliced. The groups are the name, the possible quantity and the note.
-NAME_THEN_QUANTITY = re.compile(r"([^:]+?)(?: ?:| [-–—]) ?([^,(]+)(.*)")
-# In `ginger, cut into 2 cm strips`, the number is a size.
-PREPOSITION = re.compile(r"\b(?:into|in|to|or|for|with|at)\b", re.IGNORECASE)
+# Where a quantity can start after a name: Eggs x2, Salt a pinch, Ginger- small piece
+QUANTITY_START = re.compile(
+    r"(?<![\d/])(?<!\d[.,])\d|(?<!\d )\b(?:an?|half|one|two|three|pinch|handful|small|big)\b", re.IGNORECASE
+)
+MAX_QUANTITY_START_COUNT = 4
+# Oil for frying - 2 cups; but not the dash of a range
+NAME_SEPARATOR = re.compile(r"[^\d ] ?[-–—:=]{1,2} ?$")
+NAME_ENDING = re.compile(r"(?:[-–—:=~ ]|\bx\b|\bless than\b){1,6}$", re.IGNORECASE)
+# After one of these, a number is a size or an alternative: ginger cut into 2 cm strips, butter or 2 tbsp oil
+SIZE_CONTEXT = re.compile(r"\b(?:into|in|to|for|with|at|i)\b|\b(?:or|of) $", re.IGNORECASE)
+ARTICLE = re.compile(r"an? ", re.IGNORECASE)
+# What follows the number in `Onion 2 medium, sliced`
+NOTE_ONLY = re.compile(
+    rf"(?: {SIZE}| nos?\b\.?)*+(?: ?$| ?[.,;]| - | or | for |{POSSIBLE_PREPARATION.pattern})", re.IGNORECASE
+)
 # Stands for the name where only a quantity is parsed.
 PLACEHOLDER_NAME = "food"
 BARE_PLACEHOLDER = re.compile(rf"(?:of |{SIZE} )?{PLACEHOLDER_NAME}")
@@ -101,7 +123,7 @@ def take_leading_quantity(entry: str) -> SplitEntry:
 
 
 def read_leading_number(masked: str) -> Quantity | None:
-    if match := NUMERIC_QUANTITY.match(masked):
+    if (match := NUMERIC_QUANTITY.match(masked)) and not masked.startswith(FLOUR_GRADE):
         return read_numeric_quantity(match)
     if numeral := NUMERAL.match(masked):
         return Quantity(NUMERALS.get(numeral[1].lower()), end=numeral.end())
@@ -126,17 +148,28 @@ def parse_quantity(text: str) -> Quantity:
 
 def take_trailing_quantity(entry: str) -> SplitEntry:
     """Read `Pork 120g`, `Eggs: 2`, `Onion (1)` or `Salt to taste`."""
-    if (match := NAME_THEN_QUANTITY.match(entry)) and (quantity := parse_quantity(match[2])) is not NO_QUANTITY:
-        return SplitEntry(quantity, f"{match[1]}, {match[3]}")
     masked = mask_parentheses(entry)
-    for quantity in find_quantities(masked)[:1]:
-        name = entry[: quantity.start].rstrip(" :x×-–—")
-        is_last = not masked[quantity.end :].strip(f" .{MASK}")
-        if name and (quantity.unit or is_last) and not PREPOSITION.search(masked, 0, quantity.start):
-            return SplitEntry(quantity, f"{name}, {entry[quantity.end :]}")
+    for match in islice(QUANTITY_START.finditer(masked, 1), MAX_QUANTITY_START_COUNT):
+        name = entry[: match.start()]
+        is_separated = NAME_SEPARATOR.search(name) is not None
+        if (is_separated or not SIZE_CONTEXT.search(masked, 0, match.start())) and (
+            parts := take_quantity_after_name(entry[match.start() :])
+        ):
+            return parts._replace(description=f"{NAME_ENDING.sub('', name)}, {parts.description}")
     for note in get_parenthesized(entry):
-        if (quantity := parse_quantity(note)) is not NO_QUANTITY:
-            return SplitEntry(quantity, entry.replace(f"({note})", ""))
+        amount, _, remark = note.partition(", ")
+        if (quantity := parse_quantity(amount)) is not NO_QUANTITY:
+            return SplitEntry(quantity, entry.replace(f"({note})", ""), remark)
     if vague := TRAILING_VAGUE.search(masked):
         return SplitEntry(Quantity(None, unit=vague[1].lower()), entry[: vague.start()])
     return SplitEntry(NO_QUANTITY, entry)
+
+
+def take_quantity_after_name(text: str) -> SplitEntry | None:
+    """Split `text` into a quantity and a note. Only a note can follow, unless the quantity is as clear as `200g`."""
+    parts = take_leading_quantity(f"{text} {PLACEHOLDER_NAME}")
+    if parts.quantity is NO_QUANTITY or (not parts.quantity.unit and ARTICLE.match(text)):
+        return None
+    note = parts.description.removesuffix(PLACEHOLDER_NAME)
+    is_clear = text[0].isdigit() and parts.quantity.unit
+    return parts._replace(description=note) if is_clear or NOTE_ONLY.match(f" {remove_parentheses(note)}") else None
