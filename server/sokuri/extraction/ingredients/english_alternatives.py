@@ -41,13 +41,19 @@ def is_modifier(word: str) -> bool:
     return not get_words("names.modifiers_english").isdisjoint([word.lower(), word.lower().rpartition("-")[2]])
 
 
+def is_unknown_or_same(name: str, full_name: str) -> bool:
+    """Whether `name` is not a food, or is short for `full_name`: crimini and crimini mushrooms."""
+    food = match_food(name)
+    return food is match_food(full_name) if food else not is_food(name)
+
+
 def is_variety_of(name: str, noun: str) -> bool:
     """`Bosc` is a variety of `pears` and `lamb` of `stock`, but `water` is a variety of neither."""
     final_word = name.split()[-1].lower()
     if final_word in SOURCE_CATEGORIES_BY_PRODUCT or final_word in get_words("names.homonyms_english"):
         return False
-    if not is_food(name):
-        return noun in get_words("names.varied_foods_english")
+    if noun in get_words("names.varied_foods_english") and is_unknown_or_same(name, f"{name} {noun}"):
+        return True
     # A source is singular: `oats or rice flour` does not mean oat flour.
     food = None if final_word.endswith("s") else match_food(final_word)
     categories = SOURCE_CATEGORIES_BY_PRODUCT.get(noun, [])

@@ -9,7 +9,7 @@ from sokuri.extraction.lexicon import find_exact_food, is_food
 from sokuri.extraction.quantities import LATIN_UNIT, NUMBER
 from sokuri.extraction.vocabulary import build_word_pattern
 
-EDGE_PUNCTUATION = ' .,:;-–—~=*_"“”!?/+'
+EDGE_PUNCTUATION = ' .,:;-–—~=*_"“”!?/+)'
 SIZE_WORD = build_word_pattern("names.sizes_english")
 # large, thumb-sized, small to medium
 SIZE = rf"(?:[a-z]{{3,8}}[ -]sized?\b|{SIZE_WORD}(?:(?:[ -]to[ -]|[/-]){SIZE_WORD})?(?:[ -]sized?\b)?)"
@@ -22,24 +22,26 @@ MEASURE = (
 MEASURES = rf"{MEASURE}(?: ?/ ?{MEASURE})?"
 # of large, 6-ounce, 96/4, optional:, or 2 small, thin strips of
 LEADING_NOTE = re.compile(
-    rf"(?:(?:{SIZE}(?: or {SIZE})?|{MEASURES}|or (?:more|less|so|{NUMBER})|\d\d/\d\d?|@[\w.]+"
+    rf"(?:(?:{SIZE}(?: or(?= [a-z]))?|{MEASURES}|or (?:more|less|so|{NUMBER})|\d\d/\d\d?|@[\w.]+"
     rf"|(?:thin |thick )?{build_word_pattern('names.cuts_english')} of|{build_word_pattern('names.fillers_english')})"
     r"[.:]?,? )+",
     re.IGNORECASE,
 )
 KEPT_NOTE = re.compile(rf"\b(?:{SIZE}\b|{MEASURES}|optional)", re.IGNORECASE)
-# ripe medium tomatoes, eggs large; but not cooked medium grain rice
-INNER_SIZE = re.compile(r" ((?:extra[ -])?(?:large|medium|small)(?:-sized?)?)(?= (?!grain|curd|or |to )\w|$)")
+# ripe medium tomatoes, eggs large, unbaked 9-inch crust; but not cooked medium grain rice
+INNER_SIZE = re.compile(
+    rf" ((?:extra[ -])?(?:large|medium|small)(?:[ -]sized?)?|\w+ly packed|{MEASURE})(?= (?!grain|curd|or |to )\w|$)"
+)
 # rice cake for topokki, butter or margarine, onion - diced, flour 120g, gochugaru 고춧가루, ginger अदरक
 TRAILING_NOTE = re.compile(
-    rf" (?:{build_word_pattern('names.purposes_english')}\b|or |and/or |w/|[-–—@#]|{NUMBER} ?{LATIN_UNIT}$"
+    rf" (?:{build_word_pattern('names.purposes_english')}\b|or |and/or |w/|[-–—@#]|{NUMBER} ?{LATIN_UNIT}(?:$|,)"
     rf"|(?:\+ ?|in |at )(?=[\d~])|\+ (?:more|extra|some)\b|with {build_word_pattern('names.parts_english')}\b)"
     r"| ?(?:[,;:*\\]|(?<!\d)/)|\. |(?<=[a-z])- (?!or |and |to )|(?<=[a-z]) ?[\u0900-\u0dff]| ?[가-힣]",
     re.IGNORECASE,
 )
 # onion finely chopped, butter at room temperature; but not celery seed, pork belly or coffee flavored liqueur
 POSSIBLE_PREPARATION = re.compile(
-    rf" (?!jelly|belly|flavou?red)(?:\w+[^\We]ed|\w+ly|{build_word_pattern('names.preparations_english')})\b",
+    rf"(?<!&)(?<! and) (?!jelly|belly|flavou?red)(?:\w+[^\We]ed|\w+ly|{build_word_pattern('names.preparations_english')})\b",
     re.IGNORECASE,
 )
 

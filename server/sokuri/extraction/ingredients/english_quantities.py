@@ -45,7 +45,7 @@ LEADING_NOTE = re.compile(
 NUMERAL = re.compile(rf"({build_alternation(NUMERALS)})(?: of)? (?!spice|(?:and|&) half)", re.IGNORECASE)
 # 2 dozen, 2ish, 2+ cups, 1 and a half
 NUMBER_SUFFIX = re.compile(
-    r" ?(?P<dozen>dozen)\b|(?P<half> (?:and|&) (?:a )?half)\b|-?ish\b| or so\b|\+(?= [a-z])", re.IGNORECASE
+    r" ?(?P<dozen>dozen)\b|(?P<half> (?:and|&) (?:a )?half)\b|-?ish\b| or (?:so|more)\b|\+(?= [a-z])", re.IGNORECASE
 )
 # a splash of milk, a few sprigs thyme
 LEADING_VAGUE = re.compile(rf"(?:an? )?(?:{SIZE} )?{VAGUE} (?:{LATIN_UNIT} )?", re.IGNORECASE)
@@ -142,7 +142,7 @@ def apply_number_suffix(quantity: Quantity, masked: str) -> Quantity:
 
 def parse_quantity(text: str) -> Quantity:
     """Return the quantity that is all of `text` (2 tbsp of, 1 medium), or `NO_QUANTITY`."""
-    quantity, description, _ = take_leading_quantity(f"{text.strip()} {PLACEHOLDER_NAME}")
+    quantity, description, _ = take_leading_quantity(f"{remove_parentheses(text)} {PLACEHOLDER_NAME}")
     return quantity if BARE_PLACEHOLDER.fullmatch(description.strip()) else NO_QUANTITY
 
 
@@ -167,9 +167,10 @@ def take_trailing_quantity(entry: str) -> SplitEntry:
 
 def take_quantity_after_name(text: str) -> SplitEntry | None:
     """Split `text` into a quantity and a note. Only a note can follow, unless the quantity is as clear as `200g`."""
-    parts = take_leading_quantity(f"{text} {PLACEHOLDER_NAME}")
+    clause_length = len(mask_parentheses(text).partition(", ")[0])
+    parts = take_leading_quantity(f"{text[:clause_length]} {PLACEHOLDER_NAME}")
     if parts.quantity is NO_QUANTITY or (not parts.quantity.unit and ARTICLE.match(text)):
         return None
-    note = parts.description.removesuffix(PLACEHOLDER_NAME)
+    note = parts.description.removesuffix(PLACEHOLDER_NAME).rstrip() + text[clause_length:]
     is_clear = text[0].isdigit() and parts.quantity.unit
     return parts._replace(description=note) if is_clear or NOTE_ONLY.match(f" {remove_parentheses(note)}") else None

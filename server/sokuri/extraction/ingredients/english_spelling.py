@@ -27,8 +27,8 @@ REPLACEMENTS = [
         (rf"(?<=[a-z])\(s\)|(?<=\d)( ?{LATIN_UNIT})'s\b", r"\1"),
         # 1/4th cup
         (r"(?<=\d/\d)(?:th|rd)s?\b", ""),
-        # 8- ounce
-        (rf"(?<=\d)- (?={LATIN_UNIT})", "-"),
+        # 8- ounce, 14 – oz
+        (rf"(?<=\d) ?[-–] (?={LATIN_UNIT})", "-"),
         # 2 cupsflour, where the markup of a page was removed
         (r"(?<=\d )((?:cup(?!cake|ful)|(?:tea|table)spoon(?!ful))s?+)(?=[a-z]{3})", r"\1 "),
         # 250g | 2 cups flour
