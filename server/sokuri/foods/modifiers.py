@@ -75,7 +75,7 @@ NEUTRAL_SUFFIXES = Affixes(
         과육 알갱이 살 흰부분 흰대 흰대부분 초록부분 파란부분 푸른부분 작은것 작은거 큰것 큰거 작은 중간
         중간것 중간크기 중사이즈 작은사이즈 큰사이즈 小 中 大 중 크게 듬뿍 약간 조금 적당량 소량 빨강 노랑 주황 초록
         빨간색 노란색 생것 냉동 국용 탕용 찜용 전용 중간사이즈 갈아서 장식 고명 필요량 불린거
-        전량 덩어리 사이즈 길이 적당히 넉넉히 취향껏 살짝 정도
+        속잎 適量 전량 덩어리 사이즈 길이 적당히 넉넉히 취향껏 살짝 정도
         fillet fillets filet slice slices wedges pieces chunks cubes strips halves florets chopped minced diced sliced
         grated shredded melted softened divided optional totaste asneeded
         """

@@ -41,7 +41,8 @@ TRAILING_NOTE = re.compile(
 )
 # onion finely chopped, butter at room temperature; but not celery seed, pork belly or coffee flavored liqueur
 POSSIBLE_PREPARATION = re.compile(
-    rf"(?<!&)(?<! and) (?!jelly|belly|flavou?red)(?:\w+[^\We]ed|\w+ly|{build_word_pattern('names.preparations_english')})\b",
+    rf"(?<!&)(?<! and) (?!jelly|belly|flavou?red)"
+    rf"(?:\w+[^\We]ed|\w+ly|{build_word_pattern('names.preparations_english')})\b",
     re.IGNORECASE,
 )
 
