@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useMainNavigation } from '../navigation/types';
-import { getErrorCode } from '../services/errors';
 import { useSharedText } from '../session/contexts';
 import { toImportSource } from '../utils/sharedText';
 import { useErrorMessage } from './useErrorMessage';
@@ -17,21 +16,19 @@ export function useSharedTextImport(): void {
   const { nextText, removeText } = useSharedText();
 
   const importText = useEffectEvent((text: string) =>
-    startImport.mutate(toImportSource(text), {
-      onSuccess: job =>
-        job && navigation.navigate('ImportProgress', { jobId: job.id }),
-      onError: error => showToast({ message: getErrorMessage(error) }),
-      onSettled(_job, error) {
-        // A refused token signs out, and the text waits for the next sign-in.
-        if (getErrorCode(error) !== 'unauthenticated') {
-          void removeText(text);
-        }
-      },
-    }),
+    startImport
+      .mutateAsync({
+        ...toImportSource(text),
+        onQueued: () => removeText(text),
+      })
+      .then(
+        job => job && navigation.navigate('ImportProgress', { jobId: job.id }),
+        error => showToast({ message: getErrorMessage(error) }),
+      ),
   );
   useEffect(() => {
     if (nextText) {
-      importText(nextText);
+      void importText(nextText);
     }
   }, [nextText]);
 }

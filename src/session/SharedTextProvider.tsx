@@ -12,7 +12,7 @@ import { SharedTextContext } from './contexts';
 
 const STORAGE_KEY = 'sharedTexts';
 
-/** Holds text from the share sheet until it is imported, which may be after a sign-in or a restart. */
+/** Holds text from the share sheet until the import queue takes it, which may be after a sign-in or a restart. */
 export function SharedTextProvider({ children }: PropsWithChildren) {
   const { links, storage } = useDevice();
   const [texts, setTexts] = useState<string[]>([]);

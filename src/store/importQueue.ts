@@ -1,3 +1,5 @@
+import { atom } from 'jotai';
+
 import type { ErrorCode } from '../services/errors';
 import type { LocalPhoto } from '../services/mediaService';
 import type { Schemas } from '../services/types';
@@ -9,7 +11,7 @@ export type ImportSource = Omit<
   'id' | 'photoKey'
 > & { photo?: LocalPhoto };
 
-/** An import that has not reached the server. `id` becomes the job's, so sending it twice creates one job. */
+/** An import that the server has not confirmed. `id` becomes the job's, so sending it twice creates one job. */
 export interface QueuedImport {
   id: string;
   source: ImportSource;
@@ -21,3 +23,6 @@ export const importQueueAtom = atomWithUserStorage<QueuedImport[]>(
   'importQueue',
   [],
 );
+
+/** The queued imports whose first request a screen is awaiting. Not stored, so a restart leaves them to the background. */
+export const foregroundImportIdsAtom = atom<string[]>([]);

@@ -27,11 +27,11 @@ function isWorthListing({ status, recipeId, createdAt }: ImportJob): boolean {
 export function RecentImports() {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
-  const { queue } = useImportQueue();
+  const { backgroundImports } = useImportQueue();
   const jobs = (useImportJobs().jobs ?? [])
     .filter(isWorthListing)
     .slice(0, MAX_JOB_COUNT);
-  if (queue.length + jobs.length === 0) {
+  if (backgroundImports.length + jobs.length === 0) {
     return null;
   }
   return (
@@ -45,7 +45,7 @@ export function RecentImports() {
         }}
       />
       <View style={layoutStyles.stack}>
-        {queue.map(queuedImport => (
+        {backgroundImports.map(queuedImport => (
           <QueuedImportRow key={queuedImport.id} queuedImport={queuedImport} />
         ))}
         {jobs.map(job => (
