@@ -45,6 +45,14 @@ export class SceneDriver {
       .evaluate(element => element.scrollIntoView({ block: 'center' }));
   }
 
+  /** Answers the API requests that match `pattern` with the server's JSON, changed by `transform`. */
+  transformResponses(pattern, transform) {
+    return this.phone.page.route(pattern, async route => {
+      const json = await (await route.fetch()).json();
+      await route.fulfill({ json: transform(json) });
+    });
+  }
+
   closeSheet() {
     return this.phone.page.keyboard.press('Escape');
   }

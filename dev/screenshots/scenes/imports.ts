@@ -26,12 +26,34 @@ export const importScenes = [
       await app.pressButton('common.close');
 
       // Without a recipe id, the screen stays open instead of leading on to the recipe.
-      await app.phone.page.route('**/api/imports/*', async route => {
-        const job = await (await route.fetch()).json();
-        await route.fulfill({ json: { ...job, status: 'done' } });
-      });
+      await app.transformResponses('**/api/imports/*', job => ({
+        ...job,
+        status: 'done',
+      }));
       await app.pressText(JOB_TITLE_BY_STATE.extracting);
       await app.capture('done');
+    },
+  },
+  {
+    name: 'progress',
+    async run(app) {
+      await app.transformResponses('**/api/imports/*', job => ({
+        ...job,
+        platform: 'photo',
+        title: '',
+        sourceUrl: null,
+        draft: null,
+      }));
+      await app.pressText(JOB_TITLE_BY_STATE['no-recipe']);
+      await app.waitForText(app.t('imports.photoTip'));
+      await app.capture('unreadable-photo');
+      await app.pressButton('imports.pasteText');
+      await app.pressButton('imports.makeRecipe');
+      await app.capture('missing-text');
+      await app.pressButton('common.close');
+      await app.phone.setAirplaneMode(true);
+      await app.pressText(JOB_TITLE_BY_STATE.extracting);
+      await app.capture('offline');
     },
   },
   {
@@ -46,6 +68,12 @@ export const importScenes = [
       await app.fillField('imports.link', SAMPLE_LINKS.youtube);
       await app.pressButton('imports.submit');
       await app.capture('offline-queue');
+      await app.fillField('imports.link', 'https://example.com/recipe');
+      await app.pressButton('imports.submit');
+      await app.phone.setAirplaneMode(false);
+      await app.waitForText(app.t('errors.source_unsupported'));
+      await app.waitForText(app.t('imports.status.done'));
+      await app.capture('refused');
     },
   },
   {
@@ -58,6 +86,12 @@ export const importScenes = [
       await app.capture('denied');
       await app.pressButton('photos.takePhoto');
       await app.capture('camera');
+      await app.phone.page.route('**/api/media', () => {});
+      const fileChooser = app.phone.page.waitForEvent('filechooser');
+      await app.pressButton('photos.shutter');
+      await (await fileChooser).setFiles('docs/screenshots/kitchen.jpg');
+      await app.waitForText(app.t('imports.uploading'));
+      await app.capture('uploading');
     },
   },
 ];

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 async function openRecipe(app, title) {
   await app.pressButton('recipes.search');
   await app.fillField('recipes.search', title);
@@ -30,6 +32,8 @@ export const recipeScenes = [
       await app.pressButton('common.more');
       await app.pressButton('common.edit');
       await app.capture('edit');
+      await app.scrollToText(app.t('recipes.edit.addStep'));
+      await app.capture('edit-steps');
     },
   },
   {
@@ -39,6 +43,45 @@ export const recipeScenes = [
       await app.capture('servings');
       await app.pressTab('recipes.tabs.nutrition');
       await app.capture('nutrition');
+      await app.pressTab('recipes.tabs.reviews');
+      await app.capture('reviews');
+    },
+  },
+  {
+    name: 'search',
+    async run(app) {
+      await openRecipe(app, 'Tomato');
+      await app.pressButton('recipes.moreServings');
+      await app.capture('english-recipe');
+      await app.pressButton('common.back');
+      await app.fillField('recipes.search', '마카롱');
+      await app.capture('no-match');
+    },
+  },
+  {
+    name: 'missing',
+    async run(app) {
+      const { page } = app.phone;
+      const recipeId = randomUUID();
+      await app.transformResponses('**/api/imports/*', job => ({
+        ...job,
+        status: 'done',
+        recipeId,
+      }));
+      const pullRoute = new Promise(resolve =>
+        page.route('**/api/sync/recipes*', resolve, { times: 1 }),
+      );
+      await app.pressText('들기름 막국수');
+      await app.phone.getByRole('button', app.t('common.back')).waitFor();
+      await app.capture('loading');
+      await (
+        await pullRoute
+      ).fulfill({ status: 403, json: { code: 'forbidden' } });
+      await app.waitForText(app.t('common.loadFailedTitle'));
+      await app.capture('failed');
+      await app.pressButton('common.retry');
+      await app.waitForText(app.t('recipes.missingTitle'));
+      await app.capture('deleted');
     },
   },
   {
@@ -47,7 +90,6 @@ export const recipeScenes = [
       await openRecipe(app, '닭볶음탕');
       await app.capture('long-title');
       await app.pressButton('common.review');
-
       await app.capture('review');
       await app.fillField('recipes.edit.title', '닭볶음탕');
       await app.pressButton('common.close');
@@ -65,6 +107,7 @@ export const recipeScenes = [
     async run(app) {
       await openRecipe(app, '김치찌개');
       await app.pressButton('recipes.startCooking');
+      await app.capture('first-step');
       for (let stepIndex = 0; stepIndex < 3; stepIndex++) {
         await app.pressButton('cook.next');
       }
@@ -77,6 +120,11 @@ export const recipeScenes = [
       await app.capture('last-step');
       await app.pressButton('cook.allIngredients');
       await app.capture('ingredients');
+      await app.closeSheet();
+      await app.pressButton('cook.previous');
+      await app.phone.page.clock.setFixedTime(Date.now() + 10 * 60_000);
+      await app.waitForText(app.t('cook.timer.finished'));
+      await app.capture('timer-finished');
     },
   },
   {
