@@ -4,6 +4,7 @@ import React, { useState } from 'react';
 
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { VerifyCodeScreen } from '../screens/auth/VerifyCodeScreen';
+import { PrivacyScreen } from '../screens/profile/PrivacyScreen';
 import { createQueryClient } from '../services/queryClient';
 import type { AuthParamList } from './types';
 import { useStackOptions } from './useStackOptions';
@@ -17,6 +18,7 @@ export function AuthNavigator() {
       <Stack.Navigator screenOptions={useStackOptions().pageOptions}>
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
     </QueryClientProvider>
   );

@@ -11,6 +11,7 @@ import type { ImportJob } from '../services/types';
 
 export type AuthParamList = {
   SignIn: undefined;
+  Privacy: undefined;
   VerifyCode: { email: string };
 };
 
@@ -30,7 +31,8 @@ export interface RecipeSelection {
 export type MainParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ImportProgress: { jobId: string };
-  PasteText: { failedJobId?: string } | undefined;
+  /** `text` prefills the field. */
+  PasteText: { failedJobId?: string; text?: string } | undefined;
   /** `fridgeItemIds` limits the list to recipes that use one of those items. */
   MyRecipes:
     { shouldFocusSearch?: boolean; fridgeItemIds?: string[] } | undefined;

@@ -80,7 +80,7 @@ export function toRecipeContent({
   steps,
 }: RecipeValues): RecipeContent {
   return {
-    title: title.trim(),
+    title: title.trim().replace(/\s+/g, ' '),
     servings,
     ingredients: ingredients
       .filter(({ name }) => name.trim())

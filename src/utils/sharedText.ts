@@ -11,9 +11,11 @@ export function parseSharedText(url: string): string | null {
   }
 }
 
+export function containsLink(text: string): boolean {
+  return /https?:\/\//i.test(text);
+}
+
 /** Shared text is a post's link with some prose around it, or else the recipe itself. */
 export function toImportSource(sharedText: string): ImportSource {
-  return /https?:\/\//i.test(sharedText)
-    ? { url: sharedText }
-    : { text: sharedText };
+  return containsLink(sharedText) ? { url: sharedText } : { text: sharedText };
 }

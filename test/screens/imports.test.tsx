@@ -70,6 +70,26 @@ test('the paste button fills the field', async () => {
   expect(screen.getByDisplayValue(LINK)).toBeOnTheScreen();
 });
 
+test('the paste button opens the text of a recipe for import', async () => {
+  const { device } = await renderApp();
+  device.clipboard.readText.mockResolvedValue('2 eggs\nBeat the eggs.');
+
+  await pressButton('Paste');
+
+  expect(screen.getByLabelText('Recipe text')).toHaveDisplayValue(
+    '2 eggs\nBeat the eggs.',
+  );
+});
+
+test('the clear button empties the field', async () => {
+  await renderApp();
+  await fillField('Recipe link', LINK);
+
+  await pressButton('Clear');
+
+  expect(screen.getByLabelText('Recipe link')).toHaveDisplayValue('');
+});
+
 test.each([
   ['source_unsupported', 400, 'This source isn’t supported yet'],
   ['import_limit_reached', 429, /limit of 30 imports a day/],
@@ -127,6 +147,19 @@ test('a failed import opens its source', async () => {
   await user.press(screen.getByRole('link', { name: /Watch the video/ }));
 
   expect(device.links.openUrl).toHaveBeenCalledWith(LINK);
+});
+
+test('an unreadable photo can be replaced by another', async () => {
+  const { server } = await importFailure({ platform: 'photo' });
+  server.mock.onPost('/media').reply(201, { key: 'photo-key' });
+  const nextJob = buildImportJob({ platform: 'photo' });
+  server.mock.onPost('/imports').reply(201, nextJob);
+  server.mock.onGet(`/imports/${nextJob.id}`).reply(200, nextJob);
+
+  await pressButton('Use another photo');
+  await pressButton('Choose from library');
+
+  expect(screen.getByText('Importing')).toBeOnTheScreen();
 });
 
 test('a partial result prefills the editor', async () => {

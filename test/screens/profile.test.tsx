@@ -77,7 +77,7 @@ test('shows the status of each permission', async () => {
 test('credits the Rural Development Administration', async () => {
   await openProfile();
 
-  await pressButton('Data credits and licenses');
+  await pressButton('Credits and licenses');
 
   expect(screen.getByText(/농촌진흥청/)).toBeOnTheScreen();
 });

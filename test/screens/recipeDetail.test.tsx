@@ -20,6 +20,14 @@ test('scales the ingredients to the chosen servings', async () => {
   expect(screen.getByText('400 g')).toBeOnTheScreen();
 });
 
+test('shows a Korean unit in English', async () => {
+  await openRecipe(
+    buildRecipe({ ingredients: [buildIngredient('간장', 2, '큰술')] }),
+  );
+
+  expect(screen.getByText('2 tbsp')).toBeOnTheScreen();
+});
+
 test('scales the total calories and keeps those of a serving', async () => {
   await openRecipe(buildRecipe({ servings: 3, kcalTotal: 900 }));
   await pressButton('More servings');

@@ -37,6 +37,33 @@ test('creates a recipe and drops its blank rows', async () => {
   ]);
 });
 
+test('the return key of the last unit adds an ingredient', async () => {
+  await renderApp();
+  await pressButton('Write one');
+
+  await fireEvent(screen.getByLabelText('Unit 1'), 'submitEditing');
+
+  expect(screen.getByLabelText('Ingredient 2')).toBeOnTheScreen();
+});
+
+test('a new recipe offers to import text instead', async () => {
+  await renderApp();
+  await pressButton('Write one');
+
+  await pressButton('Paste');
+
+  expect(screen.getByLabelText('Recipe text')).toBeOnTheScreen();
+});
+
+test('saves a pasted title on one line', async () => {
+  const { getSavedRecipe } = await editRecipe();
+  await fillField('Dish name', 'Kimchi\nstew');
+
+  await pressButton('Save');
+
+  expect(getSavedRecipe().title).toBe('Kimchi stew');
+});
+
 test('names what an empty recipe lacks', async () => {
   await renderApp();
   await pressButton('Write one');

@@ -113,3 +113,11 @@ test('social sign-in uses the nonce of the server', async () => {
   );
   expect(await screen.findByText('No recipes yet')).toBeOnTheScreen();
 });
+
+test('the privacy notice opens before sign-in', async () => {
+  await renderApp({ isSignedIn: false });
+
+  await pressButton('Privacy');
+
+  expect(screen.getByText('What we store')).toBeOnTheScreen();
+});

@@ -2,6 +2,7 @@ import React from 'react';
 import { View, type ViewStyle } from 'react-native';
 
 import { createStyles, radius, type IllustrationName } from '../../theme';
+import { useWindowClass } from '../layout/useWindowClass';
 import { Illustration } from '../ui/Illustration';
 
 const GROCERIES: {
@@ -17,12 +18,14 @@ const GROCERIES: {
 
 export function WelcomeArtwork() {
   const styles = useStyles();
+  const { isNarrow, isShort } = useWindowClass();
+  const scale = isNarrow || isShort ? 0.75 : 1;
   return (
     <View style={styles.artwork}>
-      <Illustration name="basket" size={148} />
+      <Illustration name="basket" size={148 * scale} />
       {GROCERIES.map(({ name, size, position }) => (
         <View key={name} style={[styles.grocery, position]}>
-          <Illustration name={name} size={size} />
+          <Illustration name={name} size={size * scale} />
         </View>
       ))}
     </View>
@@ -32,7 +35,7 @@ export function WelcomeArtwork() {
 const useStyles = createStyles(({ gradients }) => ({
   artwork: {
     flexGrow: 1,
-    minHeight: 180,
+    minHeight: 148,
     maxHeight: 320,
     alignItems: 'center',
     justifyContent: 'center',

@@ -8,6 +8,7 @@ import type { CookTimer, TimerPreset } from '../../utils/cookTimers';
 import { splitStepByDurations } from '../../utils/stepDurations';
 import { findStepIngredients } from '../../utils/stepIngredients';
 import { ScrollBody } from '../layout/Screen';
+import { useWindowClass } from '../layout/useWindowClass';
 import { ExactAlarmBanner } from '../plan/ExactAlarmBanner';
 import { NotificationPermissionBanner } from '../plan/NotificationPermissionBanner';
 import { IngredientList } from '../recipe/IngredientList';
@@ -29,6 +30,7 @@ export function CookStep({
   timers,
 }: CookStepProps) {
   const lexicon = useLexicon();
+  const { isShort } = useWindowClass();
   const step = recipe.steps[stepIndex] ?? '';
   const segments = splitStepByDurations(step);
   const ingredients = useMemo(
@@ -56,8 +58,18 @@ export function CookStep({
     timer => !presets.some(({ id }) => id === timer.id),
   );
 
+  const ingredientList = ingredients.length > 0 && (
+    <IngredientList
+      ingredients={ingredients}
+      scaleFactor={servings / recipe.servings}
+    />
+  );
+
   return (
-    <ScrollBody contentContainerStyle={styles.body}>
+    <ScrollBody
+      contentContainerStyle={{
+        paddingTop: isShort ? spacing.gutter : spacing.xxl,
+      }}>
       <Text variant="display" style={styles.step}>
         {segments.map(({ text, durationSeconds }, index) =>
           durationSeconds ? (
@@ -73,12 +85,8 @@ export function CookStep({
           ),
         )}
       </Text>
-      {ingredients.length > 0 && (
-        <IngredientList
-          ingredients={ingredients}
-          scaleFactor={servings / recipe.servings}
-        />
-      )}
+      {/* On a short window, a list of ingredients would push the timers out of view. */}
+      {!isShort && ingredientList}
       {[...presets, ...detachedTimers].map(preset => (
         <TimerCard
           key={preset.id}
@@ -92,11 +100,11 @@ export function CookStep({
           <ExactAlarmBanner />
         </>
       )}
+      {isShort && ingredientList}
     </ScrollBody>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { paddingTop: spacing.xxl },
   step: { fontSize: 26, lineHeight: 39, fontWeight: '600' },
 });

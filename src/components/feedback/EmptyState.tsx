@@ -9,6 +9,7 @@ import {
   type IllustrationName,
 } from '../../theme';
 import { Button, type ButtonProps } from '../forms/Button';
+import { useWindowClass } from '../layout/useWindowClass';
 import { Illustration } from '../ui/Illustration';
 import { Text } from '../ui/Text';
 
@@ -33,7 +34,8 @@ export function EmptyState({
   children,
 }: PropsWithChildren<EmptyStateProps>) {
   const { gradients } = useTheme();
-  const circleSize = isCompact ? 96 : 160;
+  const { isShort } = useWindowClass();
+  const circleSize = isCompact || isShort ? 96 : 160;
   return (
     <View style={styles.container}>
       <View

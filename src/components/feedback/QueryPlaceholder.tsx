@@ -1,7 +1,7 @@
 import React, { type PropsWithChildren } from 'react';
 
 import { ErrorState } from './ErrorState';
-import { Skeleton } from './Skeleton';
+import { CardSkeleton } from './Skeleton';
 
 interface QueryState {
   data: unknown;
@@ -19,7 +19,7 @@ export function QueryPlaceholder({
     return children;
   }
   return query.isLoading ? (
-    <Skeleton count={5} />
+    <CardSkeleton />
   ) : (
     <ErrorState error={query.error} onRetry={query.refetch} />
   );

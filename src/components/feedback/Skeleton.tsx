@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue } from 'react-native';
 
 import { createStyles, radius, sizes, spacing } from '../../theme';
+import { Card } from '../layout/Card';
 
 interface SkeletonBlockProps {
   height: number;
@@ -40,6 +41,18 @@ export function Skeleton({
   );
 }
 
+/** The skeleton of a CardList. */
+export function CardSkeleton() {
+  const styles = useStyles();
+  return (
+    <Skeleton count={4}>
+      <Card style={styles.card}>
+        <RowOutline />
+      </Card>
+    </Skeleton>
+  );
+}
+
 function RowOutline() {
   const styles = useStyles();
   return (
@@ -59,6 +72,7 @@ function RowOutline() {
 
 const useStyles = createStyles(({ colors }) => ({
   block: { backgroundColor: colors.surfaceVariant },
+  card: { padding: spacing.lg },
   list: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { flex: 1, gap: spacing.sm },

@@ -1,5 +1,5 @@
 import React from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { createStyles, radius, shadows, sizes, spacing } from '../../theme';
 import { Text } from '../ui/Text';
@@ -19,7 +19,7 @@ export function SegmentedControl<Value extends string>({
   variant = 'filled',
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
-  return (
+  const tabList = (
     <View role="tablist" style={[styles.row, styles[`${variant}Row`]]}>
       {options.map(option => {
         const isSelected = option.value === value;
@@ -50,9 +50,24 @@ export function SegmentedControl<Value extends string>({
       })}
     </View>
   );
+  // Underline tabs scroll where large text makes them wider than the screen.
+  return variant === 'underline' ? (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      alwaysBounceHorizontal={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.scrollContent}>
+      {tabList}
+    </ScrollView>
+  ) : (
+    tabList
+  );
 }
 
 const useStyles = createStyles(({ colors, isDark }) => ({
+  scrollView: { flexGrow: 0 },
+  scrollContent: { flexGrow: 1 },
   row: { flexDirection: 'row' },
   target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 2 },
@@ -68,9 +83,14 @@ const useStyles = createStyles(({ colors, isDark }) => ({
     backgroundColor: isDark ? colors.outline : colors.surface,
     boxShadow: shadows.segment,
   },
-  underlineRow: { borderBottomWidth: 1, borderColor: colors.outline },
+  underlineRow: {
+    flexGrow: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.outline,
+  },
   underlineSegment: {
     marginBottom: -1,
+    paddingHorizontal: 6,
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },

@@ -138,7 +138,7 @@ const useStyles = createStyles(({ colors }) => ({
     fontWeight: '500',
     color: colors.text,
   },
-  denseInput: { paddingHorizontal: 10 },
+  denseInput: { paddingLeft: 10, paddingRight: spacing.xs },
   inputAfterIcon: { paddingLeft: spacing.sm, paddingRight: spacing.xs },
   multilineInput: {
     paddingVertical: spacing.md,

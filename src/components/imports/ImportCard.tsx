@@ -6,6 +6,7 @@ import { useMainNavigation } from '../../navigation/types';
 import { createStyles, radius, spacing } from '../../theme';
 import { Button } from '../forms/Button';
 import { layoutStyles } from '../layout/layoutStyles';
+import { useWindowClass } from '../layout/useWindowClass';
 import { Illustration } from '../ui/Illustration';
 import { Text } from '../ui/Text';
 import { LinkField } from './LinkField';
@@ -16,6 +17,7 @@ export function ImportCard() {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useMainNavigation();
+  const { isNarrow } = useWindowClass();
   return (
     <View style={styles.card}>
       <View style={layoutStyles.row}>
@@ -27,11 +29,15 @@ export function ImportCard() {
             {t('imports.sourcesHint')}
           </Text>
         </View>
-        <Illustration name="basket" size={40} />
+        {!isNarrow && <Illustration name="basket" size={40} />}
       </View>
       <LinkField />
       <View style={styles.alternatives}>
-        <PhotoImportButton />
+        <PhotoImportButton
+          label={t('imports.fromPhoto')}
+          variant="surface"
+          style={layoutStyles.sharedButton}
+        />
         <Button
           variant="surface"
           size="small"
@@ -53,5 +59,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.primaryContainer,
   },
   titles: { flex: 1, gap: 2 },
-  alternatives: { flexDirection: 'row', gap: spacing.sm },
+  alternatives: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 }));

@@ -13,9 +13,11 @@ import { FieldError } from '../forms/FieldError';
 import { Card } from '../layout/Card';
 import { layoutStyles } from '../layout/layoutStyles';
 import { Footer, ScrollBody } from '../layout/Screen';
+import { useWindowClass } from '../layout/useWindowClass';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { ImportPreview } from './ImportPreview';
+import { PhotoImportButton } from './PhotoImportButton';
 
 type ImportError = NonNullable<ImportJob['error']>;
 type Recovery = 'retry' | 'pasteText' | 'enterManually';
@@ -44,10 +46,12 @@ export function ImportFailure({ job }: { job: ImportJob }) {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const getErrorMessage = useErrorMessage();
+  const { isNarrow } = useWindowClass();
   const retryImport = useRetryImport();
   const error = job.error ?? 'internal_error';
   const ingredientCount = job.draft?.ingredients.length ?? 0;
   const stepCount = job.draft?.steps.length ?? 0;
+  const isPhotoUnreadable = job.platform === 'photo' && error === 'no_recipe';
 
   const primaryRecovery = selectRecovery(job, error);
   const { [primaryRecovery]: primaryButton, ...otherButtons } = {
@@ -80,10 +84,17 @@ export function ImportFailure({ job }: { job: ImportJob }) {
             {t(`imports.failures.${error}.title`)}
           </Text>
           <Text color="textSecondary" align="center">
-            {job.platform === 'photo' && error === 'no_recipe'
+            {isPhotoUnreadable
               ? t('imports.photoTip')
               : t(`imports.failures.${error}.message`)}
           </Text>
+          {isPhotoUnreadable && (
+            <PhotoImportButton
+              label={t('imports.anotherPhoto')}
+              variant="tonal"
+              style={styles.photoButton}
+            />
+          )}
         </Card>
         {ingredientCount > 0 && (
           <Banner
@@ -119,6 +130,7 @@ export function ImportFailure({ job }: { job: ImportJob }) {
                 variant="secondary"
                 size="small"
                 {...button}
+                icon={isNarrow ? undefined : button.icon}
                 style={layoutStyles.sharedButton}
               />
             ))}
@@ -136,4 +148,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.gutter,
   },
+  photoButton: { alignSelf: 'stretch', marginTop: spacing.sm },
 });

@@ -9,9 +9,10 @@ import { useMainNavigation } from '../../navigation/types';
 import type { ImportJob } from '../../services/types';
 import { getImportProgress, isImportRunning } from '../../utils/importStatus';
 import { getSourceName } from '../../utils/recipeSource';
+import { FactList } from '../ui/FactList';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
-import { ImportRow } from './ImportRow';
+import { ImportRow, type ImportRowProps } from './ImportRow';
 
 export function ImportJobRow({ job }: { job: ImportJob }) {
   const { t } = useTranslation();
@@ -21,8 +22,22 @@ export function ImportJobRow({ job }: { job: ImportJob }) {
   const getErrorMessage = useErrorMessage();
   const dismissImport = useDismissImport();
   const { recipeId, status } = job;
-  const title = job.title || t(`recipes.sources.${getSourceName(job)}`);
+  const sourceName = t(`recipes.sources.${getSourceName(job)}`);
   const isRecipeDeleted = status === 'done' && !recipeId;
+
+  /** A failed job has no status, because its reason is shown instead. */
+  function getStatus(): ImportRowProps['status'] {
+    if (status === 'failed') {
+      return undefined;
+    }
+    if (isRecipeDeleted) {
+      return { label: t('imports.recipeDeleted'), color: 'textSecondary' };
+    }
+    return {
+      label: t(`imports.status.${status}`),
+      color: status === 'done' ? 'successText' : 'primaryText',
+    };
+  }
 
   const openJob = () =>
     recipeId
@@ -36,33 +51,26 @@ export function ImportJobRow({ job }: { job: ImportJob }) {
   return (
     <ImportRow
       recordId={recipeId ?? job.id}
-      title={title}
+      title={job.title || sourceName}
       mediaKey={job.thumbnailKey}
-      status={
-        isRecipeDeleted
-          ? t('imports.recipeDeleted')
-          : t(`imports.status.${status}`)
-      }
-      statusColor={
-        status === 'done'
-          ? isRecipeDeleted
-            ? 'textSecondary'
-            : 'successText'
-          : 'primaryText'
-      }
+      status={getStatus()}
       onPress={isRecipeDeleted ? undefined : openJob}
       onRemove={status === 'failed' ? removeJob : undefined}>
-      {isImportRunning(job) ? (
+      {isImportRunning(job) && (
         <ProgressBar
           label={t('imports.progressTitle')}
           progress={getImportProgress(job)}
         />
-      ) : (
-        <Text variant="secondary" color="textSecondary">
-          {job.error
-            ? t(`imports.failures.${job.error}.title`)
-            : formatDate(new Date(job.createdAt), 'monthDay')}
+      )}
+      {status === 'failed' && (
+        <Text variant="secondary" color="primaryText">
+          {t(`imports.failures.${job.error ?? 'internal_error'}.title`)}
         </Text>
+      )}
+      {status === 'done' && (
+        <FactList
+          facts={[sourceName, formatDate(new Date(job.createdAt), 'monthDay')]}
+        />
       )}
     </ImportRow>
   );

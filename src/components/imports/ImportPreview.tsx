@@ -1,34 +1,35 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ImportJob } from '../../services/types';
 import { radius, spacing } from '../../theme';
 import { getSourceName } from '../../utils/recipeSource';
 import { layoutStyles } from '../layout/layoutStyles';
+import { useWindowClass } from '../layout/useWindowClass';
 import { Cover } from '../media/Cover';
 import { SourceIcon } from '../recipe/SourceIcon';
 import { SourceLink } from '../recipe/SourceLink';
 import { Text } from '../ui/Text';
 
-/** Below this window height, the large picture would push the stages out of view. */
-const MIN_TALL_WINDOW_HEIGHT = 700;
-
 /** The picture, title and source of what is being imported. */
 export function ImportPreview({ job }: { job: ImportJob }) {
   const { t } = useTranslation();
   const hasFailed = job.status === 'failed';
-  const isCompact =
-    useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT || hasFailed;
+  const { isShort } = useWindowClass();
+  const isCompact = isShort || hasFailed;
   return (
     <View style={styles.preview}>
-      <Cover
-        recordId={job.recipeId ?? job.id}
-        title={job.title}
-        mediaKey={job.thumbnailKey}
-        illustrationSize={isCompact ? 64 : 104}
-        style={[styles.cover, isCompact && styles.smallCover]}
-      />
+      {/* On a short window, the explanation of a failure needs the picture's room. */}
+      {!(isShort && hasFailed) && (
+        <Cover
+          recordId={job.recipeId ?? job.id}
+          title={job.title}
+          mediaKey={job.thumbnailKey}
+          illustrationSize={isCompact ? 64 : 104}
+          style={[styles.cover, isCompact && styles.smallCover]}
+        />
+      )}
       {(job.title !== '' || !hasFailed) && (
         <Text
           variant={hasFailed ? 'bodyStrong' : 'heading'}

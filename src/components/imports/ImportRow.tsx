@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { LocalPhoto } from '../../services/mediaService';
-import { radius, sizes, spacing } from '../../theme';
+import { radius, sizes, spacing, type ColorName } from '../../theme';
 import { IconButton } from '../forms/IconButton';
 import { Card } from '../layout/Card';
 import { layoutStyles } from '../layout/layoutStyles';
@@ -11,13 +11,12 @@ import { Cover } from '../media/Cover';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-interface ImportRowProps {
+export interface ImportRowProps {
   recordId: string;
   title: string;
   mediaKey: string | null;
   localPhoto?: LocalPhoto;
-  status: string;
-  statusColor: 'primaryText' | 'successText' | 'textSecondary';
+  status?: { label: string; color: ColorName };
   onPress?(): void;
   onRemove?(): void;
 }
@@ -29,7 +28,6 @@ export function ImportRow({
   mediaKey,
   localPhoto,
   status,
-  statusColor,
   onPress,
   onRemove,
   children,
@@ -54,9 +52,11 @@ export function ImportRow({
             <Text variant="label" numberOfLines={1} style={layoutStyles.fill}>
               {title}
             </Text>
-            <Text variant="badge" color={statusColor}>
-              {status}
-            </Text>
+            {status && (
+              <Text variant="badge" color={status.color}>
+                {status.label}
+              </Text>
+            )}
           </View>
           {children}
         </View>

@@ -10,8 +10,11 @@ import { getErrorCode } from '../../services/errors';
 import { limits } from '../../services/limits';
 import { createStyles, spacing } from '../../theme';
 import { formatInteger } from '../../utils/quantities';
+import { containsLink } from '../../utils/sharedText';
 import { Button } from '../forms/Button';
+import { IconButton } from '../forms/IconButton';
 import { TextField } from '../forms/TextField';
+import { layoutStyles } from '../layout/layoutStyles';
 
 export function LinkField() {
   const styles = useStyles();
@@ -30,8 +33,13 @@ export function LinkField() {
     startImport.reset();
   }
 
+  /** Several lines without a link are taken for the recipe's text. */
   async function pasteLink(): Promise<void> {
     const text = (await clipboard.readText().catch(() => '')).trim();
+    if (text.includes('\n') && !containsLink(text)) {
+      navigation.navigate('PasteText', { text });
+      return;
+    }
     // The field has one line, and would otherwise join a link with the first word after it.
     changeLink(text.replace(/\s+/g, ' '));
     setInputError(text === '' ? t('imports.clipboardEmpty') : undefined);
@@ -62,12 +70,11 @@ export function LinkField() {
   }
 
   return (
-    <View>
+    <View style={layoutStyles.stack}>
       <TextField
         isLabelHidden
-        icon="link-variant"
+        icon={isEmpty ? 'link-variant' : undefined}
         label={t('imports.link')}
-
         value={link}
         onChangeText={changeLink}
         onSubmitEditing={startImport.isPending ? undefined : submitLink}
@@ -81,20 +88,32 @@ export function LinkField() {
         enterKeyHint="go"
         boxStyle={styles.field}
         trailing={
-          <Button
-            size="small"
-            label={t(isEmpty ? 'imports.paste' : 'imports.submit')}
-            isLoading={startImport.isPending}
-            onPress={isEmpty ? pasteLink : submitLink}
-            style={styles.fieldButton}
-          />
+          <>
+            {!isEmpty && (
+              <IconButton
+                icon="close-circle"
+                iconSize={18}
+                color="textSecondary"
+                label={t('common.clear')}
+                isDisabled={startImport.isPending}
+                onPress={() => changeLink('')}
+              />
+            )}
+            <Button
+              size="small"
+              label={t(isEmpty ? 'imports.paste' : 'imports.submit')}
+              isLoading={startImport.isPending}
+              onPress={isEmpty ? pasteLink : submitLink}
+              style={styles.fieldButton}
+            />
+          </>
         }
       />
       {['source_unsupported', 'link_missing'].includes(
         getErrorCode(startImport.error),
       ) && (
         <Button
-          variant="text"
+          variant="surface"
           size="small"
           icon="content-paste"
           label={t('imports.pasteTextInstead')}
@@ -107,5 +126,9 @@ export function LinkField() {
 
 const useStyles = createStyles(({ colors }) => ({
   field: { backgroundColor: colors.surface },
-  fieldButton: { margin: spacing.xs, paddingHorizontal: spacing.lg },
+  fieldButton: {
+    margin: spacing.xs,
+    marginLeft: 0,
+    paddingHorizontal: spacing.lg,
+  },
 }));

@@ -6,11 +6,13 @@ import { useStartImport } from '../../hooks/useImportQueue';
 import { usePhotoSource } from '../../hooks/usePhotoSource';
 import { useToast } from '../../hooks/useToast';
 import { useMainNavigation } from '../../navigation/types';
-import { Button } from '../forms/Button';
-import { layoutStyles } from '../layout/layoutStyles';
+import { Button, type ButtonProps } from '../forms/Button';
 import { PhotoSourceSheet } from '../media/PhotoSourceSheet';
 
-export function PhotoImportButton() {
+export function PhotoImportButton({
+  label,
+  ...buttonProps
+}: Pick<ButtonProps, 'label' | 'variant' | 'style'>) {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const showToast = useToast();
@@ -29,15 +31,12 @@ export function PhotoImportButton() {
   return (
     <>
       <Button
-        variant="surface"
         size="small"
         icon="camera-outline"
-        label={t(
-          startImport.isPending ? 'imports.uploading' : 'imports.fromPhoto',
-        )}
+        label={startImport.isPending ? t('imports.uploading') : label}
         isLoading={startImport.isPending}
         onPress={photoSource.openMenu}
-        style={layoutStyles.sharedButton}
+        {...buttonProps}
       />
       <PhotoSourceSheet
         source={photoSource}

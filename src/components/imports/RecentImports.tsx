@@ -72,13 +72,14 @@ function QueuedImportRow({
       }
       mediaKey={null}
       localPhoto={source.photo}
-      status={errorCode ? t('common.retry') : t('imports.status.queued')}
-      statusColor={errorCode ? 'primaryText' : 'textSecondary'}
       onPress={errorCode && (() => setImportError(id))}
       onRemove={() => removeImport(id)}>
-      <Text variant="secondary" color="textSecondary">
+      <Text
+        variant="secondary"
+        color={errorCode ? 'primaryText' : 'textSecondary'}>
         {errorCode ? t(`errors.${errorCode}`) : t('imports.waiting')}
       </Text>
+      {errorCode && <Text variant="badge">{t('common.retry')}</Text>}
     </ImportRow>
   );
 }

@@ -1,10 +1,11 @@
 import React, { type ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { layoutStyles } from './layoutStyles';
 
 export interface ListRowProps {
   label: string;
@@ -38,18 +39,22 @@ export function ListRow({
           color={isDestructive ? 'primaryText' : 'textSecondary'}
         />
       )}
-      <Text color={isDestructive ? 'primaryText' : 'text'} style={styles.label}>
-        {label}
-      </Text>
-      {value && (
+      <View style={styles.texts}>
         <Text
-          variant="secondary"
-          color="textSecondary"
-          numberOfLines={1}
-          style={styles.value}>
-          {value}
+          color={isDestructive ? 'primaryText' : 'text'}
+          style={layoutStyles.shrink}>
+          {label}
         </Text>
-      )}
+        {value && (
+          <Text
+            variant="secondary"
+            color="textSecondary"
+            numberOfLines={1}
+            style={layoutStyles.shrink}>
+            {value}
+          </Text>
+        )}
+      </View>
       {trailing === undefined ? (
         <Icon name="chevron-right" size={20} color="textSecondary" />
       ) : (
@@ -68,6 +73,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  label: { flexGrow: 1, flexShrink: 1 },
-  value: { maxWidth: '50%' },
+  // The value moves under the label where both do not fit on one line.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });

@@ -65,6 +65,7 @@ const useStyles = createStyles(({ colors }) => ({
   body: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.gutter },
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Dialog from 'react-native-dialog';
 
-import { createStyles, radius, spacing } from '../../theme';
+import { createStyles, radius, shadows, spacing } from '../../theme';
 import { Button } from '../forms/Button';
 import { FieldError } from '../forms/FieldError';
 import { layoutStyles } from '../layout/layoutStyles';
@@ -74,16 +74,23 @@ export function ConfirmDialog({
 const useStyles = createStyles(({ colors }) => ({
   dialog: {
     width: 288,
+    minWidth: 0,
     margin: 0,
     padding: spacing.gutter,
     borderRadius: radius.sheet,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.surfaceRaised,
+    boxShadow: shadows.floating,
   },
   iosBackground: { backgroundColor: colors.surfaceRaised },
   unusedHeader: { margin: 0 },
-  actions: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.gutter },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    marginTop: spacing.gutter,
+  },
   action: {
     flexGrow: 1,
     flexShrink: 1,

@@ -36,9 +36,9 @@ export function PermissionCard({
   const title = t(`profile.permissions.${name}.title`);
   return (
     <Card style={styles.card}>
-      <View accessible style={layoutStyles.row}>
+      <View accessible style={[layoutStyles.wrappingRow, layoutStyles.stack]}>
         <Illustration name={illustration} size={28} />
-        <Text variant="section" style={layoutStyles.fill}>
+        <Text variant="section" style={styles.title}>
           {title}
         </Text>
         {status && (
@@ -65,4 +65,5 @@ export function PermissionCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg },
+  title: { flexGrow: 1 },
 });

@@ -7,7 +7,7 @@ import { sortNewestFirst } from '../../utils/sortByKey';
 import { DiaryEntryCard } from '../diary/DiaryEntryCard';
 import { EmptyState } from '../feedback/EmptyState';
 import { PullPlaceholder } from '../feedback/PullPlaceholder';
-import { Skeleton } from '../feedback/Skeleton';
+import { CardSkeleton } from '../feedback/Skeleton';
 import { CardList } from '../layout/CardList';
 
 /** The user's public diary entries. */
@@ -24,9 +24,7 @@ export function PostHistory() {
       items={posts}
       renderCard={entry => <DiaryEntryCard entry={entry} />}
       emptyState={
-        <PullPlaceholder
-          entity="diary-entries"
-          skeleton={<Skeleton count={5} />}>
+        <PullPlaceholder entity="diary-entries" skeleton={<CardSkeleton />}>
           <EmptyState
             illustration="camera"
             gradient="butter"

@@ -11,6 +11,7 @@ import { formatInteger } from '../../utils/quantities';
 import { Chip } from '../forms/Chip';
 import { layoutStyles } from '../layout/layoutStyles';
 import { StatisticsRow } from '../layout/StatisticsRow';
+import { useWindowClass } from '../layout/useWindowClass';
 import { Avatar } from '../ui/Avatar';
 import { Text } from '../ui/Text';
 import { DisplayNameSheet } from './DisplayNameSheet';
@@ -18,6 +19,7 @@ import { DisplayNameSheet } from './DisplayNameSheet';
 export function ProfileSummary() {
   const { t } = useTranslation();
   const { displayName, email } = useProfile();
+  const { isNarrow } = useWindowClass();
   const [isEditing, setIsEditing] = useState(false);
   const counts = {
     recipes: useRecordCount('recipes'),
@@ -31,9 +33,9 @@ export function ProfileSummary() {
   return (
     <>
       <View style={styles.identity}>
-        <Avatar name={displayName} size={60} />
+        <Avatar name={displayName} size={isNarrow ? 44 : 60} />
         <View style={layoutStyles.fill}>
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant={isNarrow ? 'section' : 'heading'} numberOfLines={2}>
             {displayName}
           </Text>
           <Text variant="secondary" color="textSecondary" numberOfLines={1}>
@@ -56,5 +58,5 @@ function useRecordCount(entity: Entity): number | undefined {
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

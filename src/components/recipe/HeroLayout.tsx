@@ -8,11 +8,12 @@ import type { Recipe } from '../../services/types';
 import { createStyles, radius, sizes, spacing } from '../../theme';
 import { IconButton } from '../forms/IconButton';
 import { layoutStyles } from '../layout/layoutStyles';
+import { useWindowClass } from '../layout/useWindowClass';
 import { Cover } from '../media/Cover';
 import { Text } from '../ui/Text';
 
-/** The part of the picture between the header and the content. */
-const REVEAL_HEIGHT = 160;
+/** A longer title is set in smaller type. */
+const MAX_LARGE_TITLE_LENGTH = 30;
 const TAB_ROW_INDEX = 1;
 
 interface HeroLayoutProps {
@@ -37,6 +38,9 @@ export function HeroLayout({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const { isShort } = useWindowClass();
+  // The part of the picture between the header and the content.
+  const revealHeight = isShort ? 88 : 160;
   const [scrollY] = useState(() => new Animated.Value(0));
   const fadeIn = (startOffset: number) => ({
     opacity: scrollY.interpolate({
@@ -52,11 +56,11 @@ export function HeroLayout({
         title={recipe.title}
         mediaKey={recipe.thumbnailKey}
         mediaSize="display"
-        illustrationSize={136}
+        illustrationSize={isShort ? 96 : 136}
         style={[
           styles.hero,
           {
-            height: insets.top + sizes.header + REVEAL_HEIGHT + radius.sheet,
+            height: insets.top + sizes.header + revealHeight + radius.sheet,
             paddingTop: insets.top,
           },
         ]}
@@ -70,7 +74,7 @@ export function HeroLayout({
           style={[
             StyleSheet.absoluteFill,
             styles.surface,
-            fadeIn(REVEAL_HEIGHT - 48),
+            fadeIn(revealHeight - 48),
           ]}
         />
         <IconButton
@@ -81,7 +85,7 @@ export function HeroLayout({
         />
         <Animated.View
           aria-hidden
-          style={[layoutStyles.fill, fadeIn(REVEAL_HEIGHT)]}>
+          style={[layoutStyles.fill, fadeIn(revealHeight)]}>
           <Text variant="section" numberOfLines={1}>
             {recipe.title}
           </Text>
@@ -96,8 +100,13 @@ export function HeroLayout({
           { useNativeDriver: true },
         )}
         contentContainerStyle={styles.scrollContent}>
-        <View style={[styles.surface, styles.summary]}>
-          <Text role="heading" variant="title">
+        <View
+          style={[styles.surface, styles.summary, { marginTop: revealHeight }]}>
+          <Text
+            role="heading"
+            variant={
+              recipe.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'
+            }>
             {recipe.title}
           </Text>
           {summary}
@@ -120,7 +129,6 @@ const useStyles = createStyles(({ colors }) => ({
   surface: { backgroundColor: colors.surface },
   scrollContent: { flexGrow: 1 },
   summary: {
-    marginTop: REVEAL_HEIGHT,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.gutter,
     borderTopLeftRadius: radius.sheet,

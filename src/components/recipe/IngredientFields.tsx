@@ -4,6 +4,7 @@ import {
   useFieldArray,
   useFormState,
   type Control,
+  type UseFormSetFocus,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,11 +24,12 @@ import { layoutStyles } from '../layout/layoutStyles';
 import { SectionHeader } from '../layout/SectionHeader';
 import { Text } from '../ui/Text';
 
-export function IngredientFields({
-  control,
-}: {
+interface IngredientFieldsProps {
   control: Control<RecipeValues>;
-}) {
+  setFocus: UseFormSetFocus<RecipeValues>;
+}
+
+export function IngredientFields({ control, setFocus }: IngredientFieldsProps) {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({
     control,
@@ -36,6 +38,22 @@ export function IngredientFields({
   const listError = useFormState({ control, name: 'ingredients' }).errors
     .ingredients;
   const getGroup = (index: number) => fields[index]?.original.group ?? '';
+  const isFull = fields.length >= limits.RecipeRequest.ingredients.maxItems;
+
+  function addIngredient(): void {
+    append(createIngredientValues(getGroup(fields.length - 1)), {
+      focusName: `ingredients.${fields.length}.name`,
+    });
+  }
+
+  function focusNextRow(index: number): void {
+    if (index < fields.length - 1) {
+      setFocus(`ingredients.${index + 1}.name`);
+    } else if (!isFull) {
+      addIngredient();
+    }
+  }
+
   return (
     <View style={layoutStyles.stack}>
       <SectionHeader title={t('recipes.edit.ingredients')} />
@@ -48,8 +66,10 @@ export function IngredientFields({
           )}
           <IngredientRow
             control={control}
+            setFocus={setFocus}
             index={index}
             originalText={field.original.originalText}
+            onSubmit={() => focusNextRow(index)}
             onRemove={() => remove(index)}
           />
         </View>
@@ -60,28 +80,27 @@ export function IngredientFields({
         size="small"
         icon="plus"
         label={t('recipes.edit.addIngredient')}
-        isDisabled={fields.length >= limits.RecipeRequest.ingredients.maxItems}
-        onPress={() =>
-          append(createIngredientValues(getGroup(fields.length - 1)), {
-            focusName: `ingredients.${fields.length}.name`,
-          })
-        }
+        isDisabled={isFull}
+        onPress={addIngredient}
       />
     </View>
   );
 }
 
-interface IngredientRowProps {
-  control: Control<RecipeValues>;
+interface IngredientRowProps extends IngredientFieldsProps {
   index: number;
   originalText: string;
+  /** Called for the return key of the row's last field. */
+  onSubmit(): void;
   onRemove(): void;
 }
 
 function IngredientRow({
   control,
+  setFocus,
   index,
   originalText,
+  onSubmit,
   onRemove,
 }: IngredientRowProps) {
   const { t } = useTranslation();
@@ -102,6 +121,8 @@ function IngredientRow({
     isErrorHidden: true,
     isDense: true,
     autoCapitalize: 'none' as const,
+    enterKeyHint: 'next' as const,
+    submitBehavior: 'submit' as const,
     style: styles[field],
   });
 
@@ -120,12 +141,20 @@ function IngredientRow({
         />
       )}
       <View style={styles.row}>
-        <FormTextField {...getFieldProps('name')} />
+        <FormTextField
+          {...getFieldProps('name')}
+          onSubmitEditing={() => setFocus(`ingredients.${index}.amount`)}
+        />
         <FormTextField
           {...getFieldProps('amount')}
           keyboardType="numbers-and-punctuation"
+          onSubmitEditing={() => setFocus(`ingredients.${index}.unit`)}
         />
-        <FormTextField {...getFieldProps('unit')} autoCorrect={false} />
+        <FormTextField
+          {...getFieldProps('unit')}
+          autoCorrect={false}
+          onSubmitEditing={onSubmit}
+        />
         <IconButton
           icon="close"
           iconSize={20}
@@ -150,6 +179,6 @@ const styles = StyleSheet.create({
     marginRight: -spacing.md,
   },
   name: { flex: 1 },
-  amount: { width: '21%' },
-  unit: { width: '21%' },
+  amount: { width: '20%' },
+  unit: { width: '22%' },
 });

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLexicon } from '../../hooks/useLexicon';
+import { useQuantityFormat } from '../../hooks/useQuantityFormat';
 import type { Ingredient } from '../../services/types';
 import { spacing } from '../../theme';
-import { formatQuantity, scaleQuantity } from '../../utils/quantities';
+import { scaleQuantity } from '../../utils/quantities';
 import { layoutStyles } from '../layout/layoutStyles';
 import { Badge } from '../ui/Badge';
 import { FoodTile } from '../ui/FoodTile';
@@ -54,6 +55,7 @@ function IngredientRow({
 }) {
   const { t } = useTranslation();
   const lexicon = useLexicon();
+  const formatQuantities = useQuantityFormat();
   const caption = ingredient.needsReview
     ? t('recipes.originalText', { text: ingredient.originalText })
     : ingredient.note;
@@ -81,7 +83,7 @@ function IngredientRow({
         )}
       </View>
       <Text variant="bodyStrong" align="right" style={styles.quantity}>
-        {formatQuantity(ingredient)}
+        {formatQuantities([ingredient])}
       </Text>
     </View>
   );

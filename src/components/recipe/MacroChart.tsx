@@ -8,20 +8,11 @@ import type { Macronutrient } from '../../utils/nutrition';
 import { formatInteger } from '../../utils/quantities';
 import { Card } from '../layout/Card';
 import { layoutStyles } from '../layout/layoutStyles';
+import { useWindowClass } from '../layout/useWindowClass';
 import { Text } from '../ui/Text';
 
-const SIZE = 128;
 const STROKE_WIDTH = 14;
-const RING_RADIUS = (SIZE - STROKE_WIDTH) / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
 const ARC_GAP = 3;
-const ringProps = {
-  cx: SIZE / 2,
-  cy: SIZE / 2,
-  r: RING_RADIUS,
-  strokeWidth: STROKE_WIDTH,
-  fill: 'none',
-};
 
 export function MacroChart({
   kcal,
@@ -32,18 +23,29 @@ export function MacroChart({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isNarrow } = useWindowClass();
+  const size = isNarrow ? 104 : 128;
+  const ringRadius = (size - STROKE_WIDTH) / 2;
+  const circumference = 2 * Math.PI * ringRadius;
+  const ringProps = {
+    cx: size / 2,
+    cy: size / 2,
+    r: ringRadius,
+    strokeWidth: STROKE_WIDTH,
+    fill: 'none',
+  };
   const getArcStart = (index: number) =>
     macronutrients
       .slice(0, index)
-      .reduce((sum, { energyShare }) => sum + energyShare * CIRCUMFERENCE, 0);
+      .reduce((sum, { energyShare }) => sum + energyShare * circumference, 0);
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrow && styles.narrowCard]}>
       <View
         accessible
         role="img"
         aria-label={t('recipes.kcal', { kcal: formatInteger(kcal) })}
-        style={styles.chart}>
-        <Svg width={SIZE} height={SIZE} style={styles.ring}>
+        style={[styles.chart, { width: size, height: size }]}>
+        <Svg width={size} height={size} style={styles.ring}>
           {kcal === 0 && <Circle {...ringProps} stroke={colors.outline} />}
           {macronutrients.map(({ name, energyShare }, index) => (
             <Circle
@@ -51,14 +53,16 @@ export function MacroChart({
               {...ringProps}
               stroke={colors[name]}
               strokeDasharray={[
-                Math.max(0, energyShare * CIRCUMFERENCE - ARC_GAP),
-                CIRCUMFERENCE,
+                Math.max(0, energyShare * circumference - ARC_GAP),
+                circumference,
               ]}
               strokeDashoffset={-getArcStart(index)}
             />
           ))}
         </Svg>
-        <Text variant="title" maxFontSizeMultiplier={1.1}>
+        <Text
+          variant={isNarrow ? 'heading' : 'title'}
+          maxFontSizeMultiplier={1.1}>
           {formatInteger(kcal)}
         </Text>
         <Text variant="secondary" color="textSecondary">
@@ -69,7 +73,7 @@ export function MacroChart({
         {macronutrients.map(({ name, grams }) => (
           <View key={name} accessible style={layoutStyles.row}>
             <View style={[styles.dot, { backgroundColor: colors[name] }]} />
-            <Text color="textSecondary" style={layoutStyles.fill}>
+            <Text color="textSecondary" style={styles.name}>
               {t(`recipes.nutrition.${name}`)}
             </Text>
             <Text variant="bodyStrong">{formatInteger(grams)} g</Text>
@@ -89,13 +93,13 @@ const styles = StyleSheet.create({
     gap: spacing.gutter,
     padding: spacing.gutter,
   },
+  narrowCard: { gap: spacing.md, padding: spacing.md },
   chart: {
-    width: SIZE,
-    height: SIZE,
     alignItems: 'center',
     justifyContent: 'center',
   },
   ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
-  legend: { flexGrow: 1, flexBasis: 140, gap: spacing.md },
+  legend: { flexGrow: 1, gap: spacing.md },
+  name: { flexGrow: 1 },
   dot: { width: 10, height: 10, borderRadius: radius.pill },
 });

@@ -26,6 +26,7 @@ export function MissingRecipe() {
           <EmptyState
             illustration="plate"
             title={t('recipes.missingTitle')}
+            message={t('recipes.missingMessage')}
             action={{
               label: t('common.back'),
               variant: 'secondary',

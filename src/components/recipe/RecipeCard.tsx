@@ -7,7 +7,7 @@ import { useMainNavigation } from '../../navigation/types';
 import type { Recipe } from '../../services/types';
 import { getSourceName } from '../../utils/recipeSource';
 import { layoutStyles } from '../layout/layoutStyles';
-import { Text } from '../ui/Text';
+import { FactList } from '../ui/FactList';
 import { AtHandBadge } from './AtHandBadge';
 import { MacroBar } from './MacroBar';
 import { SplitCard } from './SplitCard';
@@ -25,16 +25,14 @@ export const RecipeCard = memo(function RecipeCardView({
       recipe={recipe}
       mediaKey={recipe.thumbnailKey}
       subtitle={
-        <Text variant="secondary" color="textSecondary">
-          {[t(`recipes.sources.${getSourceName(recipe)}`), kcalLabel]
-            .filter(Boolean)
-            .join(' · ')}
-        </Text>
+        <FactList
+          facts={[t(`recipes.sources.${getSourceName(recipe)}`), kcalLabel]}
+        />
       }
       onPress={() =>
         navigation.navigate('RecipeDetail', { recipeId: recipe.id })
       }>
-      <View style={layoutStyles.row}>
+      <View style={[layoutStyles.wrappingRow, layoutStyles.stack]}>
         <AtHandBadge recipe={recipe} />
         <MacroBar recipe={recipe} />
       </View>

@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import React, { useEffect } from 'react';
+import React, { useEffect, type ReactNode } from 'react';
 import { Controller, useFieldArray, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +8,7 @@ import ReorderableList from 'react-native-reorderable-list';
 import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
 import { useToast } from '../../hooks/useToast';
 import { limits } from '../../services/limits';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import {
   createRecipeSchema,
   toRecipeContent,
@@ -31,6 +31,8 @@ import { StepField } from './StepField';
 interface RecipeFormProps {
   initialContent: RecipeContent;
   shouldFocusReview?: boolean;
+  /** Shown above the fields. */
+  notice?: ReactNode;
   /** Resolves to whether the content was saved. */
   onSave(content: RecipeContent): Promise<boolean>;
   onSaved(): void;
@@ -39,6 +41,7 @@ interface RecipeFormProps {
 export function RecipeForm({
   initialContent,
   shouldFocusReview = false,
+  notice,
   onSave,
   onSaved,
 }: RecipeFormProps) {
@@ -95,9 +98,14 @@ export function RecipeForm({
         )}
         ListHeaderComponent={
           <View style={styles.header}>
+            {notice}
             <FormTextField
               control={control}
               name="title"
+              multiline
+              height={sizes.control - 2}
+              submitBehavior="blurAndSubmit"
+              enterKeyHint="done"
               label={t('recipes.edit.title')}
               placeholder={t('recipes.edit.titlePlaceholder')}
             />
@@ -116,7 +124,7 @@ export function RecipeForm({
                 )}
               />
             </View>
-            <IngredientFields control={control} />
+            <IngredientFields control={control} setFocus={setFocus} />
             <SectionHeader title={t('recipes.edit.steps')} />
           </View>
         }

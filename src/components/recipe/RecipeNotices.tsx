@@ -1,6 +1,6 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useRecordActions } from '../../hooks/useRecords';
 import { useMainNavigation } from '../../navigation/types';
@@ -45,9 +45,12 @@ export function RecipeNotices({ recipe }: { recipe: Recipe }) {
       )}
       {recipe.isServingsEstimated && (
         <Card style={styles.card}>
-          <Text variant="label" style={layoutStyles.gutter}>
-            {t('recipes.servingsEstimated')}
-          </Text>
+          <View style={layoutStyles.gutter}>
+            <Text variant="label">{t('recipes.servingsQuestion')}</Text>
+            <Text variant="secondary" color="textSecondary">
+              {t('recipes.servingsEstimated', { count: recipe.servings })}
+            </Text>
+          </View>
           <ChipRow>
             {servingsOptions.map(servings => (
               <Chip

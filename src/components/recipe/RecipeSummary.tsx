@@ -6,8 +6,7 @@ import { useKcalLabel } from '../../hooks/useKcalLabel';
 import type { Recipe } from '../../services/types';
 import { sizes, spacing } from '../../theme';
 import { getSourceName } from '../../utils/recipeSource';
-import { layoutStyles } from '../layout/layoutStyles';
-import { Text } from '../ui/Text';
+import { FactList } from '../ui/FactList';
 import { SourceLink } from './SourceLink';
 
 interface RecipeSummaryProps {
@@ -26,16 +25,11 @@ export function RecipeSummary({ recipe, cookedCount = 0 }: RecipeSummaryProps) {
     !sourceUrl && t(`recipes.sources.${getSourceName(recipe)}`),
     useKcalLabel(recipe),
     cookedCount > 0 && t('recipes.cookedCount', { count: cookedCount }),
-  ].filter(Boolean);
+  ];
   return (
     <View style={styles.summary}>
       {sourceUrl && <SourceLink platform={recipe.platform} url={sourceUrl} />}
-      <Text
-        variant="secondary"
-        color="textSecondary"
-        style={layoutStyles.shrink}>
-        {facts.join(' · ')}
-      </Text>
+      <FactList facts={facts} />
     </View>
   );
 }
@@ -47,6 +41,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignContent: 'center',
     columnGap: spacing.md,
+    paddingVertical: spacing.xs,
     minHeight: sizes.touchTarget - spacing.sm,
   },
 });

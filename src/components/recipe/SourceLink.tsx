@@ -14,24 +14,30 @@ import { SourceIcon } from './SourceIcon';
 interface SourceLinkProps {
   platform: Recipe['platform'];
   url: string;
+  /** Shows only the icons, for a header without room for the label. */
+  isLabelHidden?: boolean;
 }
 
 /** Opens the video or post that a recipe comes from. */
-export function SourceLink({ platform, url }: SourceLinkProps) {
+export function SourceLink({
+  platform,
+  url,
+  isLabelHidden = false,
+}: SourceLinkProps) {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
+  const label = t(
+    isVideoPlatform(platform) ? 'recipes.openVideo' : 'recipes.openPost',
+  );
   return (
     <Touchable
       role="link"
+      aria-label={label}
       hitSlop={spacing.sm}
       onPress={() => openUrl(url)}
       style={styles.link}>
       <SourceIcon platform={platform} />
-      <Text variant="secondary">
-        {t(
-          isVideoPlatform(platform) ? 'recipes.openVideo' : 'recipes.openPost',
-        )}
-      </Text>
+      {!isLabelHidden && <Text variant="secondary">{label}</Text>}
       <Icon name="open-in-new" size={14} color="textSecondary" />
     </Touchable>
   );

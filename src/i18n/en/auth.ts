@@ -7,12 +7,13 @@ export const auth = {
   noPassword: 'No password. You sign in with a 6-digit code.',
   continueWith: 'Continue with {{provider}}',
   codeTitle: 'Check your e-mail',
-  codeSent: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+  codeSent:
+    'We sent a 6-digit code to this address. It works for 10\u00A0minutes.',
   code: 'Sign-in code',
   paste: 'Paste',
   nothingToPaste: 'Copy the 6-digit code from the e-mail first.',
   resend: 'Send a new code',
-  resendIn: 'New code in {{seconds}} s',
+  resendIn: 'Resend in {{seconds}} s',
   resent: 'We sent a new code.',
   signIn: 'Sign in',
 };

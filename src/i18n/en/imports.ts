@@ -17,7 +17,7 @@ export const imports = {
     },
     copy: {
       title: 'Or copy its link',
-      body: 'Tap Share, then Copy link, and paste it above.',
+      body: 'Tap Share, then Copy link, and paste it above. A recipe’s text works too.',
     },
     photo: {
       title: 'Have it on paper?',
@@ -36,7 +36,6 @@ export const imports = {
     transcribing: 'Listening',
     extracting: 'Organizing',
     done: 'Done',
-    failed: 'Failed',
   },
   recipeDeleted: 'Recipe deleted',
   progressTitle: 'Importing',
@@ -55,7 +54,7 @@ export const imports = {
     extracting: 'Counting the calories too',
   },
   stageComplete: '{{stage}}, complete',
-  continueLater: 'Continue in the background',
+  continueLater: 'Run in the background',
   offlineProgress: 'You’re offline. The import continues on our side.',
   failures: {
     no_recipe: {
@@ -64,7 +63,7 @@ export const imports = {
     },
     timeout: {
       title: 'That took too long',
-      message: 'The source didn’t answer within two minutes.',
+      message: 'We couldn’t finish within two minutes.',
     },
     source_private: {
       title: 'This post is private',
@@ -76,7 +75,7 @@ export const imports = {
     },
     source_blocked: {
       title: 'The site blocked our request',
-      message: 'Copy the recipe’s text and paste it here instead.',
+      message: 'Paste the recipe’s text instead.',
     },
     source_unreachable: {
       title: 'Couldn’t reach the source',
@@ -97,18 +96,22 @@ export const imports = {
     },
   },
   photoTip: 'Fill the frame with the recipe, flat and in good light.',
+  anotherPhoto: 'Use another photo',
   draftIngredients_one:
     'We found {{count}} ingredient, and filled it in for you.',
   draftIngredients_other:
     'We found {{count}} ingredients, and filled them in for you.',
   draftSteps_one: 'We found {{count}} step, and filled it in for you.',
   draftSteps_other: 'We found {{count}} steps, and filled them in for you.',
-  attemptsUsed_one: 'You’ve used all {{count}} attempt.',
-  attemptsUsed_other: 'You’ve used all {{count}} attempts.',
+  attemptsUsed_one:
+    'You’ve used the only attempt. Paste the text or enter it manually.',
+  attemptsUsed_other:
+    'You’ve used all {{count}} attempts. Paste the text or enter it manually.',
   pasteText: 'Paste the text',
-  pasteTextInstead: 'Paste the recipe’s text instead',
+  pasteTextInstead: 'Paste its text instead',
   pasteTextHint:
     'Copy the caption, comment or post that has the ingredients and steps.',
+  textClipboardEmpty: 'Copy the recipe’s text first.',
   recipeText: 'Recipe text',
   textExample:
     'For example:\n\nIngredients\n2 eggs\n1 tbsp soy sauce\n\nSteps\n1. Beat the eggs…',

@@ -4,7 +4,7 @@ export const profile = {
   displayNameRequired: 'Enter a name.',
   statistics: {
     recipes: 'Recipes',
-    entries: 'Dishes cooked',
+    entries: 'Cooked',
     likes: 'Liked',
   },
   retailer: 'Preferred retailer',
@@ -47,9 +47,9 @@ export const profile = {
     send: 'Send feedback',
     prompt: 'What would make Sokuri better?',
     categories: {
-      idea: 'An idea',
-      import: 'An import went wrong',
-      bug: 'Something is broken',
+      idea: 'Idea',
+      import: 'Import problem',
+      bug: 'App problem',
       other: 'Other',
     },
     text: 'Your feedback',
@@ -62,7 +62,7 @@ export const profile = {
   },
   permissions: {
     title: 'Permissions',
-    introduction: 'All of these are optional. Sokuri works without them.',
+    introduction: 'Sokuri also works without these.',
     allow: 'Allow {{name}}',
     camera: {
       title: 'Camera',
@@ -113,7 +113,7 @@ export const profile = {
     },
   },
   credits: {
-    title: 'Data credits and licenses',
+    title: 'Credits and licenses',
     rda: {
       title: 'Korean food composition',
       body: 'Source: Rural Development Administration (농촌진흥청), National Standard Food Composition Database 10.4. Korea Open Government License, Type 1.',

@@ -10,7 +10,7 @@ export const auth: Korean<typeof source> = {
   noPassword: '비밀번호 없이 6자리 코드로 로그인해요',
   continueWith: '{{provider}} 계정으로 계속하기',
   codeTitle: '메일함을 확인해 주세요',
-  codeSent: '{{email}} 주소로 6자리 코드를 보냈어요. 10분 안에 입력해 주세요.',
+  codeSent: '아래 주소로 6자리 코드를 보냈어요.\n10분 안에 입력해 주세요.',
   code: '인증 코드',
   paste: '붙여넣기',
   nothingToPaste: '메일에서 6자리 코드를 먼저 복사해 주세요.',

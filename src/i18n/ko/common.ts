@@ -25,7 +25,7 @@ export const common: Korean<typeof source> = {
   discardTitle: '저장하지 않고 나갈까요?',
   discardMessage: '입력한 내용이 사라져요.',
   keepEditing: '계속 쓰기',
-  offline: '오프라인이에요. 바꾼 내용은 연결되면 동기화돼요.',
+  offline: '오프라인이에요. 연결되면 동기화돼요.',
   syncFailed: '서버에 연결할 수 없어요. 바꾼 내용은 이 휴대폰에 보관돼요.',
   loadFailedTitle: '불러오지 못했어요',
   crashTitle: '문제가 생겼어요',

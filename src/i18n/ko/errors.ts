@@ -2,7 +2,7 @@ import type { errors as source } from '../en/errors';
 import type { Korean } from '../types';
 
 export const errors: Korean<typeof source> = {
-  unreachable: '연결할 수 없어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
+  unreachable: '인터넷 연결을 확인하고 다시 시도해 주세요.',
   storage:
     '휴대폰에 저장하지 못했어요. 저장 공간을 확인하고 다시 시도해 주세요.',
   openLink: '링크를 열지 못했어요.',

@@ -20,7 +20,7 @@ export const imports: Korean<typeof source> = {
     },
     copy: {
       title: '링크를 복사해서 담기',
-      body: '‘공유’에서 ‘링크 복사’를 누른 뒤 위에 붙여넣어 주세요.',
+      body: '‘공유’에서 ‘링크 복사’를 누른 뒤 위에 붙여넣어 주세요. 레시피 글도 괜찮아요.',
     },
     photo: {
       title: '사진으로 담기',
@@ -39,7 +39,6 @@ export const imports: Korean<typeof source> = {
     transcribing: '영상 듣는 중',
     extracting: '재료 정리 중',
     done: '완성',
-    failed: '실패',
   },
   recipeDeleted: '삭제한 레시피',
   progressTitle: '레시피 담는 중',
@@ -62,7 +61,7 @@ export const imports: Korean<typeof source> = {
   offlineProgress: '오프라인이어도 가져오기는 계속돼요.',
   failures: {
     no_recipe: {
-      title: '여기서는 레시피를 찾지 못했어요',
+      title: '레시피를 찾지 못했어요',
       message: '댓글이나 다른 곳에 레시피가 있다면 글을 붙여넣어 주세요.',
     },
     timeout: {
@@ -79,7 +78,7 @@ export const imports: Korean<typeof source> = {
     },
     source_blocked: {
       title: '사이트에서 접근을 막았어요',
-      message: '레시피 글을 복사해서 붙여넣으면 똑같이 정리해 드려요.',
+      message: '레시피 글을 붙여넣으면 정리해 드려요.',
     },
     source_unreachable: {
       title: '원본에 연결하지 못했어요',
@@ -100,13 +99,16 @@ export const imports: Korean<typeof source> = {
     },
   },
   photoTip: '밝은 곳에서 레시피가 화면에 가득 차게 찍어 주세요.',
+  anotherPhoto: '다른 사진으로 담기',
   draftIngredients_other:
     '찾은 재료 {{count}}개는 직접 입력할 때 미리 채워 둘게요.',
   draftSteps_other: '찾은 순서 {{count}}개는 직접 입력할 때 미리 채워 둘게요.',
-  attemptsUsed_other: '{{count}}번 모두 시도했어요.',
+  attemptsUsed_other:
+    '{{count}}번 모두 시도했어요. 글을 붙여넣거나 직접 입력해 주세요.',
   pasteText: '글 붙여넣기',
-  pasteTextInstead: '레시피 글을 대신 붙여넣기',
-  pasteTextHint: '재료와 만드는 법이 적힌 설명, 댓글, 본문을 복사해 주세요.',
+  pasteTextInstead: '레시피 글로 담기',
+  pasteTextHint: '재료와 만드는 법이 적힌 글을 복사해 주세요.',
+  textClipboardEmpty: '레시피 글을 먼저 복사해 주세요.',
   recipeText: '레시피 글',
   textExample:
     '예시\n\n재료\n달걀 2개\n간장 1큰술\n\n만드는 법\n1. 달걀을 풀어요…',

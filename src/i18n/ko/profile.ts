@@ -63,7 +63,7 @@ export const profile: Korean<typeof source> = {
   permissions: {
     title: '접근 권한',
     introduction:
-      '모두 선택 권한이에요. 허용하지 않아도 소쿠리를 쓸 수 있어요.',
+      '모두 선택 권한이에요.\n허용하지 않아도 소쿠리를 쓸 수 있어요.',
     allow: '{{name}} 허용하기',
     camera: {
       title: '카메라',
@@ -79,7 +79,7 @@ export const profile: Korean<typeof source> = {
       purpose: '식사 알림, 요리 타이머, 레시피 추천에 써요.',
     },
     status: {
-      undetermined: '아직 묻지 않음',
+      undetermined: '요청 전',
       granted: '허용됨',
       limited: '일부 허용',
       denied: '허용 안 함',

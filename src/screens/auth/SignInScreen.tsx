@@ -75,12 +75,20 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
           </Text>
         </View>
         <SocialSignIn />
+        <Button
+          variant="text"
+          size="small"
+          label={t('profile.privacy.title')}
+          onPress={() => navigation.navigate('Privacy')}
+          style={styles.privacy}
+        />
       </ScrollBody>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { gap: spacing.xxl, paddingTop: spacing.gutter },
+  body: { gap: spacing.xl, paddingTop: spacing.gutter },
+  privacy: { alignSelf: 'center', marginTop: 'auto' },
   group: { gap: spacing.md },
 });

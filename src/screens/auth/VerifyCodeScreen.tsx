@@ -8,6 +8,7 @@ import { FieldError } from '../../components/forms/FieldError';
 import { StackHeader } from '../../components/layout/Header';
 import { layoutStyles } from '../../components/layout/layoutStyles';
 import { Footer, Screen, ScrollBody } from '../../components/layout/Screen';
+import { useWindowClass } from '../../components/layout/useWindowClass';
 import { Illustration } from '../../components/ui/Illustration';
 import { Text } from '../../components/ui/Text';
 import { useDevice } from '../../device/DeviceServices';
@@ -30,6 +31,7 @@ export function VerifyCodeScreen({ route }: AuthScreenProps<'VerifyCode'>) {
   const { email } = route.params;
   const { t } = useTranslation();
   const { clipboard } = useDevice();
+  const { isShort } = useWindowClass();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const sendCode = useSendCode();
@@ -79,12 +81,13 @@ export function VerifyCodeScreen({ route }: AuthScreenProps<'VerifyCode'>) {
     <Screen>
       <StackHeader />
       <ScrollBody>
-        <Illustration name="envelope" size={64} />
+        {!isShort && <Illustration name="envelope" size={64} />}
         <View style={styles.introduction}>
           <Text role="heading" variant="title">
             {t('auth.codeTitle')}
           </Text>
-          <Text color="textSecondary">{t('auth.codeSent', { email })}</Text>
+          <Text color="textSecondary">{t('auth.codeSent')}</Text>
+          <Text variant="bodyStrong">{email}</Text>
         </View>
         <CodeInput
           value={code}

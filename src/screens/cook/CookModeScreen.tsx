@@ -120,7 +120,6 @@ function CookMode({ recipe, servings }: { recipe: Recipe; servings: number }) {
           />
         ) : (
           <Button
-            icon="check"
             label={t('recipes.cookedThis')}
             onPress={() =>
               navigation.replace('DiaryEntry', { recipeId: recipe.id })

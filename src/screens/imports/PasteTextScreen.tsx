@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import React from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { object } from 'yup';
 
 import { Button } from '../../components/forms/Button';
@@ -17,6 +18,7 @@ import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useStartImport } from '../../hooks/useImportQueue';
 import { useImportJobs } from '../../hooks/useImports';
 import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
+import { useToast } from '../../hooks/useToast';
 import type { MainScreenProps } from '../../navigation/types';
 import { limits } from '../../services/limits';
 import { createTextSchema } from '../../utils/textSchema';
@@ -27,6 +29,7 @@ export function PasteTextScreen({
 }: MainScreenProps<'PasteText'>) {
   const { t } = useTranslation();
   const { clipboard } = useDevice();
+  const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const startImport = useStartImport();
   const failedJobId = route.params?.failedJobId;
@@ -37,17 +40,18 @@ export function PasteTextScreen({
       .required(t('imports.textRequired')),
   });
   const { control, formState, getValues, handleSubmit, setValue } = useForm({
-    defaultValues: { text: '' },
+    defaultValues: { text: route.params?.text ?? '' },
     resolver: yupResolver(schema),
   });
   const { allowLeaving, dialogProps } = useLeaveConfirmation(formState.isDirty);
 
   async function appendClipboardText(): Promise<void> {
-    const texts = [
-      getValues('text'),
-      await clipboard.readText().catch(() => ''),
-    ];
-    setValue('text', texts.filter(Boolean).join('\n'), {
+    const text = await clipboard.readText().catch(() => '');
+    if (text.trim() === '') {
+      showToast({ message: t('imports.textClipboardEmpty') });
+      return;
+    }
+    setValue('text', [getValues('text'), text].filter(Boolean).join('\n'), {
       shouldDirty: true,
       shouldValidate: true,
     });
@@ -72,9 +76,22 @@ export function PasteTextScreen({
       <StackHeader leading="close" title={t('imports.pasteText')} />
       <ScrollBody>
         <Text color="textSecondary">{t('imports.pasteTextHint')}</Text>
-        {failedJob?.sourceUrl && (
-          <SourceLink platform={failedJob.platform} url={failedJob.sourceUrl} />
-        )}
+        <View style={[layoutStyles.wrappingRow, layoutStyles.stack]}>
+          <Button
+            variant="tonal"
+            size="small"
+            icon="content-paste"
+            label={t('imports.paste')}
+            onPress={appendClipboardText}
+            style={layoutStyles.sharedButton}
+          />
+          {failedJob?.sourceUrl && (
+            <SourceLink
+              platform={failedJob.platform}
+              url={failedJob.sourceUrl}
+            />
+          )}
+        </View>
         <FormTextField
           control={control}
           name="text"
@@ -86,13 +103,6 @@ export function PasteTextScreen({
           error={
             startImport.error ? getErrorMessage(startImport.error) : undefined
           }
-        />
-        <Button
-          variant="secondary"
-          size="small"
-          icon="content-paste"
-          label={t('imports.paste')}
-          onPress={appendClipboardText}
         />
       </ScrollBody>
       <Footer>

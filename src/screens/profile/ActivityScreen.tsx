@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LikedPostList } from '../../components/feed/LikedPostList';
+import { SyncBanner } from '../../components/feedback/SyncBanner';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { ImportHistory } from '../../components/imports/ImportHistory';
 import { StackHeader } from '../../components/layout/Header';
@@ -39,6 +40,7 @@ export function ActivityScreen() {
           onChange={setTab}
         />
       </View>
+      <SyncBanner entity="diary-entries" />
       <Content />
     </Screen>
   );

@@ -21,7 +21,6 @@ export function ProfileScreen({ navigation }: MainScreenProps<'Profile'>) {
           <ListRow
             icon="history"
             label={t('profile.activity.title')}
-
             onPress={() => navigation.navigate('Activity')}
           />
         </Card>

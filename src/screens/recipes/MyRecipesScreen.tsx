@@ -98,7 +98,8 @@ export function MyRecipesScreen({
         <View style={[layoutStyles.gutter, layoutStyles.stack]}>
           <SearchField
             label={t('recipes.search')}
-            autoFocus={shouldFocusSearch}
+            placeholder={t('recipes.searchPlaceholder')}
+            autoFocus={shouldFocusSearch && recipes.length > 0}
             value={query}
             onChangeText={setQuery}
           />
@@ -113,16 +114,18 @@ export function MyRecipesScreen({
             />
           )}
         </View>
-        <ChipRow>
-          {RECIPE_SORT_ORDERS.map(order => (
-            <Chip
-              key={order}
-              label={t(`recipes.sort.${order}`)}
-              isSelected={order === sortOrder}
-              onPress={() => setSortOrder(order)}
-            />
-          ))}
-        </ChipRow>
+        {recipes.length > 0 && (
+          <ChipRow>
+            {RECIPE_SORT_ORDERS.map(order => (
+              <Chip
+                key={order}
+                label={t(`recipes.sort.${order}`)}
+                isSelected={order === sortOrder}
+                onPress={() => setSortOrder(order)}
+              />
+            ))}
+          </ChipRow>
+        )}
       </View>
       <CardList
         key={sortOrder}

@@ -8,6 +8,7 @@ import { Button } from '../../components/forms/Button';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { layoutStyles } from '../../components/layout/layoutStyles';
 import { Footer, Screen } from '../../components/layout/Screen';
+import { useWindowClass } from '../../components/layout/useWindowClass';
 import { AddToPlanButton } from '../../components/plan/AddToPlanButton';
 import { HeroLayout } from '../../components/recipe/HeroLayout';
 import { IngredientList } from '../../components/recipe/IngredientList';
@@ -42,6 +43,7 @@ export function RecipeDetailScreen({ route }: MainScreenProps<'RecipeDetail'>) {
 function RecipeDetail({ recipe }: { recipe: Recipe }) {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
+  const { isNarrow } = useWindowClass();
   const [tab, setTab] = useState<Tab>('ingredients');
   const [choice, setChoice] = useState<{
     servings: number;
@@ -109,7 +111,7 @@ function RecipeDetail({ recipe }: { recipe: Recipe }) {
               icon="play"
               label={t('recipes.startCooking')}
               onPress={() => navigation.navigate('CookMode', selection)}
-              style={styles.cookButton}
+              style={[styles.cookButton, isNarrow && layoutStyles.sharedButton]}
             />
           </View>
         )}

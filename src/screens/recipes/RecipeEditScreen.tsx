@@ -2,8 +2,10 @@ import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Banner } from '../../components/feedback/Banner';
 import { StackHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
+import { useWindowClass } from '../../components/layout/useWindowClass';
 import { RecipeForm } from '../../components/recipe/RecipeForm';
 import { SourceLink } from '../../components/recipe/SourceLink';
 import { useDismissImport } from '../../hooks/useImports';
@@ -19,6 +21,7 @@ export function RecipeEditScreen({
 }: MainScreenProps<'RecipeEdit'>) {
   const { recipeId, failedJob, shouldFocusReview } = route.params ?? {};
   const { t } = useTranslation();
+  const { isNarrow } = useWindowClass();
   const showToast = useToast();
   const { saveRecord } = useRecordActions('recipes');
   const dismissImport = useDismissImport();
@@ -62,6 +65,7 @@ export function RecipeEditScreen({
             <SourceLink
               platform={initialRecipe.platform}
               url={initialRecipe.sourceUrl}
+              isLabelHidden={isNarrow}
             />
           </View>
         )}
@@ -69,6 +73,19 @@ export function RecipeEditScreen({
       <RecipeForm
         initialContent={initialRecipe}
         shouldFocusReview={shouldFocusReview}
+        notice={
+          !recipeId &&
+          !failedJob && (
+            <Banner
+              icon="text-box-outline"
+              message={t('recipes.edit.pasteTextHint')}
+              action={{
+                label: t('imports.paste'),
+                onPress: () => navigation.replace('PasteText'),
+              }}
+            />
+          )
+        }
         onSave={saveContent}
         onSaved={leaveEditor}
       />
