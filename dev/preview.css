@@ -45,3 +45,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* A multiline field grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -4,6 +4,7 @@ import {
   LINK_WITHOUT_STEPS,
   SAMPLE_LINKS,
 } from './support/samples';
+import { createTextPhoto } from './support/textPhoto';
 
 const RECIPE_TEXT = [
   '달걀 볶음밥',
@@ -130,6 +131,36 @@ test('an import made offline waits across a restart', async ({
   await expect(phone.getByText('Done')).toBeVisible({ timeout: 60_000 });
 });
 
+test('an import whose response is lost in a restart creates one job', async ({
+  account,
+  openPhone,
+}) => {
+  const phone = await openPhone(account);
+  // The server handles the request, and the app never receives the response.
+  await phone.page.route('**/api/imports', async route => {
+    if (route.request().method() !== 'POST') {
+      return route.fallback();
+    }
+    await route.fetch();
+  });
+  await phone.pressButton('Write one');
+  await phone.pressButton('Paste');
+  await phone.fillField('Recipe text', RECIPE_TEXT);
+  await phone.pressButton('Make it a recipe');
+  await expect.poll(() => account.getRecords('recipes')).toHaveLength(1);
+  await phone.page.unroute('**/api/imports');
+  const repeatedResponse = phone.page.waitForResponse(
+    response =>
+      response.url().endsWith('/api/imports') &&
+      response.request().method() === 'POST',
+  );
+
+  await phone.restart();
+
+  await repeatedResponse;
+  expect((await account.callApi('GET', '/imports')).results).toHaveLength(1);
+});
+
 test('a link shared on a cold start while signed out is imported after sign-in', async ({
   openPhone,
 }) => {
@@ -144,24 +175,12 @@ test('a link shared on a cold start while signed out is imported after sign-in',
 
 test('a photo of a recipe becomes a recipe', async ({ account, openPhone }) => {
   const phone = await openPhone(account);
-  const card = await phone.page.context().newPage();
-  await card.setViewportSize({ width: 900, height: 900 });
-  await card.goto('/');
-  await card.evaluate(async text => {
-    document.body.innerText = text;
-    document.body.style.cssText =
-      'padding: 60px; font: 500 48px/1.8 Pretendard';
-    await document.fonts.load('500 48px Pretendard', text);
-  }, RECIPE_TEXT);
-  const buffer = await card.screenshot();
-  await card.close();
+  const photo = await createTextPhoto(phone, RECIPE_TEXT);
 
   await phone.pressButton('From photo');
   const chooser = phone.page.waitForEvent('filechooser');
   await phone.pressButton('Choose from library');
-  await (
-    await chooser
-  ).setFiles({ name: 'card.png', mimeType: 'image/png', buffer });
+  await (await chooser).setFiles(photo);
 
   await expectRecipeDetail(phone);
 });

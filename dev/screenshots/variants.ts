@@ -11,11 +11,10 @@ export const VARIANTS = (process.env.SCREENSHOT_VARIANTS ?? DEFAULT_NAMES)
       colorScheme,
       viewport: { width: Number(width), height: HEIGHT_BY_WIDTH[width] },
       // An approximation of the phone's text size, which ignores `maxFontSizeMultiplier`. Icons are aria-hidden.
-      // A multiline field grows with its text, as on a phone.
       style: `
         [dir="auto"]:not([aria-hidden], input, textarea) { zoom: ${textPercent}%; }
         input, textarea { font-size: calc(16px * ${textPercent} / 100) !important; }
-        textarea { line-height: 1.5 !important; field-sizing: content; }
+        textarea { line-height: 1.5 !important; }
       `,
     };
   });

@@ -61,6 +61,7 @@ export function usePullState(entity: Entity) {
     isPulling: query.isFetching,
     hasFailed: query.isError,
     hasFirstPullFailed: hasNothing && query.isError,
+    error: query.error,
     pullChanges: query.refetch,
   };
 }

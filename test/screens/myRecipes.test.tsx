@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildFridgeItem, buildIngredient, buildRecipe } from '../factories';
-import { fillField, pressButton, renderApp, user } from '../renderApp';
+import { FakeServer } from '../fakes/FakeServer';
+import {
+  advanceTime,
+  fillField,
+  pressButton,
+  renderApp,
+  user,
+} from '../renderApp';
 
 const recipes = [
   buildRecipe({
@@ -72,4 +79,14 @@ test('a card shows how much of its recipe is at hand', async () => {
   await openMyRecipes([buildFridgeItem({ name: 'potato' })]);
 
   expect(screen.getByText('1 of 2 at hand')).toBeOnTheScreen();
+});
+
+test('a server error in the first pull is not reported as a connection problem', async () => {
+  const server = new FakeServer();
+  server.mock.onGet(/^\/sync\//).reply(500, { code: 'server_error' });
+
+  await renderApp({ server });
+  await advanceTime(10_000);
+
+  expect(screen.getByText(/^Something went wrong/)).toBeOnTheScreen();
 });

@@ -28,6 +28,16 @@ test('shows a Korean unit in English', async () => {
   expect(screen.getByText('2 tbsp')).toBeOnTheScreen();
 });
 
+test('a recipe from a photo opens that photo', async () => {
+  await openRecipe(
+    buildRecipe({ platform: 'photo', sourceUrl: null, thumbnailKey: 'key' }),
+  );
+
+  await pressButton('View the photo');
+
+  expect(screen.getByText('Original photo')).toBeOnTheScreen();
+});
+
 test('scales the total calories and keeps those of a serving', async () => {
   await openRecipe(buildRecipe({ servings: 3, kcalTotal: 900 }));
   await pressButton('More servings');

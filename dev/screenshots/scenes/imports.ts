@@ -1,4 +1,16 @@
 import { SAMPLE_LINKS } from '../../../e2e/support/samples';
+import { createTextPhoto } from '../../../e2e/support/textPhoto';
+
+const RECIPE_TEXT = [
+  '감자조림',
+  '재료',
+  '감자 3개',
+  '간장 3큰술',
+  '물엿 2큰술',
+  '만드는 법',
+  '1. 감자를 깍둑 썰어요.',
+  '2. 간장과 물엿을 넣고 15분 졸여요.',
+].join('\n');
 
 const JOB_TITLE_BY_STATE = {
   queued: '소고기 미역국',
@@ -74,6 +86,35 @@ export const importScenes = [
       await app.waitForText(app.t('errors.source_unsupported'));
       await app.waitForText(app.t('imports.status.done'));
       await app.capture('refused');
+    },
+  },
+  {
+    name: 'paper',
+    condition: 'empty',
+    async run(app) {
+      await app.phone.page
+        .context()
+        .grantPermissions(['clipboard-read', 'clipboard-write']);
+      await app.phone.page.evaluate(
+        text => navigator.clipboard.writeText(text),
+        RECIPE_TEXT,
+      );
+      await app.pressButton('imports.paste');
+      await app.capture('pasted-text');
+      await app.pressButton('common.close');
+
+      const photo = await createTextPhoto(app.phone, RECIPE_TEXT);
+      await app.pressButton('imports.fromPhoto');
+      const fileChooser = app.phone.page.waitForEvent('filechooser');
+      await app.pressButton('photos.chooseFromLibrary');
+      await (await fileChooser).setFiles(photo);
+      await app.waitForText(app.t('recipes.openPhoto'));
+      await app.capture('recipe');
+      await app.pressButton('recipes.openPhoto');
+      await app.capture('source');
+      await app.closeSheet();
+      await app.pressButton('common.back');
+      await app.capture('home');
     },
   },
   {

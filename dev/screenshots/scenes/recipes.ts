@@ -43,8 +43,6 @@ export const recipeScenes = [
       await app.capture('servings');
       await app.pressTab('recipes.tabs.nutrition');
       await app.capture('nutrition');
-      await app.pressTab('recipes.tabs.reviews');
-      await app.capture('reviews');
     },
   },
   {
@@ -56,6 +54,11 @@ export const recipeScenes = [
       await app.pressButton('common.back');
       await app.fillField('recipes.search', '마카롱');
       await app.capture('no-match');
+      await app.fillField('recipes.search', '주먹밥');
+      await app.phone.pressButton(/주먹밥/);
+      await app.pressTab('recipes.tabs.reviews');
+      await app.waitForText(app.t('feed.reviews.emptyTitle'));
+      await app.capture('no-reviews');
     },
   },
   {
@@ -90,6 +93,7 @@ export const recipeScenes = [
       await openRecipe(app, '닭볶음탕');
       await app.capture('long-title');
       await app.pressButton('common.review');
+      await app.scrollToText(app.t('recipes.edit.confirmAmount'));
       await app.capture('review');
       await app.fillField('recipes.edit.title', '닭볶음탕');
       await app.pressButton('common.close');

@@ -15,6 +15,9 @@ import { IngredientList } from '../recipe/IngredientList';
 import { Text } from '../ui/Text';
 import { TimerCard } from './TimerCard';
 
+/** A longer list, or any list on a short window, would push the timers out of view. */
+const MAX_INGREDIENTS_ABOVE_TIMERS = 4;
+
 interface CookStepProps {
   recipe: Recipe;
   servings: number;
@@ -58,6 +61,8 @@ export function CookStep({
     timer => !presets.some(({ id }) => id === timer.id),
   );
 
+  const areTimersFirst =
+    isShort || ingredients.length > MAX_INGREDIENTS_ABOVE_TIMERS;
   const ingredientList = ingredients.length > 0 && (
     <IngredientList
       ingredients={ingredients}
@@ -85,8 +90,7 @@ export function CookStep({
           ),
         )}
       </Text>
-      {/* On a short window, a list of ingredients would push the timers out of view. */}
-      {!isShort && ingredientList}
+      {!areTimersFirst && ingredientList}
       {[...presets, ...detachedTimers].map(preset => (
         <TimerCard
           key={preset.id}
@@ -100,7 +104,7 @@ export function CookStep({
           <ExactAlarmBanner />
         </>
       )}
-      {isShort && ingredientList}
+      {areTimersFirst && ingredientList}
     </ScrollBody>
   );
 }

@@ -16,10 +16,10 @@ export function PullPlaceholder({
   skeleton,
   children,
 }: PropsWithChildren<PullPlaceholderProps>) {
-  const { isFirstPull, hasFirstPullFailed } = usePullState(entity);
+  const { isFirstPull, hasFirstPullFailed, error } = usePullState(entity);
   const retrySync = useRetrySync(entity);
   if (hasFirstPullFailed) {
-    return <ErrorState error={null} onRetry={retrySync} />;
+    return <ErrorState error={error} onRetry={retrySync} />;
   }
   return isFirstPull ? skeleton : children;
 }

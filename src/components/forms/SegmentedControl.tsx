@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { useRef, type ComponentRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { createStyles, radius, shadows, sizes, spacing } from '../../theme';
@@ -19,16 +19,27 @@ export function SegmentedControl<Value extends string>({
   variant = 'filled',
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  function selectOption(option: Value, index: number): void {
+    onChange(option);
+    if (index < options.length / 2) {
+      scrollView.current?.scrollTo({ x: 0, animated: false });
+    } else {
+      scrollView.current?.scrollToEnd({ animated: false });
+    }
+  }
+
   const tabList = (
     <View role="tablist" style={[styles.row, styles[`${variant}Row`]]}>
-      {options.map(option => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
           <Touchable
             key={option.value}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
+            onPress={() => selectOption(option.value, index)}
             style={styles.target}>
             <View
               style={[
@@ -53,6 +64,7 @@ export function SegmentedControl<Value extends string>({
   // Underline tabs scroll where large text makes them wider than the screen.
   return variant === 'underline' ? (
     <ScrollView
+      ref={scrollView}
       horizontal
       showsHorizontalScrollIndicator={false}
       alwaysBounceHorizontal={false}

@@ -1,9 +1,9 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ImportJob } from '../../services/types';
-import { radius, spacing } from '../../theme';
+import { createStyles, radius, spacing } from '../../theme';
 import { getSourceName } from '../../utils/recipeSource';
 import { layoutStyles } from '../layout/layoutStyles';
 import { useWindowClass } from '../layout/useWindowClass';
@@ -14,6 +14,7 @@ import { Text } from '../ui/Text';
 
 /** The picture, title and source of what is being imported. */
 export function ImportPreview({ job }: { job: ImportJob }) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const hasFailed = job.status === 'failed';
   const { isShort } = useWindowClass();
@@ -52,7 +53,7 @@ export function ImportPreview({ job }: { job: ImportJob }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   preview: {
     alignItems: 'center',
     gap: spacing.xs,
@@ -63,6 +64,8 @@ const styles = StyleSheet.create({
     height: 208,
     marginBottom: spacing.md,
     borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.outline,
   },
   smallCover: { width: 104, height: 104 },
-});
+}));

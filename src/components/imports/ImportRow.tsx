@@ -1,9 +1,15 @@
 import React, { type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { LocalPhoto } from '../../services/mediaService';
-import { radius, sizes, spacing, type ColorName } from '../../theme';
+import {
+  createStyles,
+  radius,
+  sizes,
+  spacing,
+  type ColorName,
+} from '../../theme';
 import { IconButton } from '../forms/IconButton';
 import { Card } from '../layout/Card';
 import { layoutStyles } from '../layout/layoutStyles';
@@ -32,6 +38,7 @@ export function ImportRow({
   onRemove,
   children,
 }: PropsWithChildren<ImportRowProps>) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const Content = onPress ? Touchable : View;
   return (
@@ -74,7 +81,7 @@ export function ImportRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   card: { flexDirection: 'row', alignItems: 'center' },
   content: {
     flex: 1,
@@ -88,6 +95,8 @@ const styles = StyleSheet.create({
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     borderRadius: radius.tile,
+    borderWidth: 1,
+    borderColor: colors.outline,
   },
   details: { flex: 1, gap: 6 },
-});
+}));

@@ -19,7 +19,10 @@ export function ImportStages({ job }: { job: ImportJob }) {
     <Card role="list" style={styles.card}>
       {getImportStages(job).map(stage => {
         const state = getStageState(job, stage);
-        const label = t(`imports.stages.${stage}`);
+        const label =
+          stage === 'fetching' && job.platform === 'photo'
+            ? t('imports.readingPhoto')
+            : t(`imports.stages.${stage}`);
         return (
           <View
             key={stage}

@@ -63,8 +63,11 @@ export function HeroLayout({
             height: insets.top + sizes.header + revealHeight + radius.sheet,
             paddingTop: insets.top,
           },
-        ]}
-      />
+        ]}>
+        {recipe.thumbnailKey && (
+          <View style={[StyleSheet.absoluteFill, styles.tint]} />
+        )}
+      </Cover>
       <View
         style={[
           styles.header,
@@ -120,6 +123,8 @@ export function HeroLayout({
 
 const useStyles = createStyles(({ colors }) => ({
   hero: { position: 'absolute', top: 0, left: 0, right: 0 },
+  // Sets a photo of white paper apart from the content and the buttons.
+  tint: { backgroundColor: colors.scrim, opacity: 0.2 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

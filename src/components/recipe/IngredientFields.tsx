@@ -120,6 +120,7 @@ function IngredientRow({
     isLabelHidden: true,
     isErrorHidden: true,
     isDense: true,
+    maxFontSizeMultiplier: 1.2,
     autoCapitalize: 'none' as const,
     enterKeyHint: 'next' as const,
     submitBehavior: 'submit' as const,
@@ -180,5 +181,5 @@ const styles = StyleSheet.create({
   },
   name: { flex: 1 },
   amount: { width: '20%' },
-  unit: { width: '22%' },
+  unit: { width: '23%' },
 });

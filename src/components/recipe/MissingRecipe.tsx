@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { usePullState } from '../../hooks/useRecords';
 import { useMainNavigation } from '../../navigation/types';
+import { radius } from '../../theme';
 import { EmptyState } from '../feedback/EmptyState';
 import { ErrorState } from '../feedback/ErrorState';
-import { Skeleton } from '../feedback/Skeleton';
+import { Skeleton, SkeletonBlock } from '../feedback/Skeleton';
 import { StackHeader } from '../layout/Header';
 import { Screen, ScrollBody } from '../layout/Screen';
 
@@ -13,14 +14,21 @@ import { Screen, ScrollBody } from '../layout/Screen';
 export function MissingRecipe() {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
-  const { isPulling, hasFailed, pullChanges } = usePullState('recipes');
+  const { isPulling, hasFailed, error, pullChanges } = usePullState('recipes');
   return (
     <Screen>
       <StackHeader />
       <ScrollBody>
-        {isPulling && <Skeleton count={6} />}
+        {isPulling && (
+          <>
+            <SkeletonBlock height={160} borderRadius={radius.card} />
+            <SkeletonBlock height={28} width="60%" />
+            <SkeletonBlock height={14} width="40%" />
+            <Skeleton count={5} />
+          </>
+        )}
         {!isPulling && hasFailed && (
-          <ErrorState error={null} onRetry={pullChanges} />
+          <ErrorState error={error} onRetry={pullChanges} />
         )}
         {!isPulling && !hasFailed && (
           <EmptyState

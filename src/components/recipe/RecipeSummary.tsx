@@ -8,11 +8,12 @@ import { sizes, spacing } from '../../theme';
 import { getSourceName } from '../../utils/recipeSource';
 import { FactList } from '../ui/FactList';
 import { SourceLink } from './SourceLink';
+import { SourcePhoto } from './SourcePhoto';
 
 interface RecipeSummaryProps {
   recipe: Pick<
     Recipe,
-    'id' | 'platform' | 'sourceUrl' | 'kcalTotal' | 'servings'
+    'id' | 'platform' | 'sourceUrl' | 'thumbnailKey' | 'kcalTotal' | 'servings'
   >;
   cookedCount?: number;
 }
@@ -21,14 +22,16 @@ interface RecipeSummaryProps {
 export function RecipeSummary({ recipe, cookedCount = 0 }: RecipeSummaryProps) {
   const { t } = useTranslation();
   const { sourceUrl } = recipe;
+  const photoKey = recipe.platform === 'photo' && recipe.thumbnailKey;
   const facts = [
-    !sourceUrl && t(`recipes.sources.${getSourceName(recipe)}`),
+    !sourceUrl && !photoKey && t(`recipes.sources.${getSourceName(recipe)}`),
     useKcalLabel(recipe),
     cookedCount > 0 && t('recipes.cookedCount', { count: cookedCount }),
   ];
   return (
     <View style={styles.summary}>
       {sourceUrl && <SourceLink platform={recipe.platform} url={sourceUrl} />}
+      {photoKey && <SourcePhoto mediaKey={photoKey} />}
       <FactList facts={facts} />
     </View>
   );

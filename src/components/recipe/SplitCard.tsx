@@ -1,8 +1,8 @@
 import React, { type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Recipe } from '../../services/types';
-import { spacing } from '../../theme';
+import { createStyles, spacing } from '../../theme';
 import { Skeleton, SkeletonBlock } from '../feedback/Skeleton';
 import { Card } from '../layout/Card';
 import { layoutStyles } from '../layout/layoutStyles';
@@ -28,6 +28,7 @@ export function SplitCard({
   onPress,
   children,
 }: PropsWithChildren<SplitCardProps>) {
+  const styles = useStyles();
   return (
     <Card onPress={onPress} style={styles.card}>
       <View style={styles.details}>
@@ -51,6 +52,7 @@ export function SplitCard({
 }
 
 export function SplitCardSkeleton() {
+  const styles = useStyles();
   return (
     <Skeleton count={4}>
       <Card style={styles.card}>
@@ -71,7 +73,7 @@ export function SplitCardSkeleton() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   card: { flexDirection: 'row', minHeight: MIN_HEIGHT },
   details: {
     flex: 1,
@@ -81,5 +83,9 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
   },
   titles: { gap: spacing.xs },
-  cover: { width: COVER_WIDTH },
-});
+  cover: {
+    width: COVER_WIDTH,
+    borderLeftWidth: 1,
+    borderColor: colors.outline,
+  },
+}));

@@ -4,7 +4,7 @@ export const auth = {
   email: 'E-mail address',
   emailInvalid: 'Enter an address like name@example.com.',
   sendCode: 'Send me a code',
-  noPassword: 'No password. You sign in with a 6-digit code.',
+  noPassword: 'No password, just a 6-digit code.',
   continueWith: 'Continue with {{provider}}',
   codeTitle: 'Check your e-mail',
   codeSent:

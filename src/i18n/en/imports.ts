@@ -1,6 +1,6 @@
 export const imports = {
   prompt: 'What are we cooking?',
-  sourcesHint: 'Shorts · Reels · TikTok · blogs. Always free.',
+  sourcesHint: 'Shorts · Reels · TikTok · blogs. Always\u00A0free.',
   link: 'Recipe link',
   paste: 'Paste',
   clipboardEmpty: 'Copy a link first, then tap Paste.',
@@ -47,6 +47,7 @@ export const imports = {
     extracting: 'Writing up the recipe',
     done: 'Ready to cook',
   },
+  readingPhoto: 'Reading the photo',
   stageHints: {
     queued: 'Starting in a moment',
     fetching: 'Looking for the recipe',
@@ -111,6 +112,7 @@ export const imports = {
   pasteTextInstead: 'Paste its text instead',
   pasteTextHint:
     'Copy the caption, comment or post that has the ingredients and steps.',
+  pastedTextHint: 'Check that it has the ingredients and the steps.',
   textClipboardEmpty: 'Copy the recipe’s text first.',
   recipeText: 'Recipe text',
   textExample:

@@ -32,6 +32,8 @@ export const recipes = {
   nutritionPending: 'Calories pending',
   openVideo: 'Watch the video',
   openPost: 'Read the post',
+  openPhoto: 'View the photo',
+  sourcePhoto: 'Original photo',
   cookedCount_one: 'Cooked once',
   cookedCount_other: 'Cooked {{count}} times',
   tabs: {
@@ -83,7 +85,7 @@ export const recipes = {
     'This also clears {{count}} meals from your plan. Your diary entries will stay.',
   deleted: 'Recipe deleted',
   missingTitle: 'This recipe was deleted',
-  missingMessage: 'It may have been deleted on another device.',
+  missingMessage: 'It’s no longer in your recipes.',
   edit: {
     pasteTextHint: 'Already have it as text?',
     newTitle: 'New recipe',

@@ -3,7 +3,7 @@ import type { Korean } from '../types';
 
 export const imports: Korean<typeof source> = {
   prompt: '어떤 요리를 담을까요?',
-  sourcesHint: '쇼츠 · 릴스 · 틱톡 · 블로그, 분석은 언제나 무료',
+  sourcesHint: '쇼츠 · 릴스 · 틱톡 · 블로그, 분석은\u00A0언제나\u00A0무료',
   link: '레시피 링크',
   paste: '붙여넣기',
   clipboardEmpty: '링크를 먼저 복사한 뒤 붙여넣어 주세요.',
@@ -50,6 +50,7 @@ export const imports: Korean<typeof source> = {
     extracting: '재료와 순서 정리하기',
     done: '완성',
   },
+  readingPhoto: '사진 읽기',
   stageHints: {
     queued: '곧 시작할게요',
     fetching: '레시피가 있는 곳을 찾고 있어요',
@@ -98,7 +99,7 @@ export const imports: Korean<typeof source> = {
       message: '잠시 후에 다시 시도해 주세요.',
     },
   },
-  photoTip: '밝은 곳에서 레시피가 화면에 가득 차게 찍어 주세요.',
+  photoTip: '밝은 곳에서 화면 가득 찍어 주세요.',
   anotherPhoto: '다른 사진으로 담기',
   draftIngredients_other:
     '찾은 재료 {{count}}개는 직접 입력할 때 미리 채워 둘게요.',
@@ -108,6 +109,7 @@ export const imports: Korean<typeof source> = {
   pasteText: '글 붙여넣기',
   pasteTextInstead: '레시피 글로 담기',
   pasteTextHint: '재료와 만드는 법이 적힌 글을 복사해 주세요.',
+  pastedTextHint: '재료와 만드는 법이 있는지 확인해 주세요.',
   textClipboardEmpty: '레시피 글을 먼저 복사해 주세요.',
   recipeText: '레시피 글',
   textExample:

@@ -34,6 +34,8 @@ export const recipes: Korean<typeof source> = {
   nutritionPending: '칼로리 계산 대기 중',
   openVideo: '원본 영상 보기',
   openPost: '원본 글 보기',
+  openPhoto: '원본 사진 보기',
+  sourcePhoto: '원본 사진',
   cookedCount_other: '{{count}}번 만들었어요',
   tabs: {
     ingredients: '재료 {{total}}',

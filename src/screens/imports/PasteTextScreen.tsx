@@ -32,7 +32,7 @@ export function PasteTextScreen({
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const startImport = useStartImport();
-  const failedJobId = route.params?.failedJobId;
+  const { failedJobId, text: initialText = '' } = route.params ?? {};
   const failedJob = useImportJobs().jobs?.find(job => job.id === failedJobId);
   const schema = object({
     text: createTextSchema(t, limits.CreateImportRequest.text.maxLength)
@@ -40,7 +40,7 @@ export function PasteTextScreen({
       .required(t('imports.textRequired')),
   });
   const { control, formState, getValues, handleSubmit, setValue } = useForm({
-    defaultValues: { text: route.params?.text ?? '' },
+    defaultValues: { text: initialText },
     resolver: yupResolver(schema),
   });
   const { allowLeaving, dialogProps } = useLeaveConfirmation(formState.isDirty);
@@ -75,23 +75,27 @@ export function PasteTextScreen({
     <Screen>
       <StackHeader leading="close" title={t('imports.pasteText')} />
       <ScrollBody>
-        <Text color="textSecondary">{t('imports.pasteTextHint')}</Text>
-        <View style={[layoutStyles.wrappingRow, layoutStyles.stack]}>
-          <Button
-            variant="tonal"
-            size="small"
-            icon="content-paste"
-            label={t('imports.paste')}
-            onPress={appendClipboardText}
-            style={layoutStyles.sharedButton}
-          />
-          {failedJob?.sourceUrl && (
-            <SourceLink
-              platform={failedJob.platform}
-              url={failedJob.sourceUrl}
+        <Text color="textSecondary">
+          {t(initialText ? 'imports.pastedTextHint' : 'imports.pasteTextHint')}
+        </Text>
+        {!initialText && (
+          <View style={[layoutStyles.wrappingRow, layoutStyles.stack]}>
+            <Button
+              variant="tonal"
+              size="small"
+              icon="content-paste"
+              label={t('imports.paste')}
+              onPress={appendClipboardText}
+              style={layoutStyles.sharedButton}
             />
-          )}
-        </View>
+            {failedJob?.sourceUrl && (
+              <SourceLink
+                platform={failedJob.platform}
+                url={failedJob.sourceUrl}
+              />
+            )}
+          </View>
+        )}
         <FormTextField
           control={control}
           name="text"

@@ -8,6 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { useWindowClass } from '../../components/layout/useWindowClass';
 import { RecipeForm } from '../../components/recipe/RecipeForm';
 import { SourceLink } from '../../components/recipe/SourceLink';
+import { SourcePhoto } from '../../components/recipe/SourcePhoto';
 import { useDismissImport } from '../../hooks/useImports';
 import { useRecord, useRecordActions } from '../../hooks/useRecords';
 import { useToast } from '../../hooks/useToast';
@@ -30,6 +31,7 @@ export function RecipeEditScreen({
   const [initialRecipe] = useState(
     () => storedRecipe ?? createRecipe(failedJob),
   );
+  const { platform, sourceUrl, thumbnailKey } = initialRecipe;
 
   function saveContent(content: RecipeContent): Promise<boolean> {
     const recipe = storedRecipe ?? initialRecipe;
@@ -60,15 +62,18 @@ export function RecipeEditScreen({
         title={t(
           recipeId ? 'recipes.edit.editTitle' : 'recipes.edit.newTitle',
         )}>
-        {initialRecipe.sourceUrl && (
-          <View style={styles.source}>
+        <View style={styles.source}>
+          {sourceUrl && (
             <SourceLink
-              platform={initialRecipe.platform}
-              url={initialRecipe.sourceUrl}
+              platform={platform}
+              url={sourceUrl}
               isLabelHidden={isNarrow}
             />
-          </View>
-        )}
+          )}
+          {platform === 'photo' && thumbnailKey && (
+            <SourcePhoto mediaKey={thumbnailKey} isLabelHidden={isNarrow} />
+          )}
+        </View>
       </StackHeader>
       <RecipeForm
         initialContent={initialRecipe}
