@@ -10,9 +10,7 @@ EXPECTED_INGREDIENTS = {
         "건미역 20 g, 소고기 양지 200 g, 참기름 1 큰술, 국간장 2 큰술, 참치액 1 큰술, 다진 마늘 0.5 큰술, 물 1500 ml"
     ),
     "blog_list_between_steps": "취나물 250 g, 된장 1 큰술, 들기름 1 큰술, 통깨",
-    "blog_list_in_sentences": (
-        "가지 2 개, 다진 돼지고기 100 g, 대파 약간, 간장 2 스푼, 굴소스 1 스푼, 설탕 0.5 스푼, 파기름"
-    ),
+    "blog_list_in_sentences": ("가지 2 개, 다진 돼지고기 100 g, 대파 약간, 간장 2 스푼, 굴소스 1 스푼, 설탕 0.5 스푼"),
     "blog_list_repeated_in_steps": "두부 1 모, 우유 400 ml, 땅콩버터 1 큰술, 소면 2 인분, 오이 조금, 방울토마토 2 알",
     "blog_name_and_amount_lines": "두부 1 모, 양파 0.5 개, 간장 3 큰술, 고춧가루 1 큰술, 깨 약간",
     "blog_numbered_sections": (

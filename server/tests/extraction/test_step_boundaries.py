@@ -106,3 +106,22 @@ def test_reads_english_steps_without_verbs():
     steps = ["Oven to 375°F.", "Slice the potatoes.", "Onto a tray with the oil.", "Roast 30 min."]
 
     assert extract_text("2 potatoes\n1 tbsp oil\n1 tsp salt\n\n" + "\n".join(steps)).steps == steps
+
+
+@pytest.mark.parametrize("template", ["{0}- {1}", "{0}. {0}. {1}"])
+def test_removes_number_of_step(template):
+    text = "\n".join(template.format(number, action) for number, action in enumerate(ACTIONS, 1))
+
+    assert extract_text(LIST + text).steps == ACTIONS
+
+
+def test_splits_line_at_numbers_without_punctuation():
+    steps = ["감자를 썬다. 물에 헹군다.", "양파를 볶는다.", "간장에 조린다."]
+
+    assert extract_text(f"{LIST}만들기 1 {steps[0]} 2 {steps[1]} 3 {steps[2]}").steps == steps
+
+
+def test_drops_copy_of_numbered_steps():
+    numbered = "\n".join(f"{number}. {action}" for number, action in enumerate(ACTIONS, 1))
+
+    assert extract_text(f"{LIST}{numbered}\n\n한눈에 보기\n{numbered}").steps == ACTIONS

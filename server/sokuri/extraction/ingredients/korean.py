@@ -21,6 +21,7 @@ from sokuri.extraction.ingredients.korean_entries import (
 )
 from sokuri.extraction.ingredients.korean_names import is_name, split_food_names, split_name
 from sokuri.extraction.lexicon import MAX_NAME_LENGTH, is_food
+from sokuri.extraction.morphology import is_clause
 from sokuri.extraction.normalization import has_hangul
 from sokuri.extraction.quantities import find_quantities
 
@@ -60,8 +61,14 @@ def split_entries(text: str) -> list[str]:
         entry
         for segment in split_outside_parentheses(text, SEPARATOR)
         for part in split_at_slashes(segment)
-        for entry in split_after_quantities(unwrap_parentheses(part))
+        for entry in split_after_quantities(unwrap_entry(part))
     ]
+
+
+def unwrap_entry(part: str) -> str:
+    """Parentheses hold an optional entry, or a remark, which stays a note: (고추를 넣어도 좋아요)."""
+    content = unwrap_parentheses(part)
+    return part if content == part or is_clause(content) else content
 
 
 def split_at_slashes(segment: str) -> list[str]:

@@ -3,12 +3,13 @@
 import re
 from dataclasses import replace
 
-from sokuri.extraction.ingredient import ExtractedIngredient
+from sokuri.extraction.ingredient import ExtractedIngredient, count_amounts
 from sokuri.extraction.ingredients.brackets import MASK, mask_parentheses, remove_parentheses, unwrap_parentheses
 from sokuri.extraction.ingredients.english import parse_english_list
 from sokuri.extraction.ingredients.english_quantities import parse_quantity
 from sokuri.extraction.ingredients.korean import parse_korean_list
 from sokuri.extraction.lexicon import MAX_NAME_LENGTH, find_exact_food, is_food
+from sokuri.extraction.morphology import is_clause
 from sokuri.extraction.normalization import has_hangul, remove_decoration
 from sokuri.extraction.quantities import LATIN_UNIT, NO_QUANTITY, NUMBER, find_quantities, standardize_numbers
 from sokuri.extraction.servings import SERVINGS
@@ -27,10 +28,12 @@ LABEL_WORD = build_word_pattern("headings.ingredients", "headings.groups")
 BARE_LABEL = re.compile(
     rf"\(?((?:[가-힣]{{1,6}} ?)??{LABEL_WORD}(?: ?재료)?)\)?(?: ?\([^()]{{1,20}}\))?(?: ?\| ?| )(?=[가-힣])"
 )
+# 두부 (150g): 국물을 흡수해요. The groups are the entry and the remark.
+EXPLAINED_ENTRY = re.compile(r"([^:,]{2,40}?[^\d\s]) ?(?::| [-–] |\.{2,}|…) ?([가-힣].*)")
 # 두반장 1큰술 *없으면 고추장+된장
 STARRED_REMARK = re.compile(r" \*((?:없으면|없다면|또는|대신|생략)[^()]*)$")
 # The groups are the sauce's name and its entries.
-PARENTHESIZED_SAUCE = re.compile(r"(?:^|, ?)([가-힣]{0,6} ?(?:양념장?|소스|드레싱|밑간)) ?\(([^()]+)\)$")
+PARENTHESIZED_SAUCE = re.compile(r"(?:^|, ?)([가-힣]{0,6} ?(?:양념장?|소스|드레싱|밑간)) ?\(([^()]+)\)(?=,|$)")
 MIN_SAUCE_FOOD_COUNT = 2
 # 2 tbsp gochugaru 고춧가루
 ENGLISH_START = re.compile(rf"{NUMBER} ?(?:{LATIN_UNIT})? ?[A-Za-z]{{3}}")
@@ -39,9 +42,9 @@ ENGLISH_START = re.compile(rf"{NUMBER} ?(?:{LATIN_UNIT})? ?[A-Za-z]{{3}}")
 def parse_ingredient_line(line: str, group: str = "") -> list[ExtractedIngredient]:
     """Return the ingredients of a normalized `line`. A label within the line replaces `group`."""
     text = standardize_numbers(remove_bullet(line[:MAX_LINE_LENGTH]))
-    text = expand_sauce(expand_ratio(STARRED_REMARK.sub(r" (\1)", text)))
+    text = PARENTHESIZED_SAUCE.sub(expand_sauce, expand_ratio(enclose_remark(text)))
     ingredients = []
-    for label, entries in split_labelled_parts(INNER_LABEL.sub(bracket_label, unwrap_parentheses(text))):
+    for label, entries in split_labelled_parts(INNER_LABEL.sub(bracket_label, unwrap_parentheses(text.strip()))):
         group = label or group
         is_korean = has_hangul(remove_parentheses(entries)) and not ENGLISH_START.match(entries)
         parsed = parse_korean_list(entries) if is_korean else parse_english_list(entries)
@@ -57,12 +60,19 @@ def bracket_label(match: re.Match[str]) -> str:
     return f"{match[1]} [{match[2]}] " if is_outside_parentheses and is_group_label(match[2], entries) else match[0]
 
 
-def expand_sauce(text: str) -> str:
+def enclose_remark(text: str) -> str:
+    """Put a remark after an entry in parentheses, which makes it the note."""
+    match = EXPLAINED_ENTRY.fullmatch(text)
+    if match and count_amounts(parse_korean_list(match[1])) == 1 and not SERVINGS.search(match[1]):
+        is_list = count_amounts(parse_korean_list(match[2])) > 0 and not is_clause(match[2])
+        return text if is_list else f"{match[1]} ({match[2]})"
+    return STARRED_REMARK.sub(r" (\1)", text)
+
+
+def expand_sauce(match: re.Match[str]) -> str:
     """양념(간장 1큰술, 설탕 1큰술) becomes [양념] 간장 1큰술, 설탕 1큰술."""
-    match = PARENTHESIZED_SAUCE.search(text)
-    if not match or sum(is_food(item.name) for item in parse_korean_list(match[2])) < MIN_SAUCE_FOOD_COUNT:
-        return text
-    return f"{text[: match.start()]} [{match[1]}] {match[2]}".strip()
+    food_count = sum(is_food(item.name) for item in parse_korean_list(match[2]))
+    return f" [{match[1]}] {match[2]}" if food_count >= MIN_SAUCE_FOOD_COUNT else match[0]
 
 
 def expand_ratio(text: str) -> str:

@@ -3,11 +3,12 @@
 import re
 from collections import Counter
 from dataclasses import replace
+from itertools import pairwise
 
-from sokuri.extraction.ingredient import ExtractedIngredient
+from sokuri.extraction.ingredient import ExtractedIngredient, count_amounts
 from sokuri.extraction.ingredients.brackets import remove_parentheses
 from sokuri.extraction.ingredients.lines import MAX_LINE_LENGTH, parse_ingredient_line
-from sokuri.extraction.layout.entries import classify_entries
+from sokuri.extraction.layout.entries import classify_entries, find_entries_end
 from sokuri.extraction.layout.headings import classify_heading
 from sokuri.extraction.layout.line import FOOD_KINDS, Line, LineKind
 from sokuri.extraction.layout.markers import take_marker
@@ -28,18 +29,23 @@ HASHTAG_RUN = re.compile(r"(?:#[^\s#]+ ?){2,}|#[^\s#\d][^\s#]*$")
 # 00:16 인트로, 3,000원, Calories: 320, Prep time
 METADATA = re.compile(
     r"^\(?\d{1,2}:\d\d|\d,?\d00 ?원|\b(?:calories|carbohydrates|sodium):"
-    r"|^(?:track|music|출처|(?:prep|cook|total) time|(?:조리|소요) ?시간|난이도)\b",
+    r"|^(?:track|music|출처|(?:prep|cook|total) time|(?:조리|소요) ?시간|난이도)\b"
+    r"|^(?:time|temperature|prep|course|cuisine|(?:조리 ?)?도구) ?:|\d (?:votes|ratings|reviews)\b",
     re.IGNORECASE,
 )
 # 파를 볶아요 Stir-fry the green onion
 INLINE_TRANSLATION = re.compile(r"(?:(?<=[요다])|(?<=[요다]\.)) (?:/ )?[A-Z][a-z-]+ [ -~]{5,200}$")
 # 1:30 양파를 볶아요. The group is the sentence.
 TIMESTAMPED_SENTENCE = re.compile(r"\(?\d{1,2}:\d\d\)?[ -]++(.{1,200}[요다.])")
+# A Korean list has these untranslated: MSG 10g
+ACRONYM_ENTRY = re.compile(r"[A-Z]{3} ?\d")
+# 양념재료: 간장, 소스는 케첩
+INGREDIENT_LABEL = re.compile(r"^([가-힣 ]{0,12}(?:재료|준비물|양념장?|소스))(?: ?: ?|[는은] )")
 SPOON_OR_CUP = r"(?:스푼|숟가락|숟갈|수저|술|컵|cup|tbsp|tsp|\d[Tt])"
 # 1컵 = 200ml, 계량은 밥숟가락 기준, 종이컵 계량, 296 kcal
 LEGEND = re.compile(
     rf"{SPOON_OR_CUP} ?=|^\d ?\S{{0,3}}{SPOON_OR_CUP} ?[:은는]|{SPOON_OR_CUP}\S{{0,3}} ?(?:계량|기준)"
-    r"|^계량[은 :]|^\(?단위 ?:|계량.{0,30}기준|\d ?(?i:k?cals?|calories|칼로리)\b"
+    r"|^\(?계량[은 :]|^약? ?\d+ ?개 ?분량|^\(?단위 ?:|계량.{0,30}기준|\d ?(?i:k?cals?|calories|칼로리)\b"
 )
 MAX_LEGEND_LENGTH = 70
 # The text besides its servings: 넉넉한 2인분 기준
@@ -62,7 +68,9 @@ def classify_lines(texts: list[str]) -> list[Line]:
             mark_link_card(lines)
         lines.append(replace(classify_line(text), starts_paragraph=starts_paragraph))
         starts_paragraph = False
-    return remove_translation(mark_repeated_lines(mark_annotated_entries(mark_dish_with_servings(lines))))
+    return remove_translation(
+        mark_repeated_lines(mark_annotated_entries(mark_headed_entries(mark_dish_with_servings(lines))))
+    )
 
 
 def mark_dish_with_servings(lines: list[Line]) -> list[Line]:
@@ -77,6 +85,32 @@ def mark_dish_with_servings(lines: list[Line]) -> list[Line]:
     return lines
 
 
+def mark_headed_entries(lines: list[Line]) -> list[Line]:
+    """After a heading or a label, a line of entries can have unknown foods, or continue as a sentence."""
+    marked: list[Line] = []
+    for line in lines:
+        is_below_heading = bool(marked) and marked[-1].kind is LineKind.INGREDIENT_HEADING
+        is_headed = line.number is None and (is_below_heading or INGREDIENT_LABEL.match(line.text))
+        if is_headed and line.kind is LineKind.PHRASE and len(line.ingredients) > 1:
+            marked.append(replace(line, kind=LineKind.FOOD))
+        elif is_headed and line.kind is LineKind.PROSE:
+            marked += split_after_entries(line, can_start_steps=is_below_heading)
+        else:
+            marked.append(line)
+    return marked
+
+
+def split_after_entries(line: Line, *, can_start_steps: bool) -> list[Line]:
+    """Return the entries of `line`, and the instructions that follow them. Other words after them are dropped."""
+    text = INGREDIENT_LABEL.sub(r"\1: ", line.text)
+    end = find_entries_end(text)
+    has_steps = has_cooking_action(text[end:])
+    if not end or (has_steps and not can_start_steps):
+        return [line]
+    entries = replace(classify_line(text[:end]), starts_paragraph=line.starts_paragraph)
+    return [entries, classify_line(text[end:])] if has_steps else [entries]
+
+
 def mark_annotated_entries(lines: list[Line]) -> list[Line]:
     """Between other entries, a measured food with a remark (대파 2대 깨끗이 씻어서) is an entry too."""
     marked = list(lines)
@@ -88,9 +122,15 @@ def mark_annotated_entries(lines: list[Line]) -> list[Line]:
             item.kind in (*FOOD_KINDS, LineKind.GROUP_HEADING, LineKind.LEGEND) for item in lines[index + 1 : index + 3]
         )
         first = parse_ingredient_line(line.text)[:1]
-        if is_before_entry and first and first[0].unit and (line.text[0].isdigit() or find_exact_food(first[0].name)):
+        is_entry = first and first[0].unit and (line.text[0].isdigit() or is_short_food_name(first[0].name))
+        if is_before_entry and is_entry:
             marked[index] = replace(line, kind=LineKind.MEASURED_FOOD, ingredients=first)
     return marked
+
+
+def is_short_food_name(name: str) -> bool:
+    """One word before the food can look like a verb: Boil pasta 300g."""
+    return bool(find_exact_food(name) or (name.isascii() and find_exact_food(name.partition(" ")[2])))
 
 
 def mark_repeated_lines(lines: list[Line]) -> list[Line]:
@@ -141,7 +181,8 @@ def remove_step_timestamp(text: str) -> str:
 
 
 def is_noise(text: str, ingredients: list[ExtractedIngredient]) -> bool:
-    if not text or any(ingredient.name.lower() in get_words("names.nutrients") for ingredient in ingredients):
+    names = {name.lower() for ingredient in ingredients for name in (ingredient.name, ingredient.group)}
+    if not text or not names.isdisjoint(get_words("names.nutrients")):
         return True
     # An advertisement in parentheses does not make the rest of the line noise.
     outside = remove_parentheses(text) or text
@@ -157,7 +198,7 @@ def is_legend(text: str) -> bool:
 
 def remove_translation(lines: list[Line]) -> list[Line]:
     """Drop the lines in the second language of a bilingual text."""
-    entry_languages = [has_hangul(line.text) for line in lines if line.kind is LineKind.MEASURED_FOOD]
+    entry_languages = [has_hangul(line.text) for line in lines if count_amounts(line.ingredients)]
     korean_count = sum(entry_languages)
     other_count = len(entry_languages) - korean_count
     if not korean_count:
@@ -165,4 +206,10 @@ def remove_translation(lines: list[Line]) -> list[Line]:
     if other_count > korean_count and not entry_languages[0]:
         return [line for line in lines if korean_count < MIN_TRANSLATED_LINE_COUNT or not has_hangul(line.text)]
     has_translated_list = other_count >= MIN_TRANSLATED_LINE_COUNT
-    return [line for line in lines if has_hangul(line.text) or not (has_translated_list or line.kind is LineKind.PROSE)]
+    return [
+        line
+        for previous, line in pairwise([lines[0], *lines])
+        if has_hangul(line.text)
+        or (has_hangul(previous.text) and ACRONYM_ENTRY.match(line.text))
+        or not (has_translated_list or line.kind is LineKind.PROSE)
+    ]

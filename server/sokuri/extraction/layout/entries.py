@@ -3,8 +3,9 @@
 import re
 
 from sokuri.extraction.ingredient import ExtractedIngredient
-from sokuri.extraction.ingredients.brackets import remove_parentheses, unwrap_parentheses
+from sokuri.extraction.ingredients.brackets import MASK, mask_parentheses, remove_parentheses, unwrap_parentheses
 from sokuri.extraction.ingredients.korean_names import NOTE_WORD
+from sokuri.extraction.ingredients.lines import MAX_LINE_LENGTH, parse_ingredient_line
 from sokuri.extraction.layout.line import LineKind
 from sokuri.extraction.lexicon import find_exact_food, is_food
 from sokuri.extraction.morphology import get_last_morpheme, is_clause
@@ -16,6 +17,9 @@ from sokuri.foods.units import find_unit
 
 MAX_KOREAN_NAME_LENGTH = 24
 MAX_ENGLISH_NAME_WORD_COUNT = 7
+MAX_ENTRY_END_COUNT = 8
+# The end of a word, and of its noun before a particle or the copula: 1큰술|을|, 약간|입니다|
+WORD_END = re.compile(r"(?<=\S)(?=(?:[을를이가만]|이다|입니다|이에요|예요|이[고구]요?)?\.?(?!\S))")
 # A remark after an asterisk or a dash can be a sentence: 설탕 1큰술 - 생략해도 돼요
 REMARK = re.compile(r"(?:[*※→]| - ).*")
 # Words after a name that have a verb's grammar but belong to a list: 있으면 적당량, 1개 채썰기
@@ -27,6 +31,7 @@ LIST_WORDS = re.compile(
 ACTION_ENDING = re.compile(r"(?:[기고서다요죠음후뒤어아며을를에끝]|투하|추가|준비|완성|마무리)\W*$")
 SERVING_PURPOSE = re.compile(r" to (?:serve|finish|garnish|top|coat|sprinkle|drizzle)\W*$", re.IGNORECASE)
 ENGLISH_CLAUSE = re.compile(r"\b(?:i|you|we|it|is|are|was|this|these|my|that|so|ingredients?)\b|[!?]", re.IGNORECASE)
+ENGLISH_PERIOD = re.compile(r"\.$|[a-z]{5}\. [A-Z][a-z]+ ")
 # In a line with this many measured foods, only the first and the last entry can reveal a sentence.
 MIN_TRUSTED_ENTRY_COUNT = 3
 
@@ -42,6 +47,26 @@ def classify_entries(text: str, ingredients: list[ExtractedIngredient]) -> LineK
         return LineKind.MEASURED_FOOD
     food_count = sum(is_food(ingredient.name) for ingredient in ingredients)
     return LineKind.FOOD if 2 * food_count >= len(ingredients) else LineKind.PHRASE
+
+
+def find_entries_end(text: str) -> int:
+    """Return where the Korean entries at the start of `text` give way to a sentence, or 0: 무, 파 1대가 필요해요."""
+    end = start = entry_count = 0
+    for entry in mask_parentheses(text[:MAX_LINE_LENGTH]).split(","):
+        word_ends = [start + match.end() for match in WORD_END.finditer(entry)]
+        candidates = (index for index in reversed(word_ends[:MAX_ENTRY_END_COUNT]) if is_entry(text[start:index]))
+        if entry_end := next(candidates, None):
+            end, entry_count = entry_end, entry_count + 1
+        if word_ends and entry_end != word_ends[-1] and (is_clause(entry.replace(MASK, "")) or ". " in entry):
+            break
+        start += len(entry) + 1
+    return end if entry_count > 1 and has_hangul(text[:end]) else 0
+
+
+def is_entry(text: str) -> bool:
+    ingredients = parse_ingredient_line(text)
+    is_whole = len(ingredients) == 1 and (" " not in ingredients[0].name or is_food(ingredients[0].name))
+    return is_whole and is_list_entry(ingredients[0]) and (not ingredients[0].note or text.endswith(")"))
 
 
 def is_measured(ingredient: ExtractedIngredient) -> bool:
@@ -81,7 +106,7 @@ def is_english_instruction(text: str, first: ExtractedIngredient) -> bool:
     if has_hangul(text) or text[0].isdigit():
         return False
     outside = remove_parentheses(text)
-    is_sentence = len(outside.split()) > MAX_ENGLISH_NAME_WORD_COUNT and outside.endswith(".")
+    is_sentence = len(outside.split()) > MAX_ENGLISH_NAME_WORD_COUNT and bool(ENGLISH_PERIOD.search(outside))
     if find_exact_food(first.name):
         return is_sentence and ENGLISH_IMPERATIVE.match(outside) is not None
     if first.unit and not ENGLISH_IMPERATIVE.match(outside) and is_food(first.name):

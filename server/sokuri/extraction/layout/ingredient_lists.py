@@ -11,7 +11,7 @@ from sokuri.extraction.lexicon import find_exact_food, get_food_key, is_food
 from sokuri.extraction.normalization import has_hangul
 from sokuri.extraction.titles import is_dish_name
 
-MIN_HEADED_FOOD_COUNT = 2
+MIN_HEADED_ENTRY_COUNT = 2
 MIN_UNHEADED_FOOD_COUNT = 3
 MIN_UNMEASURED_FOOD_COUNT = 6
 MIN_KNOWN_FOOD_SHARE = 1 / 3
@@ -73,8 +73,12 @@ def is_plausible(candidate: IngredientList) -> bool:
     if len(foods) < MIN_KNOWN_FOOD_SHARE * len(candidate.ingredients):
         return False
     if candidate.has_heading:
-        return len(foods) >= MIN_HEADED_FOOD_COUNT or measured_count > 0
-    return len(foods) >= (MIN_UNHEADED_FOOD_COUNT if measured_count > 1 else MIN_UNMEASURED_FOOD_COUNT)
+        return len(candidate.ingredients) >= MIN_HEADED_ENTRY_COUNT or measured_count > 0
+    if measured_count > 1:
+        return len(foods) >= MIN_UNHEADED_FOOD_COUNT
+    # Search keywords and the titles of other posts also end with a food, but are rarely only its name.
+    exact_count = sum(find_exact_food(food.name) is not None for food in foods)
+    return len(foods) >= MIN_UNMEASURED_FOOD_COUNT and 2 * exact_count >= len(candidate.ingredients)
 
 
 def read_list(lines: list[Line], indexes: range) -> IngredientList:
@@ -115,6 +119,9 @@ def is_label(line: Line, following: Line, *, is_first: bool) -> bool:
     if line.marker and line.marker == following.marker:
         return False
     is_known = find_exact_food(line.text) is not None
+    is_above_amount = following.kind is LineKind.MEASURED_FOOD and following.text[0].isdigit()
+    if is_above_amount and line.text.istitle() and following.ingredients[0].name.islower() and not is_known:
+        return " " in line.text
     if line.starts_paragraph and is_dish_name(line.text) and not is_known:
         return True
     if not following.ingredients or following is line:

@@ -8,6 +8,8 @@ from sokuri.extraction.prose.instructions import has_cooking_action
 from sokuri.extraction.prose.sentences import is_sentence_end
 
 MAX_TITLE_LENGTH = 25
+# Steps that start with the same characters are copies.
+OPENING_LENGTH = 40
 TITLE_ENDINGS = ("기", "준비", "손질", "마무리", ":")
 
 
@@ -19,11 +21,13 @@ class NumberedItem:
 
 
 def read_numbered_steps(lines: list[Line]) -> list[str]:
-    steps = []
+    steps: list[str] = []
     for items in split_sequences(lines):
         texts = [text for item in items if (text := read_item(item, is_last=item is items[-1]))]
         # Other numbered lists are rankings, tips and event rules.
-        if 2 * sum(map(has_cooking_action, texts)) >= len(texts):
+        is_method = 2 * sum(map(has_cooking_action, texts)) >= len(texts)
+        # A page can repeat its steps in a printable card.
+        if is_method and not {text[:OPENING_LENGTH] for text in texts} <= {step[:OPENING_LENGTH] for step in steps}:
             steps += texts
     return steps
 

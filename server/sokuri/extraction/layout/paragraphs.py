@@ -15,6 +15,7 @@ from sokuri.extraction.prose.instructions import (
     is_instruction,
 )
 from sokuri.extraction.prose.mentions import find_mentions
+from sokuri.extraction.prose.remarks import COOKING_CONDITION, is_remark
 from sokuri.extraction.prose.sentences import is_sentence_end, split_sentences
 
 TEXT_KINDS = (*FOOD_KINDS, LineKind.PROSE, LineKind.PHRASE)
@@ -44,15 +45,28 @@ def read_paragraph_steps(lines: list[Line], *, is_strict: bool = True) -> list[s
         [sentence for sentence in split_sentences(paragraph) if not NOISE.search(sentence)]
         for paragraph in split_paragraphs(lines)
     ]
-    indexes = {index for index, sentences in enumerate(paragraphs) if any(map(is_step, sentences))}
-    inner_indexes = range(min(indexes), max(indexes)) if indexes else range(0)
-    indexes |= {index for index in inner_indexes if any(map(is_narrated_step, paragraphs[index]))}
-    return remove_closing([" ".join(filter(is_relevant, paragraphs[index])) for index in sorted(indexes)])
+    indexes = {
+        index
+        for index, sentences in enumerate(paragraphs)
+        if any(is_step(sentence) and not is_remark(sentence) for sentence in sentences)
+    }
+    steps: list[str] = []
+    for index in range(min(indexes), max(indexes) + 1) if indexes else ():
+        sentences = paragraphs[index]
+        text = " ".join(filter(is_relevant, sentences))
+        if index in indexes or any(map(is_narrated_step, sentences)):
+            steps.append(text)
+        elif any(map(is_step, sentences)):
+            # A remark between two steps explains the first.
+            steps[-1] += f" {text}"
+    return remove_closing(steps)
 
 
 def is_narrated_step(sentence: str) -> bool:
-    """Between two instructions, 두부 넣고 5분 끓여줬네요 is a step rather than a remark."""
-    return describes_action(sentence) and bool(find_mentions(sentence))
+    """Between two instructions, 두부 넣고 끓여줬네요 is a step, and so is `Knead it for 5 minutes` with any verb."""
+    if not has_hangul(sentence) and COOKING_CONDITION.search(sentence):
+        return True
+    return describes_action(sentence) and not is_remark(sentence) and bool(find_mentions(sentence))
 
 
 def is_relevant(sentence: str) -> bool:

@@ -10,7 +10,7 @@ from sokuri.extraction.layout.markers import take_marker
 from sokuri.extraction.lexicon import find_exact_food, is_food
 from sokuri.extraction.normalization import has_hangul
 from sokuri.extraction.prose.instructions import has_cooking_action
-from sokuri.extraction.quantities import KOREAN_VAGUE, find_quantities
+from sokuri.extraction.quantities import KOREAN_VAGUE, LATIN_UNIT, NUMBER, find_quantities
 from sokuri.extraction.vocabulary import build_word_pattern, get_words
 
 ENGLISH_VERB = f"(?i:{build_word_pattern('instructions.verbs_english')})"
@@ -23,6 +23,8 @@ INLINE_HEADING = re.compile(
 # 1. 썬다 2. 볶는다
 INLINE_NUMBER = re.compile(
     r"(?<![\d/~(\-])(?<!\d\.)(\d{1,2})(?:\. ?(?!\d)|\) (?!\d))|([①-⑳]) ?(?![에의을를과와은는번])"
+    # 만들기 1 무를 썬다. 2 소금에 절인다.
+    r"|(?:(?<=[다요]\. )|(?<=만들기 )|(?<=법 ))(\d{1,2}) (?=[가-힣])"
 )
 # ...3 cloves garlic, basil. bake for 30 minutes. The group is the last word of the list.
 ENGLISH_LIST_END = re.compile(rf"\b(\w+)[.!]+ (?={ENGLISH_VERB} )")
@@ -31,9 +33,13 @@ ARROW = re.compile(r" ?(?:→|[-=]>| > ) ?")
 MIN_ARROW_ACTION_COUNT = 3
 VAGUE_QUANTITY = re.compile(KOREAN_VAGUE)
 # 1 양파를 썬다, 1 Preheat the oven, or the number alone
-BARE_NUMBER = re.compile(rf"^(\d{{1,2}})(?:$| (?=[가-힣]|\d+(?:분|도|등분)|{ENGLISH_VERB} (?:the|a|an|in|to) ))")
+BARE_NUMBER = re.compile(
+    rf"^(\d{{1,2}})(?:$| (?=[가-힣]|\d+(?:분|도|등분)|(?=[A-Z][a-z]){ENGLISH_VERB} |{ENGLISH_VERB} the ))"
+)
 # 1. or STEP 1, with the instruction on the next line
 NUMBER_ONLY = re.compile(r"\d{1,2}[.)]|[①-⑳]|(?i:step) ?\d{1,2}[.:]?")
+# 1 tsp salt2 tbsp oil, where a line break was lost
+JOINED_ENTRY = re.compile(rf"(?<=[a-z]{{3}})(?={NUMBER} {LATIN_UNIT} [A-Za-z])")
 # Shorter text before a heading is part of it: 양념 재료:
 MAX_HEADING_PREFIX_LENGTH = 16
 MAX_NAME_LINE_LENGTH = 20
@@ -42,9 +48,11 @@ MAX_PARENTHESIS_LENGTH = 200
 
 def reflow_lines(lines: list[str]) -> list[str]:
     reflowed: list[str] = []
-    sections = (section for line in punctuate_numbers(lines) for section in split_headings(line))
-    items = (item for section in sections for item in split_numbered_items(section))
-    for line in (part for item in items for part in split_arrow_chain(item)):
+    sections = (section for line in lines for section in split_headings(line))
+    items = [
+        item for section in sections for part in split_numbered_items(section) for item in JOINED_ENTRY.split(part)
+    ]
+    for line in (part for item in punctuate_numbers(items) for part in split_arrow_chain(item)):
         if reflowed and is_continuation(reflowed[-1], line):
             reflowed[-1] = f"{reflowed[-1]} {line}".strip()
         else:
@@ -68,8 +76,13 @@ def starts_with_unit(line: str) -> bool:
 
 
 def is_continuation(previous: str, line: str) -> bool:
-    if NUMBER_ONLY.fullmatch(previous):
+    if NUMBER_ONLY.fullmatch(previous) or line.startswith(","):
         return True
+    if previous.isascii() and is_quantity(previous.removesuffix(".")):
+        # 175 g | butter
+        return remove_parentheses(line)[:1].isalpha() and not has_hangul(line)
+    if previous.isdigit():
+        return not has_hangul(line) and is_food(line.partition(",")[0])
     if previous.count("(") > previous.count(")") and len(previous) < MAX_PARENTHESIS_LENGTH:
         return line.count(")") > line.count("(") or (previous.startswith("(") and bool(line))
     last_entry = previous.rpartition(",")[2].strip()
@@ -80,6 +93,8 @@ def is_continuation(previous: str, line: str) -> bool:
         # 설탕 1T, 카레 | 가루 1T
         return True
     is_name = len(last_entry) <= MAX_NAME_LINE_LENGTH and last_entry.replace(" ", "").isalpha()
+    if previous[:1].isdigit() or re.fullmatch(SECTION, previous, re.IGNORECASE):
+        return False
     return is_name and "인분" not in line and is_quantity(remove_parentheses(line).partition(", ")[0].rstrip(",씩"))
 
 
@@ -125,8 +140,8 @@ def split_numbered_items(line: str) -> list[str]:
     starts: list[int] = []
     expected_number = 1
     for match in INLINE_NUMBER.finditer(line):
-        number = int(match[1] or unicodedata.numeric(match[2]))
-        if number == expected_number or match.start() == 0:
+        number = int(match[1] or match[3] or unicodedata.numeric(match[2]))
+        if number == expected_number or match.start() == 0 or (number == 1 and expected_number > 2):
             starts.append(match.start())
             expected_number = number + 1
     return split_at(line, starts) if len(starts) > 1 else [line]

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass, field
 
-from sokuri.extraction.layout.headings import GROUP_HEADING, is_plain_step_heading
+from sokuri.extraction.layout.headings import GROUP_HEADING, get_group_name, is_plain_step_heading
 from sokuri.extraction.layout.line import FOOD_KINDS, HEADING_KINDS, Line, LineKind
 from sokuri.extraction.lexicon import get_food_key
 from sokuri.extraction.prose.instructions import is_instruction
@@ -55,9 +55,20 @@ def ends_run(run: Run, lines: list[Line], index: int) -> bool:
     if line.number is not None and (line.kind is LineKind.PROSE or lines[run.last_index].number is None):
         return line.kind is LineKind.PROSE or not GROUP_HEADING.search(line.text)
     if line.kind is LineKind.PROSE:
-        return not is_remark(line) and (prose_count >= MAX_GAP_PROSE_COUNT or is_instruction(line.text))
-    # Foods without amounts before a heading are a title or an introduction.
-    return (line.kind is LineKind.INGREDIENT_HEADING and not run.has_amount) or is_plain_step_heading(line.text)
+        is_aside = is_remark(line) or is_between_leading_amounts(lines, index)
+        return not is_aside and (prose_count >= MAX_GAP_PROSE_COUNT or is_instruction(line.text))
+    if line.kind is LineKind.INGREDIENT_HEADING:
+        # A line of foods before the first heading, or any number without amounts, is a title or an introduction.
+        is_lone_line = find_heading_index(lines, run.first_index) == run.last_index
+        return not run.has_amount or (is_lone_line and not get_group_name(line.text))
+    return is_plain_step_heading(line.text)
+
+
+def is_between_leading_amounts(lines: list[Line], index: int) -> bool:
+    """In an English list, an entry can have a verb: water to boil the pasta."""
+    neighbours = [*lines[index - 1 : index], *lines[index + 1 : index + 2]]
+    is_compact = len(neighbours) > 1 and not lines[index].starts_paragraph and not neighbours[1].starts_paragraph
+    return is_compact and all(item.kind is LineKind.MEASURED_FOOD and item.text[0].isdigit() for item in neighbours)
 
 
 def is_remark(line: Line) -> bool:

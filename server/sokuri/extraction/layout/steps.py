@@ -17,6 +17,7 @@ from sokuri.extraction.layout.paragraphs import (
 from sokuri.extraction.normalization import has_hangul
 from sokuri.extraction.prose.instructions import has_cooking_action
 from sokuri.extraction.prose.mentions import find_mentions
+from sokuri.extraction.prose.remarks import is_remark
 from sokuri.extraction.prose.sentences import split_sentences
 
 # A lone paragraph with this many instructions is split into one step for each.
@@ -77,11 +78,15 @@ def read_line_steps(lines: list[Line]) -> list[str]:
     if sum(not line.starts_paragraph for line in lines[1:]) > MAX_WRAPPED_SHARE * len(lines):
         return []
     texts = [line.text for line in lines if line.kind in TEXT_KINDS and not TIP.match(line.text)]
-    action_indexes = [index for index, text in enumerate(texts) if has_cooking_action(text)]
+    action_indexes = [index for index, text in enumerate(texts) if any(map(is_action, split_sentences(text)))]
     if not action_indexes:
         return []
     candidates = texts[action_indexes[0] : action_indexes[-1] + 1]
     return remove_closing([text for text in candidates if has_cooking_action(text) or find_mentions(text)])
+
+
+def is_action(sentence: str) -> bool:
+    return has_cooking_action(sentence) and not is_remark(sentence)
 
 
 def split_clause_lines(steps: list[str], lines: list[Line]) -> list[str]:

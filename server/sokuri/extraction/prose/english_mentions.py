@@ -11,7 +11,7 @@ from sokuri.extraction.quantities import LATIN_UNIT, NO_QUANTITY, NUMBER, Quanti
 from sokuri.extraction.vocabulary import get_words
 
 MAX_NAME_WORD_COUNT = 4
-CONTEXT_LENGTH = 40
+CONTEXT_LENGTH = 60
 WORD = re.compile(r"[A-Za-zÀ-ÿ]+(?:-[A-Za-z]+)?")
 # These name no ingredient at the start of a sentence: Brown beef, Cream the butter, Make cheese sauce:
 VERB_PHRASE = re.compile(r"brown\b|cream (?=the |together |\d[\d /]* \S+ [a-z])|make [a-z ]{1,30}:", re.IGNORECASE)
@@ -20,6 +20,11 @@ NON_USE = re.compile(r"\b(?:instead of|without|no|don't have|don't use|never use
 # Mushroom soup is not a mushroom, even if the food table lacks it.
 HEAD_NOUN = re.compile(r" (?:soup|powder|paste|extract|juice|stock|broth|syrup)\b")
 QUANTITY_START = re.compile(r"(?<![\d/.])\d|\b(?:an?|one|two|three|four|half|pinch)\b", re.IGNORECASE)
+# 80ml or 1/3 cup of barista | oat milk. Between a measure and its food, any word belongs to the name.
+MEASURED_PHRASE = re.compile(
+    rf"(?<![\d/.])(?P<quantity>{NUMBER}(?:-{NUMBER})? ?{LATIN_UNIT})(?: (?:or|/) {NUMBER} ?{LATIN_UNIT})? (?:of )?"
+    r"(?P<modifiers>(?:(?!(?:and|or|of|with|in|into|to|on|over|for|the|your|each|then|more)\b)[A-Za-z-]+ ){0,2})$"
+)
 # Pork 120g, but not the first number in `flour 2 tsp baking soda`
 FOLLOWING_QUANTITY = re.compile(rf" \(?({NUMBER} ?{LATIN_UNIT})(?= ?(?:[,.()]|$))")
 
@@ -34,7 +39,9 @@ def find_english_mentions(sentence: str) -> Iterator[ExtractedIngredient]:
         start = find_name_start(words, index, get_words("names.modifiers_english"), position)
         preceding = sentence[max(start - CONTEXT_LENGTH, position) : start]
         position = name_end = word.start() + len(name)
-        quantity = read_preceding_quantity(preceding)
+        if phrase := MEASURED_PHRASE.search(preceding):
+            start -= len(phrase["modifiers"])
+        quantity = read_preceding_quantity(phrase["quantity"] if phrase else preceding)
         if quantity is NO_QUANTITY and (following := FOLLOWING_QUANTITY.match(sentence, name_end)):
             quantity, position = parse_quantity(following[1]), following.end()
         if not NON_USE.search(preceding):

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Sequence
 
+from sokuri.extraction.ingredients.brackets import remove_parentheses
 from sokuri.extraction.morphology import Morpheme, split_morphemes
 from sokuri.extraction.normalization import has_hangul
 from sokuri.extraction.vocabulary import build_word_pattern, get_words
@@ -40,6 +41,7 @@ SCHEDULE_ENTRY = re.compile(
     rf"(?<![가-힣]){build_word_pattern('instructions.processes_korean')} ?[\d~]{{1,7}}(?:분|시간)$"
 )
 LOOKAHEAD_COUNT = 4
+FINAL_WORD_COUNT = 4
 
 
 def is_instruction(sentence: str) -> bool:
@@ -48,8 +50,9 @@ def is_instruction(sentence: str) -> bool:
 
 def describes_action(sentence: str) -> bool:
     """Like `is_instruction`, but also true for a narrated step: 5분 끓여줬네요."""
+    main_text = remove_parentheses(sentence) or sentence
     return has_cooking_action(sentence) and not (
-        sentence.rstrip(" !").endswith("?") or SUGGESTION.search(sentence) or NOISE.search(sentence)
+        main_text.rstrip(" !").endswith("?") or SUGGESTION.search(main_text) or NOISE.search(sentence)
     )
 
 
@@ -62,6 +65,11 @@ def has_cooking_action(text: str) -> bool:
     return any(
         is_action(item, morphemes[index + 1 : index + 1 + LOOKAHEAD_COUNT]) for index, item in enumerate(morphemes)
     )
+
+
+def ends_with_action(sentence: str) -> bool:
+    """A Korean direction ends with its verb. In 닭과 감자를 넣고 끓인 이 요리는 유명해요, the verbs only describe."""
+    return has_cooking_action(" ".join(remove_parentheses(sentence).split()[-FINAL_WORD_COUNT:]))
 
 
 def has_english_action(text: str) -> bool:

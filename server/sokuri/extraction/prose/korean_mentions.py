@@ -3,11 +3,13 @@
 import re
 from collections.abc import Iterator
 
-from sokuri.extraction.ingredient import ExtractedIngredient
+from sokuri.extraction.ingredient import SPOON_UNIT_IDS, ExtractedIngredient
 from sokuri.extraction.lexicon import find_exact_food, get_food_key
+from sokuri.extraction.morphology import split_morphemes
 from sokuri.extraction.prose.names import find_name_start
 from sokuri.extraction.quantities import KOREAN_VAGUE, NO_QUANTITY, Quantity, find_quantities
 from sokuri.extraction.vocabulary import build_word_pattern, get_words
+from sokuri.foods.units import find_unit
 
 MAX_NAME_WORD_COUNT = 3
 WORD = re.compile(r"[가-힣]+")
@@ -33,6 +35,11 @@ MULTIPLE = re.compile(r"(?:(?<=\d)|(?<=[한두세] ))배")
 LOCATION_PARTICLES = ("에", "로", "이", "은")
 # 3cm 길이로, 두 번 씻어
 NON_AMOUNT_UNITS = ("cm", "번")
+FOOD_UNIT_IDS = (*SPOON_UNIT_IDS, "g")
+NON_NAME = re.compile(
+    build_word_pattern("names.homonyms_korean", "names.measure_modifiers", "names.nutrients", "names.tools")
+    + "|나머지|경우|처음|보통|대신|추가|하루|기본|[가-힣]*(?:양념장?|스푼|무게|정도)"
+)
 
 
 def find_korean_mentions(sentence: str) -> Iterator[ExtractedIngredient]:
@@ -43,7 +50,7 @@ def find_korean_mentions(sentence: str) -> Iterator[ExtractedIngredient]:
         if word.start() < position or MULTIPLE.match(sentence, word.start()):
             continue
         name, particle = match_name(words[index : index + MAX_NAME_WORD_COUNT])
-        if not name:
+        if not name and not (name := match_unknown_name(word, quantities)):
             continue
         start = find_name_start(words, index, get_words("names.modifiers_korean"), position)
         name_end = word.start() + len(name)
@@ -69,6 +76,15 @@ def match_name(words: list[re.Match[str]]) -> tuple[str, str]:
             if is_attached and find_exact_food(name) and name not in get_words("names.homonyms_korean"):
                 return name, particle
     return "", ""
+
+
+def match_unknown_name(word: re.Match[str], quantities: dict[int, Quantity]) -> str:
+    """Return `word` if it is a noun directly before a spoon measure or a weight, which only foods have."""
+    quantity = quantities.get(word.end()) or quantities.get(word.end() + 1)
+    unit = find_unit(quantity.unit) if quantity and word.string[word.end()] not in ",." else None
+    if unit is None or unit.id not in FOOD_UNIT_IDS or len(word[0]) == 1 or NON_NAME.fullmatch(word[0]):
+        return ""
+    return word[0] if all(item.tag in ("NNG", "NNP") for item in split_morphemes(word[0])) else ""
 
 
 def read_quantity(sentence: str, position: int, quantities: dict[int, Quantity]) -> Quantity:

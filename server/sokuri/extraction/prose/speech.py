@@ -5,9 +5,10 @@ from itertools import groupby
 
 from sokuri.extraction.ingredient import count_spoon_amounts
 from sokuri.extraction.normalization import collapse_spaces, has_hangul, remove_decoration
-from sokuri.extraction.prose.instructions import ENGLISH_IMPERATIVE, has_cooking_action, is_instruction
+from sokuri.extraction.prose.instructions import ENGLISH_IMPERATIVE, ends_with_action, is_instruction
 from sokuri.extraction.prose.korean_speech import ends_with_command, join_casual_cues, split_clauses
 from sokuri.extraction.prose.mentions import find_mentions
+from sokuri.extraction.prose.remarks import COOKING_CONDITION
 from sokuri.extraction.prose.sentences import split_sentences
 from sokuri.extraction.vocabulary import build_alternation, build_word_pattern, get_table
 
@@ -23,10 +24,6 @@ ENGLISH_BOUNDARY = re.compile(
 )
 LEADING_FILLER = re.compile(rf"(?:{build_word_pattern('speech.fillers')},? )+", re.IGNORECASE)
 INNER_FILLER = re.compile(r"(?<= )(?:아|어|음|으|뭐|막|이제|um|uh),? ")
-# 3분, 약불, 180도, 5 minutes
-COOKING_CONDITION = re.compile(
-    r"[\d십] ?(?:분|초|시간|도)(?!의)|[약중강센] ?불|뚜껑|오븐|\b(?:minutes?|hours?|heat|oven|until|till)\b"
-)
 # An explanation or a remark rather than a direction: ...길어져요, ...다르잖아요
 KOREAN_REMARK = re.compile(r"(?:잖아요?|거든요?|[^어]져요|어져요|[있없]어서?요|[네나까]요|죠|려고요)\W*$")
 # ...눌러 주고
@@ -35,8 +32,6 @@ MAX_KOREAN_SENTENCE_LENGTH = 70
 MAX_ENGLISH_SENTENCE_LENGTH = 180
 # Anything longer, even after splitting, is conversation.
 MAX_STEP_LENGTH_FACTOR = 1.4
-# A Korean direction ends with its verb, so the verb is among the last words.
-FINAL_WORD_COUNT = 4
 MIN_STEP_WORD_COUNT = 2
 MIN_DICTATED_AMOUNT_COUNT = 2
 # With this many foods, an instruction is a step even if a remark ends it.
@@ -102,7 +97,7 @@ def is_direction(sentence: str) -> bool:
         return bool(mentions or ENGLISH_IMPERATIVE.match(sentence))
     if KOREAN_DIRECTION.search(sentence) or ends_with_command(sentence) or len(mentions) >= MIN_DIRECTION_FOOD_COUNT:
         return True
-    return bool(mentions) and has_cooking_action(" ".join(sentence.split()[-FINAL_WORD_COUNT:]))
+    return bool(mentions) and ends_with_action(sentence)
 
 
 def remove_fillers(sentence: str) -> str:

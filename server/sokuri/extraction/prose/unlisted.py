@@ -30,9 +30,9 @@ def find_unlisted_ingredients(listed: list[ExtractedIngredient], sentences: list
 
 
 def is_bought(mention: ExtractedIngredient) -> bool:
-    """Steps also measure water, and name a listed cut of meat by its animal."""
-    food = find_exact_food(mention.name)
-    return food is None or (food.is_purchasable and food.category != "meat")
+    """Steps also measure water and the results of earlier steps, and name a listed cut of meat by its animal."""
+    food = find_exact_food(mention.name) or find_exact_food(mention.name.rpartition(" ")[2])
+    return food is not None and food.is_purchasable and food.category != "meat"
 
 
 def is_related(mention: ExtractedIngredient, listed: ExtractedIngredient) -> bool:

@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 from enum import IntEnum
 
 from sokuri.extraction.ingredient import ExtractedIngredient, count_amounts
-from sokuri.extraction.prose.speech import COOKING_CONDITION
+from sokuri.extraction.prose.remarks import COOKING_CONDITION
 
 MAX_INTRODUCTION_LINE_COUNT = 40
 MIN_MENTIONED_FOOD_COUNT = 3

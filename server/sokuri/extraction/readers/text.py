@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from sokuri.extraction.document import Origin
+from sokuri.extraction.layout.flattened import restore_lines
 from sokuri.extraction.layout.wrapped_sentences import join_wrapped_sentences
 from sokuri.extraction.lookalikes import is_lookalike
 from sokuri.extraction.normalization import normalize_lines
@@ -11,9 +12,11 @@ from sokuri.extraction.readers.partial import PartialRecipe
 from sokuri.extraction.readers.transcribed import read_on_screen_text, read_speech
 from sokuri.extraction.readers.written import read_written_text
 
+WRITTEN_ORIGINS = (Origin.DESCRIPTION, Origin.CREATOR_COMMENT, Origin.BODY)
+
 
 def read_text(origin: Origin, text: str, source_title: str) -> PartialRecipe:
-    texts = normalize_lines(text)
+    texts = restore_lines(text) if origin in WRITTEN_ORIGINS else normalize_lines(text)
     recipe = read_lines(origin, texts)
     if is_lookalike(source_title, texts, recipe.ingredients):
         return PartialRecipe(recipe.reliability, introduction=recipe.introduction)

@@ -7,12 +7,15 @@ from sokuri.extraction.ingredient import ExtractedIngredient, count_amounts
 from sokuri.extraction.layout.classification import classify_lines
 from sokuri.extraction.layout.ingredient_lists import IngredientList, find_ingredient_lists
 from sokuri.extraction.layout.line import FOOD_KINDS, HEADING_KINDS, NAME_KINDS, Line, LineKind
+from sokuri.extraction.layout.numbered_steps import OPENING_LENGTH
 from sokuri.extraction.layout.paragraphs import split_paragraphs
 from sokuri.extraction.layout.recipes import find_first_recipe_end
 from sokuri.extraction.layout.steps import find_steps
 from sokuri.extraction.lexicon import get_food_key
 from sokuri.extraction.normalization import has_hangul
+from sokuri.extraction.prose.instructions import ends_with_action
 from sokuri.extraction.prose.mentions import find_ingredients, find_mentions, merge_mentions
+from sokuri.extraction.prose.remarks import COOKING_CONDITION
 from sokuri.extraction.prose.sentences import split_sentences
 from sokuri.extraction.prose.unlisted import find_unlisted_ingredients
 from sokuri.extraction.readers.partial import (
@@ -85,14 +88,23 @@ def read_prose_recipe(lines: list[Line]) -> PartialRecipe:
     ]
     mentions = [*entries, *enumerated, *mentions]
     ingredients = merge_mentions(mentions, keep_repeated_amounts=True)
-    if describes_recipe(ingredients, steps):
+    is_measured = count_amounts(ingredients) >= MIN_MENTIONED_AMOUNT_COUNT
+    if describes_recipe(ingredients, [step for step in steps if is_measured or is_concrete_step(step)]):
         return PartialRecipe(Reliability.PROSE, ingredients, steps, mentions=mentions)
     return PartialRecipe(Reliability.PROSE, steps=steps if has_marked_steps else [], mentions=mentions)
 
 
+def is_concrete_step(step: str) -> bool:
+    """A Korean teaser or article also has cooking verbs, but rarely as the main verb of a sentence about a food."""
+    is_specific = bool(find_mentions(step) or COOKING_CONDITION.search(step))
+    return not has_hangul(step) or (is_specific and any(map(ends_with_action, split_sentences(step))))
+
+
 def find_opening_entries(lines: list[Line], steps: list[str]) -> list[ExtractedIngredient]:
     """Return the entries above the first step, which are too few for a list: 1 lb noodles, boiled."""
-    opening = takewhile(lambda line: line.text not in steps[0], lines) if steps else []
+    if not steps:
+        return []
+    opening = takewhile(lambda line: line.text not in steps[0] and steps[0][:OPENING_LENGTH] not in line.text, lines)
     return [item for line in opening if is_short_list(line) for item in line.ingredients]
 
 
@@ -119,7 +131,7 @@ def select_unheaded_recipe(listed: PartialRecipe, prose: PartialRecipe) -> Parti
     listed_keys = {get_food_key(ingredient.name) for ingredient in listed.ingredients}
     unlisted = [ingredient for ingredient in prose.ingredients if get_food_key(ingredient.name) not in listed_keys]
     is_larger = len(prose.ingredients) > len(listed.ingredients) and len(prose.steps) >= len(listed.steps)
-    is_partial = is_larger and count_amounts(unlisted) >= MIN_MENTIONED_AMOUNT_COUNT
+    is_partial = is_larger and count_amounts(unlisted) >= max(MIN_MENTIONED_AMOUNT_COUNT, len(listed.ingredients) // 2)
     return prose if is_partial or not listed.ingredients else listed
 
 
