@@ -6,13 +6,15 @@ import { createRecordId } from '../sync/recordIds';
 import { getUnitName } from '../utils/fridgeItems';
 import { estimateBoughtQuantity, type HandoffItem } from '../utils/handoff';
 import { PIECE_SPELLING } from '../utils/quantityTotals';
+import { restockItem } from '../utils/restock';
 import { useLanguage } from './useLanguage';
 import { useLexicon } from './useLexicon';
-import { useRecordActions } from './useRecords';
+import { useRecordActions, useRecords } from './useRecords';
 import { useToast } from './useToast';
 
 export function useFridgeActions() {
   const { saveRecord, deleteRecord } = useRecordActions('fridge-items');
+  const fridgeItems = useRecords('fridge-items');
   const lexicon = useLexicon();
   const language = useLanguage();
   const showToast = useToast();
@@ -20,16 +22,19 @@ export function useFridgeActions() {
 
   function saveBoughtItem(item: HandoffItem): Promise<boolean> {
     const bought = estimateBoughtQuantity(item, lexicon);
-    return saveRecord({
+    const newItem = {
       id: createRecordId(),
       name: item.name,
       category: lexicon.getFood(item.key)?.category ?? 'other',
-      quantity: Math.min(
-        bought?.amount ?? 1,
-        limits.FridgeItemRequest.quantity.maximum,
-      ),
+      quantity: bought?.amount ?? 1,
       unit: bought?.unit ?? getUnitName(PIECE_SPELLING, lexicon, language),
       expiresOn: null,
+    };
+    const record = restockItem(fridgeItems, newItem, lexicon) ?? newItem;
+    const { maximum } = limits.FridgeItemRequest.quantity;
+    return saveRecord({
+      ...record,
+      quantity: Math.min(record.quantity, maximum),
     });
   }
 

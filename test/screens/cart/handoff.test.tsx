@@ -93,3 +93,17 @@ test('declining the offer ends the handoff', async () => {
 
   expect(screen.queryByText('Continue')).not.toBeOnTheScreen();
 });
+
+test('a bought item refills the used-up one in the fridge', async () => {
+  const { getSavedRecords } = await openCart({
+    fridgeItems: [{ name: '돼지고기', quantity: 0 }],
+  });
+  await pressButton('Shop 3 items at Coupang');
+  await pressButton('Finish');
+
+  await pressButton('Add to fridge');
+
+  expect(await getSavedRecords('fridge-items')).toMatchObject([
+    { name: '돼지고기', quantity: 200, unit: 'g' },
+  ]);
+});
