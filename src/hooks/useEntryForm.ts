@@ -10,6 +10,7 @@ import { useEntryPhoto } from './useEntryPhoto';
 import { useLeaveConfirmation } from './useLeaveConfirmation';
 import { useRecordActions } from './useRecords';
 import { useToast } from './useToast';
+import { useUsedUpItems } from './useUsedUpItems';
 
 /** `entry` may change while the form is open. Saving overwrites only the fields that the user edited. */
 export function useEntryForm(entry: DiaryEntry) {
@@ -25,7 +26,10 @@ export function useEntryForm(entry: DiaryEntry) {
     resetOptions: { keepDirtyValues: true },
     resolver: yupResolver(createDiarySchema(t)),
   });
-  const hasEdits = Object.keys(form.formState.dirtyFields).length > 0;
+  const usedUpItems = useUsedUpItems(form.watch('recipeId'));
+  const hasEdits =
+    Object.keys(form.formState.dirtyFields).length > 0 ||
+    usedUpItems.selectedItems.length > 0;
   const { allowLeaving, dialogProps } = useLeaveConfirmation(
     hasEdits || photo.change !== undefined,
   );
@@ -39,9 +43,13 @@ export function useEntryForm(entry: DiaryEntry) {
   return {
     form,
     photo,
+    usedUpItems,
     leaveDialogProps: dialogProps,
     submitEntry: form.handleSubmit(async values => {
-      if (await saveEntry({ ...entry, ...values }, photo.change)) {
+      const isSaved =
+        (await usedUpItems.saveSelection()) &&
+        (await saveEntry({ ...entry, ...values }, photo.change));
+      if (isSaved) {
         leaveForm(t('diary.saved'));
       }
     }),

@@ -15,7 +15,8 @@ export const FRIDGE_CATEGORIES: readonly FridgeCategory[] = [
 ];
 
 const FINE_UNIT_IDS = ['g', 'ml'];
-const NO_EXPIRY_SORT_KEY = '9999-12-31';
+const NO_EXPIRY_SORT_KEY = '9999-12-30';
+const USED_UP_SORT_KEY = '9999-12-31';
 
 export type FridgeItemFields = Omit<FridgeItem, 'id' | 'updatedAt'>;
 
@@ -64,14 +65,15 @@ export function searchItems(
   );
 }
 
-/** Each category that has items, followed by those items, the first to expire first. */
+/** Each category that has items, followed by those items, the first to expire first and the used-up ones last. */
 export function listByCategory(
   items: readonly FridgeItem[],
 ): (FridgeCategory | FridgeItem)[] {
   const sortedItems = sortByKey(
     items,
-    ({ expiresOn, name }) =>
-      (expiresOn ?? NO_EXPIRY_SORT_KEY) + name.toLowerCase(),
+    ({ quantity, expiresOn, name }) =>
+      (quantity === 0 ? USED_UP_SORT_KEY : (expiresOn ?? NO_EXPIRY_SORT_KEY)) +
+      name.toLowerCase(),
   );
   return FRIDGE_CATEGORIES.flatMap(category => {
     const members = sortedItems.filter(item => item.category === category);

@@ -1,12 +1,8 @@
 import React from 'react';
-import { View } from 'react-native';
 
 import { useLexicon } from '../../hooks/useLexicon';
 import type { HandoffItem } from '../../utils/handoff';
-import { SelectionMark } from '../forms/SelectionMark';
-import { FoodSummary } from '../fridge/FoodSummary';
-import { layoutStyles } from '../layout/layoutStyles';
-import { Touchable } from '../ui/Touchable';
+import { FoodChecklist } from '../fridge/FoodChecklist';
 
 interface BoughtItemListProps {
   items: HandoffItem[];
@@ -21,29 +17,18 @@ export function BoughtItemList({
   onChange,
 }: BoughtItemListProps) {
   const lexicon = useLexicon();
+  const listOtherKeys = (keys: string[]) =>
+    items.map(({ key }) => key).filter(key => !keys.includes(key));
   return (
-    <View>
-      {items.map(({ key, name, query }) => {
-        const isBought = !excludedKeys.includes(key);
-        const otherKeys = excludedKeys.filter(other => other !== key);
-        return (
-          <Touchable
-            key={key}
-            role="checkbox"
-            aria-checked={isBought}
-            aria-label={name}
-            onPress={() => onChange(isBought ? [...otherKeys, key] : otherKeys)}
-            style={layoutStyles.row}>
-            <FoodSummary
-              food={lexicon.getFood(key)}
-              name={name}
-              caption={query === name ? '' : query}
-              isMuted={!isBought}
-            />
-            <SelectionMark shape="checkbox" isSelected={isBought} />
-          </Touchable>
-        );
-      })}
-    </View>
+    <FoodChecklist
+      items={items.map(({ key, name, query }) => ({
+        key,
+        name,
+        food: lexicon.getFood(key),
+        caption: query === name ? '' : query,
+      }))}
+      checkedKeys={listOtherKeys(excludedKeys)}
+      onChange={checkedKeys => onChange(listOtherKeys(checkedKeys))}
+    />
   );
 }

@@ -57,6 +57,11 @@ export const diary = {
     deleteMessage: 'Its photo and note are deleted too. This can’t be undone.',
     deleteConfirm: 'Delete entry',
   },
+  usedUp: {
+    question: 'Use anything up?',
+    message:
+      'We’ll mark it in your fridge, and list it again when you need it.',
+  },
   transfer: {
     waiting: 'Waiting',
     uploading: 'Uploading',

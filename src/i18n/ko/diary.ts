@@ -58,6 +58,10 @@ export const diary: Korean<typeof source> = {
     deleteMessage: '사진과 메모도 함께 삭제되고 되돌릴 수 없어요.',
     deleteConfirm: '기록 삭제',
   },
+  usedUp: {
+    question: '다 쓴 재료가 있나요?',
+    message: '냉장고에 표시해 두고, 필요할 때 장보기 목록에 다시 넣어 드려요.',
+  },
   transfer: {
     waiting: '연결 대기',
     uploading: '올리는 중',

@@ -9,6 +9,7 @@ import {
   RatingField,
   VisibilityField,
 } from '../../components/diary/ReviewFields';
+import { UsedUpField } from '../../components/diary/UsedUpField';
 import { Banner } from '../../components/feedback/Banner';
 import { Button } from '../../components/forms/Button';
 import { FormTextField } from '../../components/forms/FormTextField';
@@ -37,8 +38,14 @@ export function DiaryEntryScreen({ route }: MainScreenProps<'DiaryEntry'>) {
       createBlankEntry(createRecordId(), cookedOn ?? today, recipe),
   );
   const entry = storedEntry ?? openedEntry;
-  const { form, photo, leaveDialogProps, submitEntry, deleteEntry } =
-    useEntryForm(entry);
+  const {
+    form,
+    photo,
+    usedUpItems,
+    leaveDialogProps,
+    submitEntry,
+    deleteEntry,
+  } = useEntryForm(entry);
 
   return (
     <Screen>
@@ -67,6 +74,7 @@ export function DiaryEntryScreen({ route }: MainScreenProps<'DiaryEntry'>) {
         <RatingField control={form.control} />
         <NoteField control={form.control} />
         <VisibilityField control={form.control} />
+        {!storedEntry && <UsedUpField usedUpItems={usedUpItems} />}
       </ScrollBody>
       <Footer>
         <Button

@@ -13,8 +13,16 @@ export function buildTodayEntry(overrides = {}) {
   });
 }
 
-export async function openDiary({ entries = [], recipes = [] } = {}) {
-  const server = new FakeServer({ 'diary-entries': entries, recipes });
+export async function openDiary({
+  entries = [],
+  recipes = [],
+  fridgeItems = [],
+} = {}) {
+  const server = new FakeServer({
+    'diary-entries': entries,
+    'fridge-items': fridgeItems,
+    recipes,
+  });
   const media = addMediaEndpoints(server);
   const app = await renderApp({ server });
   await pressTab('Diary');
