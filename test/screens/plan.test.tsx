@@ -186,3 +186,25 @@ test('Add to plan shows the taken slots and fills the selected one', async () =>
     }),
   );
 });
+
+test('logs a past meal in the diary on its planned date', async () => {
+  const slots = [buildFilledSlot(stew, '2027-01-11', 'dinner')];
+  const { server } = await openPlan({ recipes, slots });
+  await pressButton('Monday, Jan 11, Dinner: 김치찌개');
+
+  await pressButton('I cooked this');
+  await user.press(screen.getByRole('radio', { name: '5 stars' }));
+  await pressButton('Save');
+
+  expect(server.getRecords('diary-entries')).toMatchObject([
+    { recipeId: stew.id, cookedOn: '2027-01-11' },
+  ]);
+});
+
+test('a future meal cannot be logged', async () => {
+  await openPlan({ recipes, slots: [saladLunch] });
+
+  await pressButton('Wednesday, Jan 13, Lunch: 샐러드');
+
+  expect(screen.queryByText('I cooked this')).toBeNull();
+});

@@ -7,6 +7,7 @@ import {
   usePlannedMeals,
   useSlotLabel,
 } from '../../hooks/usePlan';
+import { useToday } from '../../hooks/useToday';
 import { useMainNavigation } from '../../navigation/types';
 import { createStyles, spacing } from '../../theme';
 import { findPlannedMeal, type SlotPosition } from '../../utils/mealPlan';
@@ -30,6 +31,7 @@ export function SlotSheet({ position, onClose }: SlotSheetProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useMainNavigation();
+  const today = useToday();
   const title = useSlotLabel()(position);
   const planned = findPlannedMeal(usePlannedMeals(), position);
   const { fillSlot, assignRecipe, moveMeal, clearSlot } = usePlanActions();
@@ -70,6 +72,12 @@ export function SlotSheet({ position, onClose }: SlotSheetProps) {
       servings: planned.recipe.servings,
     }),
   );
+  const logMeal = closeBefore(() =>
+    navigation.navigate('DiaryEntry', {
+      recipeId: planned.recipe.id,
+      cookedOn: planned.date,
+    }),
+  );
   return (
     <Sheet
       isVisible
@@ -100,6 +108,14 @@ export function SlotSheet({ position, onClose }: SlotSheetProps) {
         )}
       />
       <View style={styles.actions}>
+        {planned.date <= today && (
+          <ListRow
+            icon="book-edit-outline"
+            label={t('recipes.cookedThis')}
+            onPress={logMeal}
+            style={styles.action}
+          />
+        )}
         <ListRow
           icon="swap-horizontal"
           label={t('plan.replace')}

@@ -1,6 +1,6 @@
 import React, { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useDateFormat } from '../../hooks/useLanguage';
 import { useToday } from '../../hooks/useToday';
@@ -9,6 +9,7 @@ import { getWeekDates, type CalendarDate } from '../../utils/dates';
 import { MEALS, type SlotPosition } from '../../utils/mealPlan';
 import { Text } from '../ui/Text';
 
+/** At a font scale of 1. */
 const MIN_CELL_HEIGHT = 52;
 const DAY_COLUMN_WIDTH = 38;
 const CELL_GAP = 6;
@@ -24,6 +25,7 @@ export function WeekGrid({ week, renderSlot }: WeekGridProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const today = useToday();
+  const minHeight = MIN_CELL_HEIGHT * useWindowDimensions().fontScale;
   return (
     <View style={styles.grid}>
       <View aria-hidden style={styles.mealNames}>
@@ -40,7 +42,7 @@ export function WeekGrid({ week, renderSlot }: WeekGridProps) {
         ))}
       </View>
       {getWeekDates(week).map(date => (
-        <View key={date} style={styles.row}>
+        <View key={date} style={[styles.row, { minHeight }]}>
           <DayLabel date={date} isToday={date === today} />
           {MEALS.map(meal => (
             <View key={meal} style={styles.column}>
@@ -89,7 +91,6 @@ const useStyles = createStyles(({ colors }) => ({
     flex: 1,
     flexDirection: 'row',
     gap: CELL_GAP,
-    minHeight: MIN_CELL_HEIGHT,
   },
   column: { flex: 1 },
   day: {
