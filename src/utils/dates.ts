@@ -5,6 +5,7 @@ import {
   endOfMonth,
   format,
   getISODay,
+  isThisYear,
   parseISO,
   startOfMonth,
 } from 'date-fns';
@@ -19,6 +20,11 @@ export function toCalendarDate(date: Date): CalendarDate {
 /** Returns the start of that day in the device's time zone. */
 export function parseCalendarDate(date: CalendarDate): Date {
   return parseISO(date);
+}
+
+/** The key of the translated pattern that shows `date`, with its year only if that is not the current one. */
+export function selectDatePattern(date: CalendarDate): 'monthDay' | 'fullDate' {
+  return isThisYear(parseCalendarDate(date)) ? 'monthDay' : 'fullDate';
 }
 
 export function addCalendarDays(

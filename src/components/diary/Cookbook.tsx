@@ -6,6 +6,7 @@ import { useCookbook } from '../../hooks/useDiary';
 import { useDateFormat } from '../../hooks/useLanguage';
 import { useMainNavigation } from '../../navigation/types';
 import { spacing } from '../../theme';
+import { selectDatePattern } from '../../utils/dates';
 import { getAverageRating, type CookbookItem } from '../../utils/diary';
 import { EmptyState } from '../feedback/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE } from '../forms/FloatingButton';
@@ -54,6 +55,7 @@ function CookbookCard({ item }: { item: CookbookItem }) {
   const navigation = useMainNavigation();
   const { recipe, entries } = item;
   const averageRating = Number(getAverageRating(entries).toFixed(1));
+  const lastCookedOn = entries[0].cookedOn;
   const latestPhotoKey = entries.find(entry => entry.photoKey)?.photoKey;
   return (
     <SplitCard
@@ -75,7 +77,7 @@ function CookbookCard({ item }: { item: CookbookItem }) {
         />
         <Text variant="secondary" color="textSecondary">
           {t('diary.lastCookedOn', {
-            date: formatDate(entries[0].cookedOn, 'fullDate'),
+            date: formatDate(lastCookedOn, selectDatePattern(lastCookedOn)),
           })}
         </Text>
       </View>

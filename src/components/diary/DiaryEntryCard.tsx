@@ -7,6 +7,7 @@ import { useQueuedPhoto } from '../../hooks/usePhotoQueue';
 import { useMainNavigation } from '../../navigation/types';
 import type { DiaryEntry } from '../../services/types';
 import { radius, spacing } from '../../theme';
+import { selectDatePattern } from '../../utils/dates';
 import { Card } from '../layout/Card';
 import { layoutStyles } from '../layout/layoutStyles';
 import { Badge } from '../ui/Badge';
@@ -41,25 +42,20 @@ export function DiaryEntryCard({ entry, isDateHidden }: DiaryEntryCardProps) {
       style={styles.card}>
       <EntryCover entry={entry} illustrationSize={44} style={styles.cover} />
       <View style={styles.details}>
-        <View style={layoutStyles.row}>
-          <Text
-            variant="bodyStrong"
-            numberOfLines={2}
-            style={layoutStyles.fill}>
-            {entry.dishName}
-          </Text>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {entry.dishName}
+        </Text>
+        <View style={[layoutStyles.wrappingRow, styles.facts]}>
+          <StarRating rating={entry.rating} />
+          {!isDateHidden && (
+            <Text variant="secondary" color="textSecondary">
+              {formatDate(entry.cookedOn, selectDatePattern(entry.cookedOn))}
+            </Text>
+          )}
           <Badge
             label={t(`diary.visibility.${visibility}`)}
             {...BADGE_BY_VISIBILITY[visibility]}
           />
-        </View>
-        <View style={layoutStyles.wrappingRow}>
-          <StarRating rating={entry.rating} />
-          {!isDateHidden && (
-            <Text variant="secondary" color="textSecondary">
-              {formatDate(entry.cookedOn, 'fullDate')}
-            </Text>
-          )}
         </View>
         {entry.note !== '' && (
           <Text variant="secondary" color="textSecondary" numberOfLines={2}>
@@ -84,5 +80,6 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   cover: { width: 72, height: 72, borderRadius: radius.tile },
+  facts: { rowGap: spacing.xs },
   details: { flex: 1, gap: spacing.xs },
 });

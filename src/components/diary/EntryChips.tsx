@@ -8,6 +8,7 @@ import { useRecord } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { useMainNavigation } from '../../navigation/types';
 import type { Recipe } from '../../services/types';
+import { selectDatePattern } from '../../utils/dates';
 import type { DiaryFormValues } from '../../utils/diaryForm';
 import { Chip } from '../forms/Chip';
 import { DatePicker } from '../forms/DatePicker';
@@ -43,7 +44,7 @@ function DateChip({ form }: FormProps) {
         label={
           field.value === today
             ? t('common.today')
-            : formatDate(field.value, 'fullDate')
+            : formatDate(field.value, selectDatePattern(field.value))
         }
         leading={<Icon name="calendar-blank" size={16} color="textSecondary" />}
         trailingIcon="chevron-down"

@@ -2,7 +2,11 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDateFormat } from '../../hooks/useLanguage';
-import { countDaysBetween, type CalendarDate } from '../../utils/dates';
+import {
+  countDaysBetween,
+  selectDatePattern,
+  type CalendarDate,
+} from '../../utils/dates';
 import { getExpiryStatus } from '../../utils/expiry';
 import { Badge } from '../ui/Badge';
 import { Text } from '../ui/Text';
@@ -34,8 +38,7 @@ export function ExpiryLabel({
       );
     }
     case 'fresh': {
-      const isThisYear = expiresOn.slice(0, 4) === today.slice(0, 4);
-      const date = formatDate(expiresOn, isThisYear ? 'monthDay' : 'fullDate');
+      const date = formatDate(expiresOn, selectDatePattern(expiresOn));
       return (
         <Text variant="secondary" color="textSecondary">
           {t('fridge.expiry.until', { date })}
