@@ -100,7 +100,7 @@ test('a moderator reads feedback and deletion requests', async ({
     'Idea',
   );
 
-  await page.getByRole('link', { name: 'Deletion requests' }).click();
+  await page.getByRole('link', { name: 'Deletions' }).click();
   await expect(
     page
       .getByRole('row')

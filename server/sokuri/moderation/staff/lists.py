@@ -78,7 +78,7 @@ class FeedbackAdmin(ListOnlyAdmin):
 
 
 class DeletionRequestAdmin(ListOnlyAdmin):
-    title = "Deletion requests"
+    title = "Deletions"
     description = "Accounts are purged automatically. If a request stays pending, check the worker. Times are UTC."
     empty_message = "No one has asked to delete their data."
 

@@ -42,6 +42,7 @@ class StaffSite(admin.AdminSite):
     site_url = None
     enable_nav_sidebar = False
     login_form = StaffSignInForm
+    logout_template = "staff/logged_out.html"
 
     def each_context(self, request: HttpRequest) -> dict[str, Any]:
         # Our own labels are English, so Django's must not follow the browser's language.

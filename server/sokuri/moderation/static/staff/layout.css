@@ -59,6 +59,7 @@
 
 #content {
   padding: 32px var(--page-gutter);
+  word-break: keep-all;
 }
 #content h1 {
   margin: 0 0 4px;
@@ -95,7 +96,7 @@ ul.messagelist li:is(.success, .warning) {
 .login #content {
   padding: 12px 28px 20px;
 }
-#content input:is([type='text'], [type='password']) {
+#container #content input:is([type='text'], [type='password']) {
   box-sizing: border-box;
   min-height: 48px;
   padding: 0 14px;
@@ -115,6 +116,7 @@ ul.messagelist li:is(.success, .warning) {
   width: 100%;
 }
 #content .submit-row {
+  padding-inline: 0;
   border: 0;
   background: none;
 }
@@ -123,4 +125,68 @@ ul.messagelist li:is(.success, .warning) {
   border-radius: 12px;
   background: var(--primary-container);
   font-weight: 600;
+}
+
+#content .aligned {
+  max-width: 420px;
+}
+#content .aligned .form-row {
+  padding: 8px 0;
+  overflow: visible;
+  border: 0;
+}
+#content .aligned .flex-container {
+  flex-direction: column;
+  gap: 6px;
+}
+#content .aligned label,
+#content .aligned input {
+  width: 100%;
+  min-width: 0;
+  max-width: none;
+  padding-block: 0;
+}
+#content .aligned .help,
+#content .aligned .help :is(ul, li),
+#content .aligned .errorlist {
+  margin-left: 0;
+  padding-left: 0;
+  font-size: 13px;
+}
+
+@media (max-width: 1023px) {
+  .staff-header {
+    column-gap: 12px;
+  }
+  .staff-header nav {
+    flex-basis: 100%;
+    order: 1;
+  }
+  .staff-header nav a {
+    padding: 11px 0 9px;
+  }
+}
+@media (max-width: 767px) {
+  .staff-header .brand {
+    font-size: 17px;
+  }
+  .staff-header nav {
+    justify-content: space-between;
+    gap: 8px;
+  }
+  .staff-header nav a {
+    font-size: 13px;
+  }
+  .account {
+    column-gap: 12px;
+  }
+  .account span {
+    display: none;
+  }
+  #content {
+    padding-block: 20px;
+  }
+  .login #container {
+    min-width: 0;
+  }
 }

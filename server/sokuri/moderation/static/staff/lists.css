@@ -156,4 +156,20 @@
     padding: 0;
     border: 0;
   }
+  /* Without the table's header, these two dates look alike. */
+  .field-requested_at::before {
+    content: 'Requested: ';
+    color: var(--body-quiet-color);
+  }
+  .field-completed_at::before {
+    content: 'Completed: ';
+    color: var(--body-quiet-color);
+  }
+  #content .chips a {
+    padding: 12px 14px;
+  }
+  .photo {
+    width: 72px;
+    height: 72px;
+  }
 }

@@ -27,7 +27,7 @@
       <form class="account" method="post" action="{% url 'staff:logout' %}">
         {% csrf_token %}
         <span>{{ user.email }}</span>
-        <a href="{% url 'staff:password_change' %}">Change password</a>
+        <a href="{% url 'staff:password_change' %}">Password</a>
         <button type="submit">Log out</button>
       </form>
     {% endif %}
