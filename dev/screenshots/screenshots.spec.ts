@@ -5,8 +5,10 @@ import { accountScenes } from './scenes/account';
 import { importScenes } from './scenes/imports';
 import { kitchenScenes } from './scenes/kitchen';
 import { overviewScenes } from './scenes/overview';
+import { photoScenes } from './scenes/photos';
 import { recipeScenes } from './scenes/recipes';
 import { sharingScenes } from './scenes/sharing';
+import { shoppingScenes } from './scenes/shopping';
 import { syncingScenes } from './scenes/syncing';
 
 const LOCALE_BY_LANGUAGE = { ko: 'ko-KR', en: 'en-US' };
@@ -16,7 +18,9 @@ const SCENES = [
   ...overviewScenes,
   ...importScenes,
   ...recipeScenes,
+  ...shoppingScenes,
   ...kitchenScenes,
+  ...photoScenes,
   ...sharingScenes,
   ...syncingScenes,
   ...accountScenes,

@@ -1,25 +1,5 @@
 export const syncingScenes = [
   {
-    name: 'upload',
-    condition: 'empty',
-    async run(app) {
-      const { page } = app.phone;
-      await page.route('**/api/media', () => {});
-      await app.pressTab('common.tabs.Diary');
-      await app.pressButton('diary.add');
-      const fileChooser = page.waitForEvent('filechooser');
-      await app.pressButton('diary.form.library');
-      await (await fileChooser).setFiles('docs/screenshots/kitchen.jpg');
-      await app.fillField('diary.form.dishName', '된장찌개');
-      await app.phone
-        .getByRole('radio', app.t('common.ratingLabel', { count: 4 }))
-        .click();
-      await app.capture('in-progress');
-      await app.pressButton('common.save');
-      await app.capture('listed');
-    },
-  },
-  {
     name: 'sync',
     async run(app) {
       await app.phone.page.route('**/api/sync/recipes', route => {
