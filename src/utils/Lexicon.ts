@@ -62,7 +62,10 @@ export class Lexicon {
   /** Drops preparation words, unless they make a different food: crushed red pepper is not red pepper. */
   getPlainName(name: string): string {
     const plainName = this.removePreparationWords(name);
-    return this.findFood(plainName) === this.findFood(name) ? plainName : name;
+    return plainName === name ||
+      this.findFood(plainName) === this.findFood(name)
+      ? plainName
+      : name;
   }
 
   removePreparationWords(name: string): string {

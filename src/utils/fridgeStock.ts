@@ -20,10 +20,11 @@ export interface FridgeStock {
     atHandCount: number;
     totalCount: number;
   };
-  /** The recipes that use one of `fridgeItems`, usable or not, in their given order. */
+  /** The recipes that use one of `fridgeItems`, usable or not, in their given order, up to `maxCount`. */
   findRecipesUsing(
     recipes: readonly Recipe[],
     fridgeItems: readonly FridgeItem[],
+    maxCount?: number,
   ): Recipe[];
 }
 
@@ -41,8 +42,9 @@ function indexItems(items: readonly FridgeItem[], lexicon: Lexicon) {
     }
   }
   return {
-    hasMatch: (identity: FoodIdentity) =>
-      listMatchKeys(identity).some(key => itemsByKey.has(key)),
+    // Runs for every ingredient of every recipe, so it builds no list of keys.
+    hasMatch: ({ food, nameKey }: FoodIdentity) =>
+      itemsByKey.has(nameKey) || (food !== undefined && itemsByKey.has(food)),
     findMatches: (identity: FoodIdentity) =>
       listMatchKeys(identity).flatMap(key => itemsByKey.get(key) ?? []),
   };
@@ -76,11 +78,21 @@ export function createFridgeStock(
         totalCount: countFoods(identities),
       };
     },
-    findRecipesUsing(recipes, fridgeItems) {
+    findRecipesUsing(recipes, fridgeItems, maxCount = Infinity) {
+      if (fridgeItems.length === 0) {
+        return [];
+      }
       const { hasMatch } = indexItems(fridgeItems, lexicon);
-      return recipes.filter(({ ingredients }) =>
-        ingredients.some(ingredient => hasMatch(identify(ingredient))),
-      );
+      const matches: Recipe[] = [];
+      for (const recipe of recipes) {
+        if (matches.length === maxCount) {
+          break;
+        }
+        if (recipe.ingredients.some(each => hasMatch(identify(each)))) {
+          matches.push(recipe);
+        }
+      }
+      return matches;
     },
   };
 }

@@ -233,4 +233,14 @@ describe('finding recipes', () => {
     expect(screen.getByText('Omelette')).toBeOnTheScreen();
     expect(screen.queryByText('Stew')).not.toBeOnTheScreen();
   });
+
+  test('the banner counts up to 10 recipes', async () => {
+    const eggRecipes = Array.from({ length: 12 }, () =>
+      buildRecipe({ ingredients: [buildIngredient('egg', 2, '')] }),
+    );
+
+    await openFridge(items, eggRecipes);
+
+    expect(screen.getByText('See 10+ recipes you can make')).toBeOnTheScreen();
+  });
 });

@@ -12,6 +12,9 @@ import { Illustration } from '../ui/Illustration';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+/** Counting stops here, because scanning every recipe of a large account delays the tab. */
+const MAX_RECIPE_COUNT = 10;
+
 /** Leads to the recipes that use what expires soon. Without such a recipe, it only names the items. */
 export function ExpiryBanner() {
   const styles = useStyles();
@@ -20,7 +23,7 @@ export function ExpiryBanner() {
   const recipes = useRecords('recipes');
   const { expiringItems, findRecipesUsing } = useFridgeStock();
   const recipeCount = useMemo(
-    () => findRecipesUsing(recipes, expiringItems).length,
+    () => findRecipesUsing(recipes, expiringItems, MAX_RECIPE_COUNT).length,
     [expiringItems, findRecipesUsing, recipes],
   );
   if (expiringItems.length === 0) {
@@ -30,7 +33,12 @@ export function ExpiryBanner() {
   const title = t('fridge.expiringTitle', { count: expiringItems.length });
   const message =
     recipeCount > 0
-      ? t('fridge.expiringRecipes', { count: recipeCount })
+      ? t(
+          recipeCount === MAX_RECIPE_COUNT
+            ? 'fridge.manyExpiringRecipes'
+            : 'fridge.expiringRecipes',
+          { count: recipeCount },
+        )
       : expiringItems.map(({ name }) => name).join(', ');
   const content = (
     <>

@@ -3,7 +3,7 @@ export const fridge = {
   all: 'All {{itemCount}}',
   search: 'Search your fridge',
   closeSearch: 'Close search',
-  emptyTitle: 'Your fridge is empty — add what you have',
+  emptyTitle: 'Your fridge is empty —\nadd what you have',
   emptyMessage:
     'We’ll mark it in your recipes and leave it off your shopping list.',
   noMatchTitle: 'Not in your fridge',
@@ -12,6 +12,7 @@ export const fridge = {
   expiringTitle_other: '{{count}} items to use soon',
   expiringRecipes_one: 'See {{count}} recipe you can make',
   expiringRecipes_other: 'See {{count}} recipes you can make',
+  manyExpiringRecipes: 'See {{count}}+ recipes you can make',
   usedUp: 'Used up',
   useInRecipe: 'Use in recipe',
   deleted: '{{name}} deleted',

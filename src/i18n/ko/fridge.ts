@@ -12,6 +12,7 @@ export const fridge: Korean<typeof source> = {
   noMatchMessage: '다른 이름으로 찾거나 지금 추가해 보세요.',
   expiringTitle_other: '곧 먹어야 할 재료가 {{count}}개 있어요',
   expiringRecipes_other: '이 재료로 만들 수 있는 레시피 {{count}}개',
+  manyExpiringRecipes: '이 재료로 만들 레시피 {{count}}개 이상',
   usedUp: '다 썼어요',
   useInRecipe: '레시피 찾기',
   deleted: '{{name, object}} 삭제했어요',
