@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { limits } from '../services/limits';
 import type { FridgeItem } from '../services/types';
 import { createRecordId } from '../sync/recordIds';
-import { getUnitName } from '../utils/fridgeItems';
 import { estimateBoughtQuantity, type HandoffItem } from '../utils/handoff';
-import { PIECE_SPELLING } from '../utils/quantityTotals';
 import { restockItem } from '../utils/restock';
-import { useLanguage } from './useLanguage';
 import { useLexicon } from './useLexicon';
 import { useRecordActions, useRecords } from './useRecords';
 import { useToast } from './useToast';
@@ -16,18 +13,17 @@ export function useFridgeActions() {
   const { saveRecord, deleteRecord } = useRecordActions('fridge-items');
   const fridgeItems = useRecords('fridge-items');
   const lexicon = useLexicon();
-  const language = useLanguage();
   const showToast = useToast();
   const { t } = useTranslation();
 
   function saveBoughtItem(item: HandoffItem): Promise<boolean> {
-    const bought = estimateBoughtQuantity(item, lexicon);
+    const { amount, unit } = estimateBoughtQuantity(item, lexicon);
     const newItem = {
       id: createRecordId(),
       name: item.name,
       category: lexicon.getFood(item.key)?.category ?? 'other',
-      quantity: bought?.amount ?? 1,
-      unit: bought?.unit ?? getUnitName(PIECE_SPELLING, lexicon, language),
+      quantity: amount,
+      unit,
       expiresOn: null,
     };
     const record = restockItem(fridgeItems, newItem, lexicon) ?? newItem;

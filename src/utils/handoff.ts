@@ -3,8 +3,11 @@ import type { Retailer } from '../services/types';
 import { buildSearchQuery, type BrandChoice } from './brandChoice';
 import type { CartRow } from './cartRows';
 import type { Lexicon } from './Lexicon';
-import type { Quantity } from './quantities';
-import { parseQuantity } from './quantityTotals';
+import { isMetricUnit, type Quantity } from './quantities';
+import { parseQuantity, PIECE_SPELLING } from './quantityTotals';
+
+const ONE_PIECE = { amount: 1, unit: PIECE_SPELLING };
+const ONE_PACK = { amount: 1, unit: '팩' };
 
 /** A copy of a row, so that a later change to a recipe or the fridge does not move the position. */
 export interface HandoffItem {
@@ -75,25 +78,31 @@ export function isHandoffOf(
 }
 
 /**
- * The chosen package, or else the needed weight or whole count. Returns null for a seasoning or a volume, because
- * nobody buys 5 g of salt or a spoon of oil.
+ * The chosen package, or else the needed weight, volume or whole count. Nobody buys 5 g of salt or a spoon of garlic, so
+ * a seasoning is one piece, and any other need is one pack: one piece of garlic would be a single clove.
  */
 export function estimateBoughtQuantity(
   { key, purchase, packageSize }: HandoffItem,
   lexicon: Lexicon,
-): Quantity | null {
+): { amount: number; unit: string } {
   const packageQuantity = parseQuantity(packageSize, lexicon);
+  if (packageQuantity?.amount) {
+    return { amount: packageQuantity.amount, unit: packageQuantity.unit };
+  }
+  const food = lexicon.getFood(key);
+  if (food?.category === 'sauce') {
+    return ONE_PIECE;
+  }
   const [need] = purchase;
-  if (
-    packageQuantity ||
-    !need?.amount ||
-    lexicon.getFood(key)?.category === 'sauce'
-  ) {
-    return packageQuantity;
+  if (need?.amount && purchase.length === 1) {
+    const { amount, unit } = need;
+    const dimension = lexicon.findUnit(unit)?.dimension ?? 'count';
+    if (dimension === 'count') {
+      return { amount: Math.ceil(amount), unit };
+    }
+    if (dimension === 'mass' || isMetricUnit(unit)) {
+      return { amount, unit };
+    }
   }
-  const dimension = lexicon.findUnit(need.unit)?.dimension ?? 'count';
-  if (dimension === 'count') {
-    return { amount: Math.ceil(need.amount), unit: need.unit };
-  }
-  return dimension === 'mass' ? need : null;
+  return food ? ONE_PACK : ONE_PIECE;
 }

@@ -29,8 +29,9 @@ test.each([
   ['gochujang', [3, '큰술'], '500 g', { amount: 500, unit: 'g' }],
   ['pork', [200, 'g'], '', { amount: 200, unit: 'g' }],
   ['onion', [0.5, '개'], '', { amount: 1, unit: '개' }],
-  ['salt', [5, 'g'], '', null],
-  ['garlic', [1, '큰술'], '', null],
+  ['salt', [5, 'g'], '', { amount: 1, unit: '개' }],
+  ['garlic', [1, '큰술'], '', { amount: 1, unit: '팩' }],
+  ['milk', [1, 'L'], '', { amount: 1, unit: 'L' }],
 ])(
   '%s, needed as %j with the package %j, is bought as %j',
   (key, [amount, unit], packageSize, expected) => {
@@ -39,3 +40,16 @@ test.each([
     expect(estimateBoughtQuantity(item, lexicon)).toEqual(expected);
   },
 );
+
+test('a need in incompatible units is bought as one pack', () => {
+  const purchase = [
+    { amount: 1, unit: '개' },
+    { amount: 100, unit: 'g' },
+  ];
+  const item = { key: 'onion', packageSize: '', purchase };
+
+  expect(estimateBoughtQuantity(item, lexicon)).toEqual({
+    amount: 1,
+    unit: '팩',
+  });
+});

@@ -1,7 +1,8 @@
 import React from 'react';
 
 import { useLexicon } from '../../hooks/useLexicon';
-import type { HandoffItem } from '../../utils/handoff';
+import { useQuantityFormat } from '../../hooks/useQuantityFormat';
+import { estimateBoughtQuantity, type HandoffItem } from '../../utils/handoff';
 import { FoodChecklist } from '../fridge/FoodChecklist';
 
 interface BoughtItemListProps {
@@ -17,15 +18,16 @@ export function BoughtItemList({
   onChange,
 }: BoughtItemListProps) {
   const lexicon = useLexicon();
+  const formatQuantities = useQuantityFormat();
   const listOtherKeys = (keys: string[]) =>
     items.map(({ key }) => key).filter(key => !keys.includes(key));
   return (
     <FoodChecklist
-      items={items.map(({ key, name, query }) => ({
-        key,
-        name,
-        food: lexicon.getFood(key),
-        caption: query === name ? '' : query,
+      items={items.map(item => ({
+        key: item.key,
+        name: item.name,
+        food: lexicon.getFood(item.key),
+        caption: formatQuantities([estimateBoughtQuantity(item, lexicon)]),
       }))}
       checkedKeys={listOtherKeys(excludedKeys)}
       onChange={checkedKeys => onChange(listOtherKeys(checkedKeys))}
