@@ -5,13 +5,12 @@ import { useTranslation } from 'react-i18next';
 import type { RecipeSelection } from '../navigation/types';
 import { cartAtom } from '../store/shopping';
 import {
-  isCheckedByDefault,
   isRowChecked,
   selectRecipes,
+  sortRows,
   type Cart,
 } from '../utils/cart';
 import { buildCartRows } from '../utils/cartRows';
-import { sortByKey } from '../utils/sortByKey';
 import { useFridgeStock } from './useFridgeStock';
 import { useLexicon } from './useLexicon';
 import { useProfile } from './useProfile';
@@ -41,7 +40,11 @@ export function useCart(selections: RecipeSelection[] | undefined) {
   );
   const { addedItems } = cart;
   const rows = useMemo(
-    () => buildCartRows({ portions, addedItems }, fridgeStock, lexicon),
+    () =>
+      sortRows(
+        buildCartRows({ portions, addedItems }, fridgeStock, lexicon),
+        portions.length > 1,
+      ),
     [addedItems, fridgeStock, lexicon, portions],
   );
 
@@ -49,11 +52,7 @@ export function useCart(selections: RecipeSelection[] | undefined) {
     cart,
     portions,
     rows,
-    /** In the order shown: what the fridge holds comes last. */
-    checkedRows: sortByKey(
-      rows.filter(row => isRowChecked(cart, row)),
-      row => Number(!isCheckedByDefault(row)),
-    ),
+    checkedRows: rows.filter(row => isRowChecked(cart, row)),
     retailer: cart.retailer ?? preferredRetailer,
     saveCart(changedCart: Cart): void {
       setStoredCart(changedCart).catch(() =>

@@ -1,10 +1,11 @@
 /** The user's choices in Cart Builder. The rows are derived from them and from the current recipes and fridge. */
 import type { RecipeSelection } from '../navigation/types';
-import type { Retailer } from '../services/types';
+import type { FridgeCategory, Retailer } from '../services/types';
 import type { AddedItem, CartRow } from './cartRows';
 import { identifyFood } from './foodIdentity';
 import type { Lexicon } from './Lexicon';
 import { parseQuantity } from './quantityTotals';
+import { sortByKey } from './sortByKey';
 
 export interface Cart {
   recipes: RecipeSelection[];
@@ -14,6 +15,15 @@ export interface Cart {
   /** Null for the preferred retailer. */
   retailer: Retailer | null;
 }
+
+/** Seasonings are last, because a cook often has them without listing them in the fridge. */
+const CATEGORY_ORDER: FridgeCategory[] = [
+  'produce',
+  'meat',
+  'dairy',
+  'other',
+  'sauce',
+];
 
 export const EMPTY_CART: Cart = {
   recipes: [],
@@ -33,6 +43,28 @@ export function selectRecipes(cart: Cart, recipes: RecipeSelection[]): Cart {
 
 export function isCheckedByDefault({ isAdded, isInFridge }: CartRow): boolean {
   return isAdded || !isInFridge;
+}
+
+/**
+ * Orders rows as the cart shows them: what to buy, then what the fridge is short of, then what it holds. Within each,
+ * `isByCategory` replaces the order of first use.
+ */
+export function sortRows(rows: CartRow[], isByCategory: boolean): CartRow[] {
+  function rankStock(row: CartRow): number {
+    if (isCheckedByDefault(row)) {
+      return 0;
+    }
+    return row.shortfall.length > 0 ? 1 : 2;
+  }
+  // An item that the user added stays at the end, beside the button that added it.
+  const rankCategory = ({ food, recipeTitles }: CartRow) =>
+    recipeTitles.length > 0
+      ? CATEGORY_ORDER.indexOf(food?.category ?? 'other')
+      : CATEGORY_ORDER.length;
+  return sortByKey(
+    isByCategory ? sortByKey(rows, rankCategory) : rows,
+    rankStock,
+  );
 }
 
 export function isRowChecked(cart: Cart, row: CartRow): boolean {

@@ -1,4 +1,4 @@
-import { isCheckedByDefault } from '../../src/utils/cart';
+import { isCheckedByDefault, sortRows } from '../../src/utils/cart';
 import { buildCartRows } from '../../src/utils/cartRows';
 import { createFridgeStock } from '../../src/utils/fridgeStock';
 import { Lexicon } from '../../src/utils/Lexicon';
@@ -161,4 +161,38 @@ test('checks as many rows as a recipe card counts as missing', () => {
   expect(rows.filter(isCheckedByDefault)).toHaveLength(
     totalCount - atHandCount,
   );
+});
+
+describe('order', () => {
+  const portion = buildPortion([
+    ['간장', 1, '큰술'],
+    ['돼지고기', 200, 'g'],
+    ['감자', 3, '개'],
+  ]);
+  const listNames = rows => rows.map(({ name }) => name);
+
+  test('by category, seasonings are last', () => {
+    const rows = sortRows(buildRows([portion]), true);
+
+    expect(listNames(rows)).toEqual(['감자', '돼지고기', '간장']);
+  });
+
+  test('by category, an added item follows the recipes’ rows', () => {
+    const addedItems = [{ name: '양파', amount: 1, unit: '개' }];
+
+    const rows = sortRows(buildRows([portion], [], addedItems), true);
+
+    expect(rows.at(-1).name).toBe('양파');
+  });
+
+  test('a shortfall is between what to buy and what the fridge holds', () => {
+    const fridgeItems = [
+      { name: '간장', quantity: 500, unit: 'ml' },
+      { name: '돼지고기', quantity: 100, unit: 'g' },
+    ];
+
+    const rows = sortRows(buildRows([portion], fridgeItems), false);
+
+    expect(listNames(rows)).toEqual(['감자', '돼지고기', '간장']);
+  });
 });

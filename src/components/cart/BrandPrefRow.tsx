@@ -11,6 +11,7 @@ import { IconButton } from '../forms/IconButton';
 import { FoodSummary } from '../fridge/FoodSummary';
 import { Card } from '../layout/Card';
 import { layoutStyles } from '../layout/layoutStyles';
+import { useWindowClass } from '../layout/useWindowClass';
 import { Badge } from '../ui/Badge';
 import { Touchable } from '../ui/Touchable';
 import type { BrandSubject } from './BrandSheet';
@@ -24,6 +25,7 @@ export function BrandPrefRow({ pref, onChange }: BrandPrefRowProps) {
   const { ingredientKey: key, ingredientName: name } = pref;
   const { t } = useTranslation();
   const { clearBrandPref } = useBrandPrefActions();
+  const { isNarrow } = useWindowClass();
   const food = useLexicon().getFood(key);
   const shopName = food?.nameKo ?? name;
   const product = describeProduct(shopName, pref);
@@ -34,7 +36,7 @@ export function BrandPrefRow({ pref, onChange }: BrandPrefRowProps) {
         onPress={() => onChange({ key, name, shopName, food, purchase: [] })}
         style={[layoutStyles.row, layoutStyles.fill]}>
         <FoodSummary food={food} name={name} caption={product} />
-        <Badge label={t('cart.brand.change')} />
+        {!isNarrow && <Badge label={t('cart.brand.change')} />}
       </Touchable>
       <IconButton
         icon="close"

@@ -1,5 +1,6 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
+import type { LayoutChangeEvent } from 'react-native';
 
 import type { BrandSearch } from '../../hooks/useBrandSearch';
 import { radius } from '../../theme';
@@ -10,7 +11,12 @@ import { ProductOptions } from './ProductOptions';
 
 const PRODUCT_OPTION_HEIGHT = 66;
 
-export function BrandResults({ search }: { search: BrandSearch }) {
+interface BrandResultsProps {
+  search: BrandSearch;
+  onChoiceLayout(event: LayoutChangeEvent): void;
+}
+
+export function BrandResults({ search, onChoiceLayout }: BrandResultsProps) {
   const { t } = useTranslation();
   const { status, brand, products, choice } = search;
   if (status === 'unavailable') {
@@ -60,6 +66,7 @@ export function BrandResults({ search }: { search: BrandSearch }) {
       hasKnownNeed={search.hasKnownNeed}
       choice={choice}
       onChange={search.selectChoice}
+      onChoiceLayout={onChoiceLayout}
     />
   );
 }

@@ -1,6 +1,12 @@
-import React from 'react';
+import React, { useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 
 import { useBrandPrefActions, useBrandPrefs } from '../../hooks/useBrandPrefs';
 import { useBrandSearch } from '../../hooks/useBrandSearch';
@@ -9,6 +15,7 @@ import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { limits } from '../../services/limits';
 import type { Retailer } from '../../services/types';
 import { spacing } from '../../theme';
+import type { BrandChoice } from '../../utils/brandChoice';
 import type { CartRow } from '../../utils/cartRows';
 import { estimateGrams } from '../../utils/quantityTotals';
 import { buildSearchUrl } from '../../utils/retailers';
@@ -33,6 +40,13 @@ interface BrandSheetProps {
   onClose(): void;
 }
 
+function getSaveLabelKey(choice: BrandChoice | undefined) {
+  if (!choice) {
+    return 'selectOption';
+  }
+  return choice.productName ? 'useProduct' : 'useBrand';
+}
+
 /** Sets, changes or clears the preferred brand and product of one food. */
 export function BrandSheet({ subject, retailer, onClose }: BrandSheetProps) {
   const { key, name, shopName, food, purchase } = subject;
@@ -44,6 +58,14 @@ export function BrandSheet({ subject, retailer, onClose }: BrandSheetProps) {
   const search = useBrandSearch(shopName, grams, pref);
   const { choice } = search;
   const brandQuery = `${search.brand} ${shopName}`;
+
+  const resultsView = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  /** A saved choice can be far down the list. The option before it stays visible, as a sign that there is more. */
+  function revealChoice({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const y = Math.max(0, layout.y - layout.height - spacing.lg);
+    resultsView.current?.scrollTo({ y, animated: false });
+  }
 
   const footer = (
     <>
@@ -58,9 +80,7 @@ export function BrandSheet({ subject, retailer, onClose }: BrandSheetProps) {
         />
       )}
       <Button
-        label={t(
-          choice?.productName ? 'cart.brand.useProduct' : 'cart.brand.useBrand',
-        )}
+        label={t(`cart.brand.${getSaveLabelKey(choice)}`)}
         isDisabled={!choice}
         onPress={() => {
           onClose();
@@ -102,10 +122,11 @@ export function BrandSheet({ subject, retailer, onClose }: BrandSheetProps) {
         </ChipRow>
       </View>
       <ScrollView
+        ref={resultsView}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.results}>
-        <BrandResults search={search} />
+        <BrandResults search={search} onChoiceLayout={revealChoice} />
       </ScrollView>
       {search.brand !== '' && (
         <Button
@@ -125,12 +146,12 @@ export function BrandSheet({ subject, retailer, onClose }: BrandSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  filters: { gap: spacing.sm, paddingBottom: spacing.xs },
+  filters: { gap: spacing.sm },
   results: {
     flexGrow: 1,
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.sm,
+    paddingVertical: spacing.sm,
   },
   searchLink: { marginHorizontal: spacing.gutter, marginBottom: -spacing.md },
 });

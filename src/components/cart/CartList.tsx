@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useBrandPrefs } from '../../hooks/useBrandPrefs';
 import type { CartState } from '../../hooks/useCart';
 import { useLexicon } from '../../hooks/useLexicon';
+import { useQuantityFormat } from '../../hooks/useQuantityFormat';
 import { spacing } from '../../theme';
 import {
   isCheckedByDefault,
@@ -14,6 +15,7 @@ import {
 import type { CartRow, RecipePortion } from '../../utils/cartRows';
 import { Banner } from '../feedback/Banner';
 import { Button } from '../forms/Button';
+import { FOOD_LIST_DRAW_DISTANCE } from '../fridge/FoodSummary';
 import { SectionHeader } from '../layout/SectionHeader';
 import { VirtualList } from '../layout/VirtualList';
 import { Text } from '../ui/Text';
@@ -32,6 +34,7 @@ export function CartList({ cartState, onChooseBrand, onAdd }: CartListProps) {
   const { cart, portions, rows, checkedRows, saveCart } = cartState;
   const { t } = useTranslation();
   const lexicon = useLexicon();
+  const formatQuantities = useQuantityFormat();
   const brandPrefs = useBrandPrefs();
   const toBuyRows = rows.filter(isCheckedByDefault);
   const fridgeRows = rows.filter(row => !isCheckedByDefault(row));
@@ -96,6 +99,7 @@ export function CartList({ cartState, onChooseBrand, onAdd }: CartListProps) {
             isChecked={isChecked(entry)}
             brandPref={brandPrefs.get(entry.key)}
             showsRecipes={portions.length > 1}
+            formatQuantities={formatQuantities}
             onToggle={() => setChecked([entry], !isChecked(entry))}
             onChooseBrand={() => onChooseBrand(entry)}
             onRemove={() => saveCart(resetRows(cart, [entry.key], lexicon))}
@@ -113,6 +117,7 @@ export function CartList({ cartState, onChooseBrand, onAdd }: CartListProps) {
       }
       getItemType={entry => (typeof entry === 'string' ? entry : 'row')}
       ListHeaderComponent={<PortionSummary portions={portions} />}
+      drawDistance={FOOD_LIST_DRAW_DISTANCE}
       paddingBottom={spacing.lg}
     />
   );

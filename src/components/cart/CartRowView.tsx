@@ -2,7 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useQuantityFormat } from '../../hooks/useQuantityFormat';
+import type { QuantityFormat } from '../../hooks/useQuantityFormat';
 import type { BrandPref } from '../../services/types';
 import { createStyles, radius, sizes, spacing } from '../../theme';
 import { describeProduct } from '../../utils/brandChoice';
@@ -13,12 +13,12 @@ import { SelectionMark } from '../forms/SelectionMark';
 import { FoodSummary } from '../fridge/FoodSummary';
 import { layoutStyles } from '../layout/layoutStyles';
 import { Badge } from '../ui/Badge';
+import { FactList } from '../ui/FactList';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const CHECKBOX_COLUMN_WIDTH = 36;
-const NO_BREAK_SPACE = '\u00A0';
 
 interface CartRowViewProps {
   row: CartRow;
@@ -26,6 +26,8 @@ interface CartRowViewProps {
   brandPref: BrandPref | undefined;
   /** For a cart of several recipes. */
   showsRecipes: boolean;
+  /** From the list, so that each row does not subscribe to the lexicon. */
+  formatQuantities: QuantityFormat;
   onToggle(): void;
   onChooseBrand(): void;
   onRemove(): void;
@@ -51,7 +53,9 @@ export function CartRowView(props: CartRowViewProps) {
           </View>
           <RowSummary {...props} />
           {!isToBuy && (
-            <Badge tone="success" icon="check" label={t('cart.haveIt')} />
+            <View style={styles.badge}>
+              <Badge tone="success" icon="check" label={t('cart.haveIt')} />
+            </View>
           )}
         </Touchable>
         {isToBuy && !brandPref && (
@@ -59,7 +63,7 @@ export function CartRowView(props: CartRowViewProps) {
             aria-label={t('cart.brand.chooseFor', { name })}
             onPress={onChooseBrand}
             style={styles.brandButton}>
-            <Badge icon="tag-outline" label={t('cart.brand.choose')} />
+            <Badge label={t('cart.brand.choose')} />
           </Touchable>
         )}
         {row.isAdded && (
@@ -79,26 +83,30 @@ export function CartRowView(props: CartRowViewProps) {
   );
 }
 
-function RowSummary({ row, isChecked, showsRecipes }: CartRowViewProps) {
+function RowSummary({
+  row,
+  isChecked,
+  showsRecipes,
+  formatQuantities,
+}: CartRowViewProps) {
   const { t } = useTranslation();
-  const formatQuantities = useQuantityFormat();
   const need = formatQuantities(row.need);
-  const stock = formatQuantities(row.stock);
   const shortfall = formatQuantities(row.shortfall);
-  const comparison = [
-    need && t('cart.need', { quantity: need }),
-    t('cart.stock', { quantity: stock }),
-  ]
-    .filter(Boolean)
-    .map(phrase => phrase.replace(/ /g, NO_BREAK_SPACE))
-    .join(' · ');
   return (
     <FoodSummary
       food={row.food}
       name={row.name}
       isMuted={!isChecked}
-      caption={row.isInFridge ? comparison : need}>
-      {showsRecipes && row.recipeTitles.length > 0 && (
+      caption={row.isInFridge ? '' : need}>
+      {row.isInFridge && (
+        <FactList
+          facts={[
+            need && t('cart.need', { quantity: need }),
+            t('cart.stock', { quantity: formatQuantities(row.stock) }),
+          ]}
+        />
+      )}
+      {showsRecipes && !row.isInFridge && row.recipeTitles.length > 0 && (
         <Text variant="secondary" color="textSecondary" numberOfLines={1}>
           {row.recipeTitles.join(', ')}
         </Text>
@@ -144,6 +152,7 @@ function BrandLine({ row, brandPref, onChooseBrand }: CartRowViewProps) {
 const useStyles = createStyles(({ colors }) => ({
   checkbox: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   mark: { width: CHECKBOX_COLUMN_WIDTH },
+  badge: { marginLeft: spacing.sm },
   brandButton: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   removeButton: { marginLeft: -spacing.sm, marginRight: -spacing.md },
   brandLine: {

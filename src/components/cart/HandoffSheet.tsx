@@ -106,7 +106,7 @@ export function HandoffSheet({
     <>
       <Button
         variant="secondary"
-        label={t('cart.handoff.notNow')}
+        label={t('cart.handoff.decline')}
         onPress={onFinish}
       />
       <Button
@@ -124,7 +124,7 @@ export function HandoffSheet({
     <Sheet
       isVisible
       onClose={onPause}
-      title={t('cart.handoff.doneTitle', { count: openedItems.length })}
+      title={t('cart.handoff.doneTitle')}
       titleLeading={<Illustration name="shoppingBags" size={28} />}
       titleTrailing={
         <IconButton

@@ -1,5 +1,5 @@
 import React from 'react';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 
 import { createStyles, radius, sizes, spacing } from '../../theme';
 import { SelectionMark } from '../forms/SelectionMark';
@@ -13,6 +13,8 @@ interface ProductOptionProps {
   caption: string;
   isSelected: boolean;
   onSelect(): void;
+  /** Called when the option is laid out while selected, which selecting it does not cause. */
+  onSelectedLayout(event: LayoutChangeEvent): void;
 }
 
 export function ProductOption({
@@ -21,6 +23,7 @@ export function ProductOption({
   caption,
   isSelected,
   onSelect,
+  onSelectedLayout,
 }: ProductOptionProps) {
   const styles = useStyles();
   const [initial] = brand.toUpperCase();
@@ -30,6 +33,7 @@ export function ProductOption({
       aria-checked={isSelected}
       aria-label={[title, caption].filter(Boolean).join(', ')}
       onPress={onSelect}
+      onLayout={event => isSelected && onSelectedLayout(event)}
       style={[styles.card, isSelected && styles.selectedCard]}>
       <View style={[styles.tile, isSelected && styles.selectedTile]}>
         <Text variant="bodyStrong" color={isSelected ? 'primaryText' : 'text'}>

@@ -1,6 +1,6 @@
 import React, { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 
 import type { Schemas } from '../../services/types';
 import { spacing } from '../../theme';
@@ -23,6 +23,7 @@ interface ProductOptionsProps {
   hasKnownNeed: boolean;
   choice: BrandChoice | undefined;
   onChange(choice: BrandChoice): void;
+  onChoiceLayout(event: LayoutChangeEvent): void;
 }
 
 export function ProductOptions({
@@ -31,6 +32,7 @@ export function ProductOptions({
   hasKnownNeed,
   choice,
   onChange,
+  onChoiceLayout,
 }: ProductOptionsProps) {
   const { t } = useTranslation();
   const brandOnlyChoice = chooseBrandOnly(brand);
@@ -53,7 +55,7 @@ export function ProductOptions({
           role="heading"
           variant="secondary"
           color="textSecondary"
-          style={styles.heading}>
+          style={index > 0 && styles.laterHeading}>
           {brand
             ? t(`cart.brand.groups.${product.relation}`, { brand })
             : t('cart.brand.groups.all')}
@@ -69,6 +71,7 @@ export function ProductOptions({
         caption={getCaption(product, index)}
         isSelected={isSameChoice(choice, chooseProduct(product))}
         onSelect={() => onChange(chooseProduct(product))}
+        onSelectedLayout={onChoiceLayout}
       />
       {product === lastRelatedProduct && (
         <ProductOption
@@ -77,10 +80,11 @@ export function ProductOptions({
           caption={t('cart.brand.anyProductHint')}
           isSelected={isSameChoice(choice, brandOnlyChoice)}
           onSelect={() => onChange(brandOnlyChoice)}
+          onSelectedLayout={onChoiceLayout}
         />
       )}
     </Fragment>
   ));
 }
 
-const styles = StyleSheet.create({ heading: { marginTop: spacing.sm } });
+const styles = StyleSheet.create({ laterHeading: { marginTop: spacing.sm } });

@@ -15,10 +15,8 @@ import { ChipRow } from '../forms/ChipRow';
 import { FLOATING_BUTTON_CLEARANCE } from '../forms/FloatingButton';
 import { SectionHeader } from '../layout/SectionHeader';
 import { VirtualList } from '../layout/VirtualList';
+import { FOOD_LIST_DRAW_DISTANCE } from './FoodSummary';
 import { FridgeItemRow } from './FridgeItemRow';
-
-/** Two rows beyond the viewport. FlashList's default makes the tab slower to open. */
-const DRAW_DISTANCE = 120;
 
 interface FridgeListProps {
   items: readonly FridgeItem[];
@@ -95,7 +93,7 @@ export function FridgeList({ items, query, onSelect }: FridgeListProps) {
             message={t('fridge.noMatchMessage')}
           />
         }
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={FOOD_LIST_DRAW_DISTANCE}
         paddingBottom={FLOATING_BUTTON_CLEARANCE}
       />
     </>

@@ -8,7 +8,7 @@ import {
 } from '../../components/cart/BrandSheet';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { PullPlaceholder } from '../../components/feedback/PullPlaceholder';
-import { Skeleton } from '../../components/feedback/Skeleton';
+import { CardSkeleton } from '../../components/feedback/Skeleton';
 import { SyncBanner } from '../../components/feedback/SyncBanner';
 import { CardList } from '../../components/layout/CardList';
 import { StackHeader } from '../../components/layout/Header';
@@ -29,7 +29,7 @@ export function BrandPreferencesScreen({
   const [subject, setSubject] = useState<BrandSubject>();
 
   const emptyState = (
-    <PullPlaceholder entity="brand-prefs" skeleton={<Skeleton count={4} />}>
+    <PullPlaceholder entity="brand-prefs" skeleton={<CardSkeleton />}>
       <EmptyState
         illustration="tag"
         title={t('cart.preferences.emptyTitle')}

@@ -88,7 +88,7 @@ test('declining the offer ends the handoff', async () => {
   const { restartApp } = await startHandoff();
   await pressButton('Finish');
 
-  await pressButton('Not now');
+  await pressButton('No thanks');
   await restartApp();
 
   expect(screen.queryByText('Continue')).not.toBeOnTheScreen();
