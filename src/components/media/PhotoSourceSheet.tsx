@@ -16,7 +16,7 @@ import { Viewfinder } from './Viewfinder';
 const REMEDIES_BY_OBSTACLE = {
   libraryDenied: ['settings', 'camera'],
   libraryLimited: ['allowedPhotos', 'settings'],
-  libraryUnavailable: ['camera'],
+  libraryUnavailable: ['library', 'camera'],
   cameraDenied: ['settings', 'library'],
   cameraUnavailable: ['library'],
 } as const satisfies Record<PhotoObstacle, string[]>;

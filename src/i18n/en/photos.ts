@@ -13,7 +13,7 @@ export const photos = {
       message: 'Choose one of those, or allow more in Settings.',
     },
     libraryUnavailable: {
-      title: 'Couldn’t get a photo from your library',
+      title: 'Couldn’t get a photo',
       message:
         'The library may be restricted, or the photo not downloaded yet.',
     },
@@ -23,7 +23,7 @@ export const photos = {
     },
     cameraUnavailable: {
       title: 'The camera isn’t available',
-      message: 'It may be restricted, or in use by another app.',
+      message: 'It may be restricted, or another app may be using it.',
     },
   },
 };

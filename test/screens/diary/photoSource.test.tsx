@@ -88,3 +88,13 @@ test('says so when the photo does not fit on the phone', async () => {
 
   expect(screen.getByText(/Free up some space/)).toBeOnTheScreen();
 });
+
+test('offers another pick after a photo could not be read', async () => {
+  const { device } = await openForm();
+  device.photoPicker.pickPhoto.mockResolvedValueOnce({ status: 'unavailable' });
+  await pressButton('Library');
+
+  await pressButton('Choose from library');
+
+  expect(getShownPhotoUris()).toHaveLength(1);
+});
