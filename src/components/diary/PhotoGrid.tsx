@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
   cover: { aspectRatio: 1, borderRadius: radius.tile },
   status: {
     position: 'absolute',
+    flexDirection: 'row',
     left: spacing.xs,
     right: spacing.xs,
     bottom: spacing.xs,

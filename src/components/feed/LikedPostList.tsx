@@ -26,7 +26,6 @@ export function LikedPostList() {
           message={t('feed.likes.emptyMessage')}
           action={{
             label: t('feed.likes.browseFeed'),
-            variant: 'secondary',
             onPress: () => navigation.popTo('Tabs', { screen: 'Feed' }),
           }}
         />

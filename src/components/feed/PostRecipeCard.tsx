@@ -13,6 +13,7 @@ import { radius, spacing } from '../../theme';
 import { Button } from '../forms/Button';
 import { Card } from '../layout/Card';
 import { layoutStyles } from '../layout/layoutStyles';
+import { FactList } from '../ui/FactList';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -27,11 +28,10 @@ export function PostRecipeCard({ entryId, recipe }: PostRecipeCardProps) {
   const navigation = useMainNavigation();
   const ownedRecipe = useOwnedRecipe(recipe.id);
   const saving = useSaveSharedRecipe(entryId);
-  // Non-breaking spaces make a narrow card wrap between the facts.
   const facts = [
     t('feed.recipe.ingredientCount', { count: recipe.ingredientCount }),
     useKcalLabel(recipe),
-  ].flatMap(fact => (fact ? [fact.replace(/ /g, '\u00A0')] : []));
+  ];
   return (
     <Card style={styles.card}>
       <Touchable
@@ -43,9 +43,7 @@ export function PostRecipeCard({ entryId, recipe }: PostRecipeCardProps) {
           <Text variant="label" numberOfLines={1}>
             {recipe.title}
           </Text>
-          <Text variant="secondary" color="textSecondary">
-            {facts.join(' · ')}
-          </Text>
+          <FactList facts={facts} />
         </View>
       </Touchable>
       {ownedRecipe ? (

@@ -64,6 +64,9 @@ export function MealTimeSheet({
           value={format(time, t('plan.settings.hourFormat'), { locale })}
           onChange={direction => setTime(add(time, { hours: direction }))}
         />
+        <Text aria-hidden variant="display" maxFontSizeMultiplier={1.1}>
+          {t('plan.settings.timeSeparator')}
+        </Text>
         <TimeStepper
           unit="minute"
           value={format(time, t('plan.settings.minuteFormat'), { locale })}
@@ -105,6 +108,10 @@ function TimeStepper({ unit, value, onChange }: TimeStepperProps) {
 }
 
 const styles = StyleSheet.create({
-  steppers: { flexDirection: 'row', justifyContent: 'center' },
-  stepper: { width: 136, alignItems: 'center', gap: spacing.md },
+  steppers: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  stepper: { minWidth: 112, alignItems: 'center', gap: spacing.md },
 });

@@ -71,17 +71,20 @@ function RecipeTile({ recipe }: { recipe: Recipe }) {
   const backgroundImage = useTheme().gradients[selectGradientName(recipe.id)];
   const { fontScale } = useWindowDimensions();
   const [height, setHeight] = useState(0);
+  const isTall = height >= TWO_LINE_MIN_HEIGHT * fontScale;
+  // A short tile would crop a full-width photo to a strip.
+  const isPhotoFullWidth = isTall && recipe.thumbnailKey !== null;
   return (
     <View
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
-      style={[styles.tile, !recipe.thumbnailKey && { backgroundImage }]}>
+      style={[styles.tile, !isPhotoFullWidth && { backgroundImage }]}>
       {recipe.thumbnailKey ? (
         <Cover
           recordId={recipe.id}
           title={recipe.title}
           mediaKey={recipe.thumbnailKey}
           illustrationSize={ILLUSTRATION_SIZE}
-          style={styles.photo}
+          style={isPhotoFullWidth ? styles.photo : styles.thumbnail}
         />
       ) : (
         <View style={styles.illustration}>
@@ -94,7 +97,7 @@ function RecipeTile({ recipe }: { recipe: Recipe }) {
       <Text
         variant="badge"
         align="center"
-        numberOfLines={height >= TWO_LINE_MIN_HEIGHT * fontScale ? 2 : 1}
+        numberOfLines={isTall ? 2 : 1}
         style={styles.title}>
         {recipe.title}
       </Text>
@@ -114,6 +117,13 @@ const useStyles = createStyles(({ colors }) => ({
   // Out of the flow, so that the title's line count cannot change the height that selects it.
   tile: { position: 'absolute', inset: 0, justifyContent: 'center' },
   photo: { flex: 1 },
+  thumbnail: {
+    alignSelf: 'center',
+    width: ILLUSTRATION_SIZE,
+    height: ILLUSTRATION_SIZE,
+    marginTop: spacing.xs,
+    borderRadius: radius.badge,
+  },
   illustration: { alignItems: 'center', paddingTop: spacing.xs },
   title: { margin: spacing.xs },
   reminder: {

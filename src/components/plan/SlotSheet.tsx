@@ -101,12 +101,14 @@ export function SlotSheet({ position, onClose }: SlotSheetProps) {
       }>
       <RecipeRow recipe={planned.recipe} onPress={openRecipe} />
       <DayCalories date={planned.date} />
-      <ReminderSwitch
-        planned={planned}
-        onOpenSettings={closeBefore(() =>
-          navigation.navigate('NotificationSettings'),
-        )}
-      />
+      {planned.date >= today && (
+        <ReminderSwitch
+          planned={planned}
+          onOpenSettings={closeBefore(() =>
+            navigation.navigate('NotificationSettings'),
+          )}
+        />
+      )}
       <View style={styles.actions}>
         {planned.date <= today && (
           <ListRow

@@ -40,7 +40,7 @@ export const feed = {
   },
   likes: {
     emptyTitle: 'No likes yet',
-    emptyMessage: 'Tap the heart on a post, and you’ll find it here.',
+    emptyMessage: 'Posts that you like appear here.',
     browseFeed: 'Browse the feed',
   },
   report: {

@@ -55,7 +55,7 @@ export const diary: Korean<typeof source> = {
     hiddenNotice:
       '신고가 접수되어 피드에서 숨겨졌어요. 나는 계속 볼 수 있어요.',
     deleteTitle: '이 기록을 삭제할까요?',
-    deleteMessage: '사진과 메모도 함께 삭제되고 되돌릴 수 없어요.',
+    deleteMessage: '사진과 메모도 함께 삭제되고\n되돌릴 수 없어요.',
     deleteConfirm: '기록 삭제',
   },
   usedUp: {

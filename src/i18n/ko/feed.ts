@@ -4,7 +4,7 @@ import type { Korean } from '../types';
 export const feed: Korean<typeof source> = {
   search: '요리나 후기 검색',
   emptyTitle: '아직 올라온 요리가 없어요',
-  emptyMessage: '요리 기록을 피드에 공개하고 첫 번째 후기를 남겨 보세요.',
+  emptyMessage: '요리 기록을 피드에 공개하고\n첫 번째 후기를 남겨 보세요.',
   noMatchTitle: '검색 결과가 없어요',
   noMatchMessage: '다른 요리나 더 짧은 단어로 찾아보세요.',
   showAll: '전체 피드 보기',
@@ -39,14 +39,14 @@ export const feed: Korean<typeof source> = {
   },
   likes: {
     emptyTitle: '좋아요한 게시물이 없어요',
-    emptyMessage: '마음에 드는 요리에 하트를 누르면 여기에 모여요.',
+    emptyMessage: '마음에 드는 요리에\n하트를 누르면 여기에 모여요.',
     browseFeed: '피드 둘러보기',
   },
   report: {
     action: '게시물 신고',
     title: '어떤 문제가 있나요?',
     message:
-      '누가 신고했는지는 알리지 않아요. 신고한 게시물은 다시 보이지 않아요.',
+      '누가 신고했는지는 알리지 않아요.\n신고한 게시물은 다시 보이지 않아요.',
     reasons: {
       spam: '스팸이나 광고예요',
       abuse: '욕설이나 혐오 표현이 있어요',

@@ -58,6 +58,7 @@ export const plan: Korean<typeof source> = {
     mealTimes: '식사 시간',
     mealTime: '{{meal}} 시간',
     hourFormat: 'a h시',
+    timeSeparator: ' ',
     minuteFormat: 'mm분',
     later: { hour: '1시간 늦게', minute: '5분 늦게' },
     earlier: { hour: '1시간 일찍', minute: '5분 일찍' },

@@ -4,9 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Cookbook } from '../../components/diary/Cookbook';
 import { DiaryCalendar } from '../../components/diary/DiaryCalendar';
+import {
+  CalendarSkeleton,
+  PhotoGridSkeleton,
+} from '../../components/diary/DiarySkeletons';
 import { PhotoGrid } from '../../components/diary/PhotoGrid';
 import { PullPlaceholder } from '../../components/feedback/PullPlaceholder';
-import { Skeleton, SkeletonBlock } from '../../components/feedback/Skeleton';
 import { SyncBanner } from '../../components/feedback/SyncBanner';
 import {
   FLOATING_BUTTON_CLEARANCE,
@@ -20,10 +23,15 @@ import { useDiaryEntries } from '../../hooks/useDiary';
 import { usePullState } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { useMainNavigation } from '../../navigation/types';
-import { radius, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import type { CalendarDate } from '../../utils/dates';
 
 const VIEWS = ['calendar', 'photos', 'cookbook'] as const;
+const SKELETON_BY_VIEW = {
+  calendar: <CalendarSkeleton />,
+  photos: <PhotoGridSkeleton />,
+  cookbook: <SplitCardSkeleton />,
+};
 
 export function DiaryScreen() {
   const { t } = useTranslation();
@@ -68,9 +76,7 @@ export function DiaryScreen() {
         <ScrollBody contentContainerStyle={styles.placeholder}>
           <PullPlaceholder
             entity="diary-entries"
-            skeleton={
-              view === 'cookbook' ? <SplitCardSkeleton /> : <MonthSkeleton />
-            }
+            skeleton={SKELETON_BY_VIEW[view]}
           />
         </ScrollBody>
       ) : (
@@ -81,16 +87,6 @@ export function DiaryScreen() {
         onPress={() => navigation.navigate('DiaryEntry', { cookedOn })}
       />
     </Screen>
-  );
-}
-
-function MonthSkeleton() {
-  return (
-    <Skeleton>
-      <SkeletonBlock height={24} width="40%" />
-      <SkeletonBlock height={300} borderRadius={radius.card} />
-      <SkeletonBlock height={96} borderRadius={radius.card} />
-    </Skeleton>
   );
 }
 

@@ -35,7 +35,6 @@ export function PlanScreen() {
   const [openSlot, setOpenSlot] = useState<SlotPosition | null>(null);
 
   const isLoading = slotPull.isFirstPull || recipePull.isFirstPull;
-  const isPlanKnown = !isLoading && !slotPull.hasFirstPullFailed;
   const week = selectedWeek ?? today;
   const weekDates = getWeekDates(week);
   const weekMeals = filterByDates(usePlannedMeals(), weekDates);
@@ -75,26 +74,28 @@ export function PlanScreen() {
           {grid}
         </PullPlaceholder>
       </ScrollView>
-      <View style={styles.footer}>
-        {weekMeals.length === 0 && isPlanKnown ? (
-          <EmptyWeekNotice />
-        ) : (
-          <Button
-            icon="cart-outline"
-            label={t(isCurrentWeek ? 'plan.shopWeek' : 'plan.shopOtherWeek')}
-            isDisabled={!isPlanKnown}
-            onPress={shopWeek}
-            style={layoutStyles.fill}
-          />
-        )}
-        {!isCurrentWeek && (
-          <Button
-            variant="secondary"
-            label={t('common.today')}
-            onPress={() => setSelectedWeek(null)}
-          />
-        )}
-      </View>
+      {!slotPull.hasFirstPullFailed && (
+        <View style={styles.footer}>
+          {weekMeals.length === 0 && !isLoading ? (
+            <EmptyWeekNotice />
+          ) : (
+            <Button
+              icon="cart-outline"
+              label={t(isCurrentWeek ? 'plan.shopWeek' : 'plan.shopOtherWeek')}
+              isDisabled={isLoading}
+              onPress={shopWeek}
+              style={layoutStyles.fill}
+            />
+          )}
+          {!isCurrentWeek && (
+            <Button
+              variant="secondary"
+              label={t('common.today')}
+              onPress={() => setSelectedWeek(null)}
+            />
+          )}
+        </View>
+      )}
       {openSlot && (
         <SlotSheet position={openSlot} onClose={() => setOpenSlot(null)} />
       )}

@@ -9,7 +9,7 @@ beforeEach(() => jest.setSystemTime(new Date(2027, 0, 20, 12)));
 test.each([
   ['Calendar', /your calendar fills/],
   ['Photos', 'No dishes yet'],
-  ['My cookbook', 'Your cookbook starts here'],
+  ['Cookbook', 'Your cookbook starts here'],
 ])('%s has an empty state', async (tabName, expectedText) => {
   await openDiary();
 
@@ -60,7 +60,7 @@ test('a cookbook recipe opens its history', async () => {
       }),
     ],
   });
-  await pressTab('My cookbook');
+  await pressTab('Cookbook');
 
   await pressButton(/2 times/);
 
