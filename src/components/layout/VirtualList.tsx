@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../theme';
+import { VirtualListCell } from './VirtualListCell';
 
 type VirtualListProps<Item> = Omit<
   FlashListProps<Item>,
@@ -28,6 +29,7 @@ export function VirtualList<Item>({
   const insets = useSafeAreaInsets();
   return (
     <FlashList
+      CellRendererComponent={VirtualListCell}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
