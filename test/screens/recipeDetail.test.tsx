@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildIngredient, buildPlanSlot, buildRecipe } from '../factories';
+import {
+  buildImportJob,
+  buildIngredient,
+  buildPlanSlot,
+  buildRecipe,
+} from '../factories';
+import { FakeServer } from '../fakes/FakeServer';
 import { pressButton, pressTab, renderApp, user } from '../renderApp';
 
 async function openRecipe(recipe, otherRecords = {}) {
@@ -36,6 +42,25 @@ test('a recipe from a photo opens that photo', async () => {
   await pressButton('View the photo');
 
   expect(screen.getByText('Original photo')).toBeOnTheScreen();
+});
+
+test('offline, an imported recipe that has not synced is not called deleted', async () => {
+  const server = new FakeServer();
+  const job = buildImportJob({
+    title: '비빔국수',
+    status: 'done',
+    recipeId: buildRecipe().id,
+    createdAt: new Date().toISOString(),
+  });
+  server.mock
+    .onGet('/imports')
+    .reply(200, { results: [job], nextCursor: null });
+  const { setOnline } = await renderApp({ server });
+  await setOnline(false);
+
+  await pressButton(/비빔국수/);
+
+  expect(screen.getByText(/^Can’t reach Sokuri/)).toBeOnTheScreen();
 });
 
 test('scales the total calories and keeps those of a serving', async () => {

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+const PULL_PATTERN = '**/api/sync/recipes*';
+
 async function openRecipe(app, title) {
   await app.pressButton('recipes.search');
   await app.fillField('recipes.search', title);
@@ -71,17 +73,21 @@ export const recipeScenes = [
         status: 'done',
         recipeId,
       }));
-      const pullRoute = new Promise(resolve =>
-        page.route('**/api/sync/recipes*', resolve, { times: 1 }),
-      );
+      let failPulls;
+      const pullFailure = new Promise(resolve => {
+        failPulls = resolve;
+      });
+      await page.route(PULL_PATTERN, async route => {
+        await pullFailure;
+        await route.fulfill({ status: 500, json: { code: 'server_error' } });
+      });
       await app.pressText('들기름 막국수');
       await app.phone.getByRole('button', app.t('common.back')).waitFor();
       await app.capture('loading');
-      await (
-        await pullRoute
-      ).fulfill({ status: 403, json: { code: 'forbidden' } });
+      failPulls();
       await app.waitForText(app.t('common.loadFailedTitle'));
       await app.capture('failed');
+      await page.unroute(PULL_PATTERN);
       await app.pressButton('common.retry');
       await app.waitForText(app.t('recipes.missingTitle'));
       await app.capture('deleted');

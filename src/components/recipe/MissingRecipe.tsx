@@ -1,6 +1,7 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsOnline } from '../../hooks/useConnectivity';
 import { usePullState } from '../../hooks/useRecords';
 import { useMainNavigation } from '../../navigation/types';
 import { radius } from '../../theme';
@@ -15,6 +16,8 @@ export function MissingRecipe() {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const { isPulling, hasFailed, error, pullChanges } = usePullState('recipes');
+  // Only a completed pull shows that the recipe was deleted.
+  const isUnconfirmed = !useIsOnline() || hasFailed;
   return (
     <Screen>
       <StackHeader />
@@ -27,10 +30,10 @@ export function MissingRecipe() {
             <Skeleton count={5} />
           </>
         )}
-        {!isPulling && hasFailed && (
+        {!isPulling && isUnconfirmed && (
           <ErrorState error={error} onRetry={pullChanges} />
         )}
-        {!isPulling && !hasFailed && (
+        {!isPulling && !isUnconfirmed && (
           <EmptyState
             illustration="plate"
             title={t('recipes.missingTitle')}
