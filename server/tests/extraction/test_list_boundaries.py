@@ -95,3 +95,17 @@ def test_continues_list_after_line_with_verb():
     lines = ["1 cup rice", "2 eggs", "1 tbsp butter", "boil the eggs first", "1 tsp salt", "", ENGLISH_STEPS]
 
     assert extract_ingredients(*lines) == "rice 1 cup, eggs 2, butter 1 tbsp, salt 1 tsp"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [("4 - Eggs\n2 - Onions", "Eggs 4, Onions 2"), ("1 - Eggs\n2 - Onions", "Eggs, Onions")],
+)
+def test_reads_dashed_number_as_amount_unless_numbers_count_up(text, expected):
+    assert format_ingredients(parse_ingredients(text)) == expected
+
+
+def test_ends_list_before_foods_of_wrapped_step():
+    lines = ["재료", "감자 2개", "간장 2큰술", "", "감자 2개, 간장 2큰술,", "넣고 조려 주세요"]
+
+    assert extract_ingredients(*lines) == "감자 2 개, 간장 2 큰술"

@@ -66,3 +66,16 @@ def test_rejects_article_whose_verbs_only_describe():
     text = "감자와 양파, 당근을 넣고 끓인 이 국은 전국에서 자리를 잡았어요\n\n두부를 부쳐 올리면 한층 깊어지는 그 맛!"
 
     assert not extract_text(text).is_complete
+
+
+def test_joins_footnote_to_its_step():
+    first, *others = KOREAN_STEPS
+
+    assert len(extract_steps(KOREAN_LIST, f"{first}\n* 싹은 도려내 주세요", *others)) == 3
+
+
+def test_keeps_korean_step_with_food_and_unlisted_verb():
+    first, *others = KOREAN_STEPS
+    steps = [first, "감자를 한쪽으로 모아 줍니다", *others]
+
+    assert extract_steps(KOREAN_LIST, *steps) == steps

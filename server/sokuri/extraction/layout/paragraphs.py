@@ -15,7 +15,7 @@ from sokuri.extraction.prose.instructions import (
     is_instruction,
 )
 from sokuri.extraction.prose.mentions import find_mentions
-from sokuri.extraction.prose.remarks import COOKING_CONDITION, is_remark
+from sokuri.extraction.prose.remarks import COOKING_CONDITION, ENGLISH_STATEMENT, is_remark
 from sokuri.extraction.prose.sentences import is_sentence_end, split_sentences
 
 TEXT_KINDS = (*FOOD_KINDS, LineKind.PROSE, LineKind.PHRASE)
@@ -31,6 +31,8 @@ COMPLETION = re.compile(
 )
 # ...썰어 주세요, ...헹궈 줍니다, unlike the past tense of an introduction
 DIRECTIVE = re.compile(r"(?:주세요|줍니다|줘요|준다|주시고요|주고요|니다)(?<!었습니다)(?<!했습니다)(?<![입랍답]니다)")
+# With these endings, any verb is an action on the food of its sentence: 감자를 한쪽으로 모아 줍니다
+UNLISTED_ACTION = re.compile(r"(?:주세요|줍니다|줘요|준다|주고요?|하고)\W*$")
 # With fewer, blank lines do not separate the steps, so each line that ends a sentence is one.
 MIN_PARAGRAPH_COUNT = 3
 
@@ -65,14 +67,16 @@ def read_paragraph_steps(lines: list[Line], *, is_strict: bool = True) -> list[s
 def is_narrated_step(sentence: str) -> bool:
     """Between two instructions, 두부 넣고 끓여줬네요 is a step, and so is `Knead it for 5 minutes` with any verb."""
     if not has_hangul(sentence) and COOKING_CONDITION.search(sentence):
-        return True
-    return describes_action(sentence) and not is_remark(sentence) and bool(find_mentions(sentence))
+        return not ENGLISH_STATEMENT.search(sentence)
+    is_action = describes_action(sentence) or UNLISTED_ACTION.search(sentence)
+    return bool(is_action and not is_remark(sentence) and find_mentions(sentence))
 
 
 def is_relevant(sentence: str) -> bool:
     """Within a step, keep actions, times and amounts. English verbs are too varied to list, so keep any statement."""
     is_english_statement = not has_hangul(sentence) and not sentence.endswith(("?", "!"))
-    return is_english_statement or has_cooking_action(sentence) or any(map(str.isdigit, sentence))
+    is_action = has_cooking_action(sentence) or bool(UNLISTED_ACTION.search(sentence) and find_mentions(sentence))
+    return is_english_statement or is_action or any(map(str.isdigit, sentence))
 
 
 def remove_closing(steps: list[str]) -> list[str]:
@@ -119,7 +123,8 @@ def count_instruction_paragraphs(lines: list[Line]) -> int:
 
 
 def starts_step(previous: Line, line: Line, *, has_paragraphs: bool) -> bool:
-    if line.marker or TIP.match(line.text):
+    is_footnote = line.marker in ("*", "※") and has_paragraphs and not line.starts_paragraph
+    if (line.marker and not is_footnote) or TIP.match(line.text):
         return True
     if line.starts_paragraph:
         completes_list = previous.kind is LineKind.MEASURED_FOOD and not ENGLISH_IMPERATIVE.match(line.text)

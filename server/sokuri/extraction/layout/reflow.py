@@ -15,6 +15,7 @@ from sokuri.extraction.vocabulary import build_word_pattern, get_words
 
 ENGLISH_VERB = f"(?i:{build_word_pattern('instructions.verbs_english')})"
 SECTION = build_word_pattern("headings.ingredients", "headings.steps")
+INGREDIENT_SECTION = re.compile(build_word_pattern("headings.ingredients"), re.IGNORECASE)
 # ... 맛있어요 [재료] 두부 1모 만드는 법: 두부를 썬다
 INLINE_HEADING = re.compile(
     rf"[\[<《【]{SECTION}[^\[\]<>:]{{0,12}}[\]>》】] ?:?|(?<![A-Za-z가-힣]){SECTION}(?: ?\([^()]{{1,24}}\))? ?:",
@@ -36,6 +37,8 @@ VAGUE_QUANTITY = re.compile(KOREAN_VAGUE)
 BARE_NUMBER = re.compile(
     rf"^(\d{{1,2}})(?:$| (?=[가-힣]|\d+(?:분|도|등분)|(?=[A-Z][a-z]){ENGLISH_VERB} |{ENGLISH_VERB} the ))"
 )
+# 4 - Garlic cloves
+DASHED_NUMBER = re.compile(r"^(\d{1,2}) ?- (?=[A-Za-z])")
 # 1. or STEP 1, with the instruction on the next line
 NUMBER_ONLY = re.compile(r"\d{1,2}[.)]|[①-⑳]|(?i:step) ?\d{1,2}[.:]?")
 # 1 tsp salt2 tbsp oil, where a line break was lost
@@ -48,7 +51,7 @@ MAX_PARENTHESIS_LENGTH = 200
 
 def reflow_lines(lines: list[str]) -> list[str]:
     reflowed: list[str] = []
-    sections = (section for line in lines for section in split_headings(line))
+    sections = (section for line in remove_amount_dashes(lines) for section in split_headings(line))
     items = [
         item for section in sections for part in split_numbered_items(section) for item in JOINED_ENTRY.split(part)
     ]
@@ -58,6 +61,20 @@ def reflow_lines(lines: list[str]) -> list[str]:
         else:
             reflowed.append(line)
     return reflowed
+
+
+def remove_amount_dashes(lines: list[str]) -> list[str]:
+    """A number before a dash and a food is its amount, unless such numbers count up from 1."""
+    numbers = {
+        index: int(match[1])
+        for index, line in enumerate(lines)
+        if (match := DASHED_NUMBER.match(line))
+        and is_food(name := line[match.end() :])
+        and not has_cooking_action(name)
+    }
+    if len(numbers) > 1 and list(numbers.values()) == list(range(1, len(numbers) + 1)):
+        return lines
+    return [DASHED_NUMBER.sub(r"\1 ", line) if index in numbers else line for index, line in enumerate(lines)]
 
 
 def punctuate_numbers(lines: list[str]) -> list[str]:
@@ -108,7 +125,7 @@ def is_quantity(text: str) -> bool:
 def split_headings(line: str) -> list[str]:
     boundaries: list[int] = []
     for match in INLINE_HEADING.finditer(line):
-        is_english_list = match[0].lower().startswith("ingredients")
+        is_english_list = match[0].isascii() and INGREDIENT_SECTION.match(match[0]) is not None
         if match.start() <= MAX_HEADING_PREFIX_LENGTH and not boundaries:
             boundaries.append(match.end())
         elif is_english_list or not match[0][0].islower():

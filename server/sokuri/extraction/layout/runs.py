@@ -1,6 +1,7 @@
 """Finds runs: consecutive lines that are mostly foods, with the heading above them."""
 
 from dataclasses import dataclass, field
+from itertools import pairwise
 
 from sokuri.extraction.layout.headings import GROUP_HEADING, get_group_name, is_plain_step_heading
 from sokuri.extraction.layout.line import FOOD_KINDS, HEADING_KINDS, Line, LineKind
@@ -48,6 +49,8 @@ def ends_run(run: Run, lines: list[Line], index: int) -> bool:
         # A first step without a verb: 1. 토마토 슬라이스
         return True
     if line.kind in FOOD_KINDS:
+        if line.starts_paragraph and starts_wrapped_step(lines, index):
+            return True
         # After prose, a food that is listed already is part of a wrapped step.
         return prose_count > 0 and (get_food_key(line.ingredients[0].name) in run.food_keys or not run.has_amount)
     if len(gap) >= MAX_GAP_LINE_COUNT or line.kind is LineKind.NOTE_HEADING:
@@ -62,6 +65,15 @@ def ends_run(run: Run, lines: list[Line], index: int) -> bool:
         is_lone_line = find_heading_index(lines, run.first_index) == run.last_index
         return not run.has_amount or (is_lone_line and not get_group_name(line.text))
     return is_plain_step_heading(line.text)
+
+
+def starts_wrapped_step(lines: list[Line], index: int) -> bool:
+    """Return whether the foods from `index` are the object of a verb on the next line: 간장 2큰술, 설탕을 | 넣어요."""
+    for previous, line in pairwise(lines[index : index + MAX_GAP_LINE_COUNT]):
+        if line.starts_paragraph or line.kind not in FOOD_KINDS:
+            is_continued = previous.text.endswith(("을", "를", ",")) or line.text.startswith("넣")
+            return is_continued and line.kind is LineKind.PROSE and not line.starts_paragraph and not line.marker
+    return False
 
 
 def is_between_leading_amounts(lines: list[Line], index: int) -> bool:

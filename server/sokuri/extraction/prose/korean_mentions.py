@@ -29,8 +29,8 @@ OPTIONAL_USE = re.compile(
 )
 # An amount that is eaten rather than cooked: 콜라 한 잔 마실게요
 CONSUMPTION = re.compile(r" ?(?:먹[고었을어]|마[시실셨셔])")
-# 2배 and 두 배 are multiples, not pears.
-MULTIPLE = re.compile(r"(?:(?<=\d)|(?<=[한두세] ))배")
+# 2배 and 두 배 are multiples, not pears, and 한 김 is steam, not seaweed.
+COUNTED_HOMONYM = re.compile(r"(?:(?<=\d)|(?<=[한두세] ))배|(?<=\b한 )김\b")
 # Water for rinsing or soaking is not an ingredient: 찬물에 헹궈
 LOCATION_PARTICLES = ("에", "로", "이", "은")
 # 3cm 길이로, 두 번 씻어
@@ -47,7 +47,7 @@ def find_korean_mentions(sentence: str) -> Iterator[ExtractedIngredient]:
     quantities = {quantity.start: quantity for quantity in find_quantities(sentence)}
     position = 0
     for index, word in enumerate(words):
-        if word.start() < position or MULTIPLE.match(sentence, word.start()):
+        if word.start() < position or COUNTED_HOMONYM.match(sentence, word.start()):
             continue
         name, particle = match_name(words[index : index + MAX_NAME_WORD_COUNT])
         if not name and not (name := match_unknown_name(word, quantities)):

@@ -24,7 +24,7 @@ KOREAN_INDIRECT_DIRECTION = re.compile(
 PREDICATE_TAGS = ("VV", "VA", "VCP", "VCN", "XSA", "XSV")
 # The subject or the verb of a statement
 ENGLISH_STATEMENT = re.compile(
-    r"\b(?:is|are|was|were|\w+'(?:s|m|re)|has|can|will|how|why|learn|try|watch|love|want|her|his|our|my)\b",
+    r"\b(?:is|are|was|were|\w+'(?:s|m|re|t)|has|takes|can|will|how|why|learn|try|watch|love|want|her|his|our|my)\b",
     re.IGNORECASE,
 )
 ENGLISH_CONDITION = re.compile(r"\W*(?:if|when|once|while|after|as soon as|until|now|then|next|first)\b", re.IGNORECASE)

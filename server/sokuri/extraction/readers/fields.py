@@ -7,7 +7,7 @@ from sokuri.extraction.ingredient import ExtractedIngredient, count_amounts
 from sokuri.extraction.ingredients.lines import parse_ingredient_line
 from sokuri.extraction.layout.headings import get_group_name, is_field_heading
 from sokuri.extraction.layout.markers import take_marker
-from sokuri.extraction.layout.reflow import split_numbered_items
+from sokuri.extraction.layout.reflow import remove_amount_dashes, split_numbered_items
 from sokuri.extraction.layout.steps import split_single_step
 from sokuri.extraction.normalization import has_hangul, normalize_lines
 from sokuri.extraction.readers.partial import PartialRecipe, Reliability
@@ -25,6 +25,7 @@ def read_fields(blocks: list[TextBlock]) -> PartialRecipe:
 
 def get_entries(blocks: list[TextBlock], field: RecipeField) -> list[str]:
     lines = normalize_lines("\n".join(block.text for block in blocks if block.field is field))
+    lines = remove_amount_dashes(lines)
     return [text for line in lines for item in split_numbered_items(line) if (text := take_marker(item).text)]
 
 
