@@ -8,7 +8,7 @@ export const plan = {
   emptyTitle: 'No meals yet',
   emptyMessage: 'Tap + to add one.',
   shopWeek: 'Shop this week',
-  shopOtherWeek: 'Shop these meals',
+  shopOtherWeek: 'Shop this week',
   addHint: 'Pick a slot. A filled one will be replaced.',
   added: 'Added to {{slot}}',
   openRecipe: 'Open recipe',
