@@ -121,6 +121,7 @@ ul.messagelist li:is(.success, .warning) {
   background: none;
 }
 #content .errornote {
+  margin-top: 12px;
   border: 0;
   border-radius: 12px;
   background: var(--primary-container);
@@ -136,11 +137,13 @@ ul.messagelist li:is(.success, .warning) {
   border: 0;
 }
 #content .aligned .flex-container {
+  flex-wrap: nowrap;
   flex-direction: column;
   gap: 6px;
 }
 #content .aligned label,
 #content .aligned input {
+  box-sizing: border-box;
   width: 100%;
   min-width: 0;
   max-width: none;
@@ -188,5 +191,13 @@ ul.messagelist li:is(.success, .warning) {
   }
   .login #container {
     min-width: 0;
+  }
+}
+@media (max-width: 359px) {
+  :root {
+    --page-gutter: 12px;
+  }
+  .staff-header .brand img {
+    display: none;
   }
 }

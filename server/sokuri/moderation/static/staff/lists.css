@@ -155,6 +155,7 @@
   #result_list tbody td {
     padding: 0;
     border: 0;
+    white-space: normal;
   }
   /* Without the table's header, these two dates look alike. */
   .field-requested_at::before {
