@@ -78,3 +78,25 @@ test('a typed brand leads to a product of its product line at the retailer, acro
     { ingredientKey: 'gochujang', brand: '청정원' },
   ]);
 });
+
+test('the brand sheet opens at the saved choice on a small phone', async ({
+  account,
+  openPhone,
+}) => {
+  await account.saveRecipe({
+    ingredients: [{ name: '두부', amount: 1, unit: '모' }],
+  });
+  const phone = await openPhone(account, {
+    viewport: { width: 320, height: 640 },
+  });
+  await openCart(phone);
+  await phone.pressButton('Choose a brand for 두부');
+  await phone.fillField('Brand or company', '풀무원');
+  const option = phone.getByRole('radio', /^Any 풀무원 product/);
+  await option.click();
+  await phone.pressButton('Use this brand');
+
+  await phone.pressButton(/^Change the brand for 두부/);
+
+  await expect(option).toBeInViewport({ ratio: 0.9 });
+});

@@ -33,7 +33,6 @@ export const shoppingScenes = [
       await app.phone.page.mouse.move(160, 400);
       await app.phone.page.mouse.wheel(0, 5000);
       await app.waitForText('오이');
-      await app.phone.page.mouse.wheel(0, -200);
       await app.capture('in-fridge');
       await app.pressButton('common.back');
       await app.pressTab('common.tabs.Fridge');

@@ -1,12 +1,6 @@
-import React, { useRef, type ComponentRef } from 'react';
+import React from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Keyboard,
-  ScrollView,
-  StyleSheet,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useBrandPrefActions, useBrandPrefs } from '../../hooks/useBrandPrefs';
 import { useBrandSearch } from '../../hooks/useBrandSearch';
@@ -28,6 +22,7 @@ import { Sheet } from '../modals/Sheet';
 import { getFoodIllustration } from '../ui/FoodTile';
 import { Illustration } from '../ui/Illustration';
 import { BrandResults } from './BrandResults';
+import { useRevealChoice } from './useRevealChoice';
 
 export type BrandSubject = Pick<
   CartRow,
@@ -58,14 +53,7 @@ export function BrandSheet({ subject, retailer, onClose }: BrandSheetProps) {
   const search = useBrandSearch(shopName, grams, pref);
   const { choice } = search;
   const brandQuery = `${search.brand} ${shopName}`;
-
-  const resultsView = useRef<ComponentRef<typeof ScrollView>>(null);
-
-  /** A saved choice can be far down the list. The option before it stays visible, as a sign that there is more. */
-  function revealChoice({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const y = Math.max(0, layout.y - layout.height - spacing.lg);
-    resultsView.current?.scrollTo({ y, animated: false });
-  }
+  const { scrollViewProps, onChoiceLayout } = useRevealChoice();
 
   const footer = (
     <>
@@ -122,11 +110,11 @@ export function BrandSheet({ subject, retailer, onClose }: BrandSheetProps) {
         </ChipRow>
       </View>
       <ScrollView
-        ref={resultsView}
+        {...scrollViewProps}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.results}>
-        <BrandResults search={search} onChoiceLayout={revealChoice} />
+        <BrandResults search={search} onChoiceLayout={onChoiceLayout} />
       </ScrollView>
       {search.brand !== '' && (
         <Button

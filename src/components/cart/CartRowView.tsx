@@ -12,6 +12,7 @@ import { IconButton } from '../forms/IconButton';
 import { SelectionMark } from '../forms/SelectionMark';
 import { FoodSummary } from '../fridge/FoodSummary';
 import { layoutStyles } from '../layout/layoutStyles';
+import { useWindowClass } from '../layout/useWindowClass';
 import { Badge } from '../ui/Badge';
 import { FactList } from '../ui/FactList';
 import { Icon } from '../ui/Icon';
@@ -34,8 +35,7 @@ interface CartRowViewProps {
 }
 
 export function CartRowView(props: CartRowViewProps) {
-  const { row, isChecked, brandPref, onToggle, onChooseBrand, onRemove } =
-    props;
+  const { row, isChecked, brandPref, onToggle, onRemove } = props;
   const styles = useStyles();
   const { t } = useTranslation();
   const { name } = row;
@@ -58,14 +58,7 @@ export function CartRowView(props: CartRowViewProps) {
             </View>
           )}
         </Touchable>
-        {isToBuy && !brandPref && (
-          <Touchable
-            aria-label={t('cart.brand.chooseFor', { name })}
-            onPress={onChooseBrand}
-            style={styles.brandButton}>
-            <Badge label={t('cart.brand.choose')} />
-          </Touchable>
-        )}
+        {isToBuy && !brandPref && <BrandButton {...props} />}
         {row.isAdded && (
           <View style={styles.removeButton}>
             <IconButton
@@ -119,6 +112,30 @@ function RowSummary({
         </Text>
       )}
     </FoodSummary>
+  );
+}
+
+function BrandButton({ row, onChooseBrand }: CartRowViewProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { isNarrow } = useWindowClass();
+  const label = t('cart.brand.chooseFor', { name: row.name });
+  // An added item also has a remove button, and a badge would leave too little room for its name.
+  return isNarrow && row.isAdded ? (
+    <IconButton
+      icon="tag-outline"
+      iconSize={18}
+      color="textSecondary"
+      label={label}
+      onPress={onChooseBrand}
+    />
+  ) : (
+    <Touchable
+      aria-label={label}
+      onPress={onChooseBrand}
+      style={styles.brandButton}>
+      <Badge label={t('cart.brand.choose')} />
+    </Touchable>
   );
 }
 

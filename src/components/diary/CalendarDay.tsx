@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useDateFormat } from '../../hooks/useLanguage';
 import type { DiaryEntry } from '../../services/types';
-import { createStyles, radius, sizes, spacing } from '../../theme';
+import { createStyles, radius, spacing } from '../../theme';
 import type { CalendarDate } from '../../utils/dates';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -16,6 +16,7 @@ interface CalendarDayProps {
   entries: readonly DiaryEntry[];
   isToday: boolean;
   isSelected: boolean;
+  height: number;
   onPress(): void;
 }
 
@@ -24,6 +25,7 @@ export function CalendarDay({
   entries,
   isToday,
   isSelected,
+  height,
   onPress,
 }: CalendarDayProps) {
   const styles = useStyles();
@@ -46,7 +48,7 @@ export function CalendarDay({
           : dateLabel
       }
       onPress={onPress}
-      style={styles.day}>
+      style={[styles.day, { height }]}>
       {coverEntry ? (
         <EntryCover
           entry={coverEntry}
@@ -77,7 +79,7 @@ export function CalendarDay({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  day: { height: sizes.control, justifyContent: 'center' },
+  day: { justifyContent: 'center' },
   cover: { flex: 1, paddingTop: spacing.sm, borderRadius: radius.tile },
   tag: {
     position: 'absolute',

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDateFormat } from '../../hooks/useLanguage';
 import { useToday } from '../../hooks/useToday';
 import type { DiaryEntry } from '../../services/types';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import type { CalendarDate } from '../../utils/dates';
 import { getMonthStart, groupEntries } from '../../utils/diary';
 import { FLOATING_BUTTON_CLEARANCE } from '../forms/FloatingButton';
@@ -14,6 +14,7 @@ import { Card } from '../layout/Card';
 import { CardList } from '../layout/CardList';
 import { layoutStyles } from '../layout/layoutStyles';
 import { SectionHeader } from '../layout/SectionHeader';
+import { useWindowClass } from '../layout/useWindowClass';
 import { Illustration } from '../ui/Illustration';
 import { Text } from '../ui/Text';
 import { CalendarDay } from './CalendarDay';
@@ -34,6 +35,7 @@ export function DiaryCalendar({
 }: DiaryCalendarProps) {
   const { t } = useTranslation();
   const formatDate = useDateFormat();
+  const { isShort } = useWindowClass();
   const today = useToday();
   const { entriesByDate, entriesByMonth } = useMemo(
     () => ({
@@ -68,6 +70,7 @@ export function DiaryCalendar({
             entries={entriesByDate.get(date) ?? []}
             isToday={date === today}
             isSelected={date === selectedDate}
+            height={isShort ? sizes.touchTarget : sizes.control}
             onPress={() => onSelectDate(date)}
           />
         )}

@@ -42,16 +42,16 @@ export function DiaryEntryCard({ entry, isDateHidden }: DiaryEntryCardProps) {
       style={styles.card}>
       <EntryCover entry={entry} illustrationSize={44} style={styles.cover} />
       <View style={styles.details}>
+        {!isDateHidden && (
+          <Text variant="secondary" color="textSecondary">
+            {formatDate(entry.cookedOn, selectDatePattern(entry.cookedOn))}
+          </Text>
+        )}
         <Text variant="bodyStrong" numberOfLines={2}>
           {entry.dishName}
         </Text>
         <View style={[layoutStyles.wrappingRow, styles.facts]}>
           <StarRating rating={entry.rating} />
-          {!isDateHidden && (
-            <Text variant="secondary" color="textSecondary">
-              {formatDate(entry.cookedOn, selectDatePattern(entry.cookedOn))}
-            </Text>
-          )}
           <Badge
             label={t(`diary.visibility.${visibility}`)}
             {...BADGE_BY_VISIBILITY[visibility]}

@@ -112,6 +112,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    gap: spacing.md,
   },
-  stepper: { minWidth: 112, alignItems: 'center', gap: spacing.md },
+  stepper: { alignItems: 'center', gap: spacing.md },
 });

@@ -50,7 +50,7 @@ export const diary = {
     share: 'Share to the feed',
     privateHint: 'When off, only you can see it',
     publicHint: 'Anyone can see the photo, rating and note',
-    publicWithRecipeHint: 'Anyone can see the photo, rating, note and recipe',
+    publicWithRecipeHint: 'Anyone can see this entry and its recipe',
     hiddenNotice:
       'This entry was hidden from the feed after reports. You can still see it.',
     deleteTitle: 'Delete this entry?',
