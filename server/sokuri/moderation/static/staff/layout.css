@@ -136,8 +136,10 @@ ul.messagelist li:is(.success, .warning) {
   overflow: visible;
   border: 0;
 }
+#content .aligned .form-row > div {
+  width: auto;
+}
 #content .aligned .flex-container {
-  flex-wrap: nowrap;
   flex-direction: column;
   gap: 6px;
 }
