@@ -53,11 +53,7 @@ export function usePullState(entity: Entity) {
     enabled: false,
   });
   return {
-    isFirstPull:
-      hasNothing &&
-      !query.isPaused &&
-      query.failureCount === 0 &&
-      query.errorUpdateCount === 0,
+    isFirstPull: hasNothing && !query.isPaused && !query.isError,
     isPulling: query.isFetching,
     hasFailed: query.isError,
     hasFirstPullFailed: hasNothing && query.isError,

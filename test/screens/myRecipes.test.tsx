@@ -90,3 +90,18 @@ test('a server error in the first pull is not reported as a connection problem',
 
   expect(screen.getByText(/^Something went wrong/)).toBeOnTheScreen();
 });
+
+test('the skeleton stays while a failed first pull is retried', async () => {
+  const server = new FakeServer();
+  const requestedUrls = new Set();
+  server.mock.onGet(/^\/sync\//).reply(({ url }) => {
+    const isRetry = requestedUrls.has(url);
+    requestedUrls.add(url);
+    return isRetry ? new Promise(() => {}) : [502];
+  });
+
+  await renderApp({ server });
+  await advanceTime(2_000);
+
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+});
