@@ -19,6 +19,12 @@ const COLORS_BY_VARIANT = {
   { background: ColorName | null; foreground: ColorName }
 >;
 
+/** Replaces the dimming, because the label may say why the action is unavailable. */
+const DISABLED_PRIMARY_COLORS = {
+  background: 'surfaceVariant',
+  foreground: 'textSecondary',
+} as const;
+
 export interface ButtonProps {
   label: string;
   onPress(): void;
@@ -41,7 +47,10 @@ export function Button({
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
-  const { background, foreground } = COLORS_BY_VARIANT[variant];
+  const isDisabledPrimary = isDisabled && variant === 'primary';
+  const { background, foreground } = isDisabledPrimary
+    ? DISABLED_PRIMARY_COLORS
+    : COLORS_BY_VARIANT[variant];
   return (
     <Touchable
       aria-label={label}
@@ -52,6 +61,7 @@ export function Button({
         styles.button,
         styles[size],
         background && { backgroundColor: colors[background] },
+        isDisabledPrimary && styles.opaque,
         style,
       ]}>
       {isLoading ? (
@@ -94,5 +104,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.tile,
   },
+  opaque: { opacity: 1 },
   label: { flexShrink: 1 },
 });

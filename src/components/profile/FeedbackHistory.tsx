@@ -42,7 +42,7 @@ export function FeedbackHistory() {
         emptyState={
           <QueryPlaceholder query={query}>
             <EmptyState
-              illustration="speech"
+              illustration="memo"
               gradient="sky"
               title={t('profile.feedback.emptyTitle')}
               message={t('profile.feedback.emptyMessage')}

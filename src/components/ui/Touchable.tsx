@@ -17,9 +17,9 @@ export function Touchable({ style, ...props }: TouchableProps) {
     <Pressable
       role="button"
       style={({ pressed }) => [
+        props.disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        props.disabled && styles.disabled,
       ]}
       {...props}
     />

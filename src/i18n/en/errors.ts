@@ -11,7 +11,7 @@ export const errors = {
   request_too_large: 'That’s too large to send.',
   rate_limited: 'That’s a lot of tries. Please wait a while and try again.',
   service_unavailable: 'Sokuri is briefly unavailable. Try again in a moment.',
-  server_error: 'Something went wrong. Try again in a moment.',
+  server_error: 'Something went wrong. Try again soon.',
   account_deleted: 'This account was deleted.',
   code_incorrect: 'That code isn’t right. Check it and try again.',
   code_expired: 'That code has expired. Get a new one.',

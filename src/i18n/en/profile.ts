@@ -49,7 +49,7 @@ export const profile = {
     categories: {
       idea: 'Idea',
       import: 'Import problem',
-      bug: 'App problem',
+      bug: 'Bug',
       other: 'Other',
     },
     text: 'Your feedback',
@@ -58,7 +58,7 @@ export const profile = {
     submit: 'Send',
     sent: 'Thank you. We got your feedback.',
     emptyTitle: 'No feedback sent yet',
-    emptyMessage: 'Tell us what is missing, or what went wrong.',
+    emptyMessage: 'Tell us what’s missing or broken.',
   },
   permissions: {
     title: 'Permissions',

@@ -40,7 +40,8 @@ export function ActivityScreen() {
           onChange={setTab}
         />
       </View>
-      <SyncBanner entity="diary-entries" />
+      {/* The list of likes has a banner of its own. */}
+      {tab !== 'likes' && <SyncBanner entity="diary-entries" />}
       <Content />
     </Screen>
   );
