@@ -3,10 +3,13 @@ import type { Language } from '../i18n';
 import { getLocalName } from './foodSuggestions';
 import type { Lexicon } from './Lexicon';
 import { formatQuantity, type Quantity } from './quantities';
+import { PIECE_SPELLING } from './quantityTotals';
 
 const HANGUL_PATTERN = /[가-힣]/;
 /** An abbreviation, such as tbsp or lb, has no vowel and no plural. */
 const VOWEL_PATTERN = /[aeiou]/;
+/** Counts slices and leaves as well as sheets, so only "piece" translates it for every food. */
+const FLAT_PIECE_SPELLING = '장';
 
 /** Returns `spelling` itself if it is already in `language`, or if the lexicon lacks it. */
 export function translateUnit(
@@ -14,7 +17,9 @@ export function translateUnit(
   lexicon: Lexicon,
   language: Language,
 ): string {
-  const unit = lexicon.findUnit(spelling);
+  const unit = lexicon.findUnit(
+    spelling === FLAT_PIECE_SPELLING ? PIECE_SPELLING : spelling,
+  );
   const spellingLanguage = HANGUL_PATTERN.test(spelling) ? 'ko' : 'en';
   return unit && spellingLanguage !== language
     ? getLocalName(unit, language)

@@ -11,6 +11,8 @@ const lexicon = new Lexicon({
     ['cup', '미국식 컵', 'cup', 'cups'],
     ['clove', '쪽', 'clove', 'cloves'],
     ['bunch', '단', 'bunch', 'bunches'],
+    ['piece', '개', 'piece', 'pieces'],
+    ['sheet', '장', 'sheet', 'sheets'],
     ['a_little', '약간', 'a little'],
   ].map(([id, nameKo, nameEn, ...spellings]) => ({
     id,
@@ -24,6 +26,7 @@ test.each([
   ['en', 1, '스푼', '1 tbsp'],
   ['en', 200, '그램', '200 g'],
   ['en', null, '약간', 'a little'],
+  ['en', 4, '장', '4 pieces'],
   ['ko', 3, 'cloves', '3쪽'],
   ['ko', 1, 'T', '1큰술'],
   ['ko', 2, 'cups', '2 미국식 컵'],
