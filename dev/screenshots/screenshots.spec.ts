@@ -4,6 +4,7 @@ import { SceneDriver } from './SceneDriver';
 import { accountScenes } from './scenes/account';
 import { importScenes } from './scenes/imports';
 import { kitchenScenes } from './scenes/kitchen';
+import { noticeScenes } from './scenes/notices';
 import { overviewScenes } from './scenes/overview';
 import { photoScenes } from './scenes/photos';
 import { recipeScenes } from './scenes/recipes';
@@ -23,6 +24,7 @@ const SCENES = [
   ...photoScenes,
   ...sharingScenes,
   ...syncingScenes,
+  ...noticeScenes,
   ...accountScenes,
 ];
 
