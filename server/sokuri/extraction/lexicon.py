@@ -27,7 +27,7 @@ def get_foods_by_alias() -> Mapping[str, Food]:
 def find_exact_food(name: str) -> Food | None:
     """Return the food whose alias is `name` or its English singular, with no other word."""
     foods, key = get_foods_by_alias(), create_name_key(name)
-    singulars = (key, key.removesuffix("s"), key.removesuffix("es"), key.removesuffix("ies") + "y")
+    singulars = (key, key.removesuffix("s"), key.removesuffix("es"), f"{key[:-3]}y" if key.endswith("ies") else key)
     return next((foods[singular] for singular in singulars if singular in foods), None)
 
 

@@ -48,11 +48,14 @@ MISSPELLED_POUND = re.compile(r"(?<=[\d ])I(?=bs?\b)")
 INVERTED_FRACTION = re.compile(r"(?<![\d/])([2-4])/1(?![\d/])")
 # Onion 2 nos.
 COUNT_ABBREVIATION = re.compile(r"(?<=\d) ?nos?\b\.?(?= ?(?:[(,]|$))")
+# 한 두 개
+SPACED_RANGE = re.compile(rf"(?<![가-힣])(?:한 두|두 세)(?= ?{KOREAN_UNIT})")
 RANGE_SEPARATOR = r" ?(?:[~\-–—]|to|or|에서) ?"
 UNIT = rf"(?:{KOREAN_UNIT}|{LATIN_UNIT}|[”\"])"
-# 2~3개, 300g to 350g, 2컵 반
+# 2~3개, 300g to 350g, 2컵 반, 1컵 반~2컵
 NUMERIC_QUANTITY = re.compile(
-    rf"(?<![\d/])(?<!\d\.)(?P<low>{NUMBER})(?:(?: ?(?P<low_unit>{UNIT}))?{RANGE_SEPARATOR}(?P<high>{NUMBER}))?"
+    rf"(?<![\d/])(?<!\d\.)(?P<low>{NUMBER})(?:(?: ?(?P<low_unit>{UNIT})(?P<low_half> ?반)?)?"
+    rf"{RANGE_SEPARATOR}(?P<high>{NUMBER}))?"
     rf"(?:[ -]?(?P<unit>{UNIT})(?P<half> ?(?:하고 )?반(?![가-힣]))?)?"
 )
 # What can follow a unit within its word: 한줌씩, 2스푼을, 1컵넣고
@@ -92,6 +95,7 @@ def standardize_numbers(text: str) -> str:
     text = DECIMAL_COMMA.sub(r"\1.\2", text)
     text = SPOKEN_FRACTION.sub(r"\2/\1", text)
     text = INVERTED_FRACTION.sub(r"1/\1", text)
+    text = SPACED_RANGE.sub(lambda match: match[0].replace(" ", ""), text)
     text = MISSPELLED_POUND.sub("l", text)
     return COUNT_ABBREVIATION.sub("", text)
 
@@ -132,8 +136,8 @@ def read_numeric_quantity(match: re.Match[str]) -> Quantity | None:
         unit, end = "", number_end
     if other_measure and other_measure.end() >= end and not starts_with_food(text[number_end:]):
         return None
-    amount = parse_number(match["low"]) + (0.5 if match["half"] else 0)
-    amount_max = parse_number(match["high"]) if match["high"] else None
+    amount = parse_number(match["low"]) + (0.5 if match["low_half" if match["high"] else "half"] else 0)
+    amount_max = parse_number(match["high"]) + (0.5 if match["half"] else 0) if match["high"] else None
     if match["low_unit"] and find_unit(match["low_unit"]) is not find_unit(unit):
         # Not a range: 1컵 - 200ml
         return Quantity(amount, None, match["low_unit"], match.start(), end)

@@ -111,6 +111,7 @@ from tests.extraction.helpers import format_ingredients, parse_ingredients
         ("Mirin → 2 tbsp", "Mirin", 2, "tbsp"),
         ("Oil for frying - 2 cups", "Oil", 2, "cups"),
         ("Tofu (300g, cubed)", "Tofu", 300, "g"),
+        ("2 pounds pork chops cut 1 inch thick", "pork chops", 2, "pounds"),
         ("Radish, cut into 2 cm cubes", "Radish", None, ""),
     ],
 )

@@ -1,5 +1,6 @@
 import pytest
 
+from sokuri.extraction.layout.flattened import MAX_RESTORED_LINE_COUNT, restore_lines
 from tests.extraction.helpers import extract_text, format_ingredients
 
 KOREAN_LIST = "재료: 감자 2개, 양파 1개, 간장 2큰술"
@@ -67,3 +68,9 @@ def test_keeps_wide_gaps_of_text_with_line_breaks():
     step = "Rinse the rice.  Drain it.  Melt the butter.  Stir in the rice."
 
     assert len(extract_text(f"1 cup rice\n2 eggs\n1 tbsp butter\n\n1. {step}\n2. Add the eggs.").steps) == 2
+
+
+def test_keeps_line_with_too_many_parts():
+    text = " ".join(["• 1 cup flour"] * (MAX_RESTORED_LINE_COUNT + 1))
+
+    assert restore_lines(text) == [text]

@@ -139,3 +139,36 @@ def test_keeps_second_quantity_as_note():
 @pytest.mark.parametrize("line", ["두유 1컵과 바나나 2개", "두유 1컵이랑 바나나 2개", "두유 1컵(200ml)에 바나나 2개"])
 def test_splits_entries_at_particle(line):
     assert format_ingredients(parse_ingredients(line)) == "두유 1 컵, 바나나 2 개"
+
+
+@pytest.mark.parametrize(
+    ("alternatives", "name"),
+    [
+        ("국/진간장", "국간장"),
+        ("멸치 또는 까나리액젓", "멸치액젓"),
+        ("양파/대파", "양파"),
+        ("마늘 또는 마늘가루", "마늘"),
+    ],
+)
+def test_names_first_alternative_in_full(alternatives, name):
+    assert [item.name for item in parse_ingredients(f"{alternatives} 1큰술")] == [name]
+
+
+@pytest.mark.parametrize(
+    ("line", "name", "note"),
+    [
+        ("돼지고기 - 기름 적은 돼지고기 200g", "돼지고기", "기름 적은 돼지고기"),
+        ("면 삶을 때 소금 1큰술", "소금", "면 삶을 때"),
+        ("된장듬뿍1큰술", "된장", "듬뿍"),
+        ("설탕 2차 30g", "설탕", "2차"),
+    ],
+)
+def test_keeps_description_as_note(line, name, note):
+    assert [(item.name, item.note) for item in parse_ingredients(line)] == [(name, note)]
+
+
+@pytest.mark.parametrize(
+    ("line", "bounds"), [("물 2컵반~3컵", (2.5, 3)), ("물 2~2컵 반", (2, 2.5)), ("물 두 세 컵", (2, 3))]
+)
+def test_reads_bounds_of_range(line, bounds):
+    assert [(item.amount, item.amount_max) for item in parse_ingredients(line)] == [bounds]

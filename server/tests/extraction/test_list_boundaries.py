@@ -109,3 +109,15 @@ def test_ends_list_before_foods_of_wrapped_step():
     lines = ["재료", "감자 2개", "간장 2큰술", "", "감자 2개, 간장 2큰술,", "넣고 조려 주세요"]
 
     assert extract_ingredients(*lines) == "감자 2 개, 간장 2 큰술"
+
+
+def test_reads_entry_with_verb_after_remark():
+    lines = ["재료", "감자 2개", "저는 햇감자를 깎아서 썰어요.", "마늘 20g 다져 주세요.", "간장 2큰술", KOREAN_STEPS]
+
+    assert extract_ingredients(*lines) == "감자 2 개, 마늘 20 g, 간장 2 큰술"
+
+
+def test_does_not_read_paragraph_of_sentences_as_list():
+    paragraph = "오늘의 양념. 간장 2큰술, 설탕 1큰술, 식초 1큰술. 냉장고를 열고 고민 한 번. 끝으로 참기름 1큰술"
+
+    assert "고민" not in extract_ingredients(paragraph, "", "오이 1개를 썰어요.", "", "양념에 무쳐요.")

@@ -85,3 +85,17 @@ def test_reads_dictated_amounts(sentence, expected):
 @pytest.mark.parametrize(("sentence", "servings"), [("오늘은 2인분입니다", 2), ("소면 1인분을 삶아요", None)])
 def test_distinguishes_servings_from_amount(sentence, servings):
     assert extract_speech(f"{OPENING} {sentence}").servings == servings
+
+
+@pytest.mark.parametrize(
+    "aside",
+    [
+        "Grab a bag of their coffee from the link in my bio.",
+        "Put it in the rice cooker.",
+        "Add whichever brand is cheap.",
+    ],
+)
+def test_ignores_food_name_in_aside(aside):
+    recipe = extract_speech(f"Chop 1 onion and 2 carrots. {aside} Fry them in 1 tbsp of this butter.")
+
+    assert format_ingredients(recipe.ingredients) == "onion 1, carrots 2, butter 1 tbsp"

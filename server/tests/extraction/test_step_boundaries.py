@@ -125,3 +125,7 @@ def test_drops_copy_of_numbered_steps():
     numbered = "\n".join(f"{number}. {action}" for number, action in enumerate(ACTIONS, 1))
 
     assert extract_text(f"{LIST}{numbered}\n\n한눈에 보기\n{numbered}").steps == ACTIONS
+
+
+def test_reads_numbers_with_comma_as_steps():
+    assert extract_text(f"{LIST}1,감자 썰기\n2, 양파 볶기\n3, 간장 넣고 조리기").steps == ACTIONS

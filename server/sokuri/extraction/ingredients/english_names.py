@@ -35,7 +35,7 @@ INNER_SIZE = re.compile(
 # rice cake for topokki, butter or margarine, onion - diced, flour 120g, gochugaru 고춧가루, ginger अदरक
 TRAILING_NOTE = re.compile(
     rf" (?:{build_word_pattern('names.purposes_english')}\b|or |and/or |w/|[-–—@#]|{NUMBER} ?{LATIN_UNIT}(?:$|,)"
-    rf"|(?:\+ ?|in |at )(?=[\d~])|\+ (?:more|extra|some)\b|with {build_word_pattern('names.parts_english')}\b)"
+    rf"|(?:\+ ?|in |at |cut )(?=[\d~])|\+ (?:more|extra|some)\b|with {build_word_pattern('names.parts_english')}\b)"
     r"| ?(?:[,;:*\\]|(?<!\d)/)|\. |(?<=[a-z])- (?!or |and |to )|(?<=[a-z]) ?[\u0900-\u0dff]| ?[가-힣]",
     re.IGNORECASE,
 )

@@ -3,7 +3,7 @@
 import re
 
 from sokuri.extraction.ingredients.brackets import join_notes
-from sokuri.extraction.lexicon import find_exact_food, is_food
+from sokuri.extraction.lexicon import MAX_NAME_LENGTH, find_exact_food, is_food
 from sokuri.extraction.vocabulary import build_word_pattern, get_words
 
 EDGE_PUNCTUATION = " .,:;-–—~=*_'\"“”!?/…·>)]"
@@ -21,10 +21,10 @@ PREPARATION = build_word_pattern("names.modifiers_korean")
 # 굴소스 듬뿍, 대파 잘게 다진, 양파다진 것, 생강 엄지만큼, 감자 大, 닭 10호
 TRAILING_NOTE = re.compile(
     rf"(?: {NOTE_WORD}|(?<=[가-힣])(?:작은|큰|다진|채썬| {PREPARATION}) ?것| [가-힣]{{1,6}}만큼| ?[大中小×]| [xX]"
-    r"| ?\d[\d.~x×*]{0,6} ?(?:호|cm|센티|센치|mm)(?: ?(?:짜리|크기|길이))?)$"
+    r"| ?\d[\d.~x×*]{0,6} ?(?:호|차|cm|센티|센치|mm)(?: ?(?:짜리|크기|길이))?|(?<=[가-힣])(?:듬뿍|가득|수북이|넉넉히))$"
 )
-# 큰 양파, 취향껏 후추
-LEADING_NOTE = re.compile(rf"{build_word_pattern('names.prefixes_korean')} (?=\S)")
+# 큰 양파, 취향껏 후추, 데칠 때 소금; but not 끓을 때 붓는 물
+LEADING_NOTE = re.compile(rf"(?:{build_word_pattern('names.prefixes_korean')}|[가-힣 ]{{1,10}}때(?! \S+는 )) (?=\S)")
 # 작은 것, 등
 NOTE_ONLY = re.compile(rf"(?:{NOTE_WORD} ?){{1,3}}|등등?|끝")
 MAX_TRAILING_NOTE_COUNT = 5
@@ -36,10 +36,9 @@ def is_name(text: str) -> bool:
 
 def split_name(text: str) -> tuple[str, str]:
     """Return the name in `text`, which has no quantity, and the remaining words as a note."""
-    name, _, remark = text.strip(EDGE_PUNCTUATION).partition(":")
-    name = name.strip()
+    name, remark = split_remark(text.strip(EDGE_PUNCTUATION))
     if find_exact_food(name):
-        return name, remark.strip()
+        return name, remark
     name, alternative = split_alternative(name)
     name = LEADING_TRANSLATION.sub("", TRAILING_TRANSLATION.sub("", name))
     prefix = suffix = ""
@@ -52,12 +51,27 @@ def split_name(text: str) -> tuple[str, str]:
     return name.strip(EDGE_PUNCTUATION), join_notes(prefix, suffix.removesuffix(" 각"), alternative, remark)
 
 
+def split_remark(text: str) -> tuple[str, str]:
+    """A remark follows a colon, or a dash after a food: 대파 - 흰 부분."""
+    name, _, remark = text.partition(" - " if is_food(text.partition(" - ")[0]) and ":" not in text else ":")
+    return name.strip(), remark.strip()
+
+
 def split_alternative(text: str) -> tuple[str, str]:
     if (match := ALTERNATIVE.search(text)) and match.start() > 0:
-        return text[: match.start()], text[match.start() :]
+        return complete_alternative(text[: match.start()], text[match.end() :]), text[match.start() :]
     if (match := SHORT_ALTERNATIVE.fullmatch(text)) and is_food(match[1]) and is_food(match[2]):
         return match[1], f"또는 {match[2]}"
     return text, ""
+
+
+def complete_alternative(first: str, last: str) -> str:
+    """Return `first` with the ending that it shares with `last`: 멸치액젓 for 멸치/까나리액젓."""
+    if last.startswith(first[0]):
+        # 마늘 또는 마늘가루
+        return first
+    names = (first + last[index:] for index in range(1, min(len(last), MAX_NAME_LENGTH)))
+    return next(filter(find_exact_food, names), first)
 
 
 def split_food_names(name: str) -> list[str]:

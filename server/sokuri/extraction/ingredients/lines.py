@@ -135,4 +135,7 @@ def is_group_label(label: str, entries: str) -> bool:
         return False
     parse = parse_korean_list if has_hangul(entries) else parse_english_list
     names = [ingredient.name for ingredient in parse(entries)]
+    if len(names) == 1 and label in names[0].split() and label not in get_words("headings.groups"):
+        # 닭고기 - 껍질 벗긴 닭고기 300g
+        return False
     return any(map(is_food, names)) or (len(names) > 1 and not is_food(label))

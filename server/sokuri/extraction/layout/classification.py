@@ -9,8 +9,9 @@ from sokuri.extraction.ingredient import ExtractedIngredient, count_amounts
 from sokuri.extraction.ingredients.brackets import remove_parentheses
 from sokuri.extraction.ingredients.lines import MAX_LINE_LENGTH, parse_ingredient_line
 from sokuri.extraction.layout.entries import classify_entries, find_entries_end
-from sokuri.extraction.layout.headings import classify_heading
-from sokuri.extraction.layout.line import FOOD_KINDS, Line, LineKind
+from sokuri.extraction.layout.groups import mark_groups
+from sokuri.extraction.layout.headings import GROUP_HEADING, classify_heading
+from sokuri.extraction.layout.line import FOOD_KINDS, LIST_HEADING_KINDS, Line, LineKind
 from sokuri.extraction.layout.markers import take_marker
 from sokuri.extraction.layout.reflow import reflow_lines
 from sokuri.extraction.lexicon import find_exact_food, is_food
@@ -19,6 +20,7 @@ from sokuri.extraction.prose.instructions import NOISE, has_cooking_action, is_i
 from sokuri.extraction.quantities import find_quantities
 from sokuri.extraction.servings import SERVINGS
 from sokuri.extraction.vocabulary import get_words
+from sokuri.foods.units import find_unit
 
 URL = re.compile(r"(?:https?://|www\.)\S+|(?<![\w.])[a-z][a-z.]{1,30}\.(?:com|net|me|kr|ly)\b\S*")
 # The last line of a link card, after its title and summary: naver.me
@@ -41,10 +43,11 @@ TIMESTAMPED_SENTENCE = re.compile(r"\(?\d{1,2}:\d\d\)?[ -]++(.{1,200}[요다.])"
 ACRONYM_ENTRY = re.compile(r"[A-Z]{3} ?\d")
 # 양념재료: 간장, 소스는 케첩
 INGREDIENT_LABEL = re.compile(r"^([가-힣 ]{0,12}(?:재료|준비물|양념장?|소스))(?: ?: ?|[는은] )")
-SPOON_OR_CUP = r"(?:스푼|숟가락|숟갈|수저|술|컵|cup|tbsp|tsp|\d[Tt])"
-# 1컵 = 200ml, 계량은 밥숟가락 기준, 종이컵 계량, 296 kcal
+SPOON_OR_CUP = r"(?:스푼|숟가락|숟갈|수저|(?<!맛)술|컵|(?i:cup|tbsp|tsp)|\d[Tt])"
+# 1컵(cup) = 200ml, 큰술: tablespoon, 계량은 밥숟가락 기준, 종이컵 계량, 296 kcal
 LEGEND = re.compile(
-    rf"{SPOON_OR_CUP} ?=|^\d ?\S{{0,3}}{SPOON_OR_CUP} ?[:은는]|{SPOON_OR_CUP}\S{{0,3}} ?(?:계량|기준)"
+    rf"{SPOON_OR_CUP}(?: ?\([^()]*\))? ?=|^\(?[가-힣]{{0,3}}{SPOON_OR_CUP} ?:|^\d ?\S{{0,3}}{SPOON_OR_CUP} ?[:은는]"
+    rf"|{SPOON_OR_CUP}\S{{0,3}} ?(?:계량|기준)"
     r"|^\(?계량[은 :]|^약? ?\d+ ?개 ?분량|^\(?단위 ?:|계량.{0,30}기준|\d ?(?i:k?cals?|calories|칼로리)\b"
 )
 MAX_LEGEND_LENGTH = 70
@@ -68,9 +71,8 @@ def classify_lines(texts: list[str]) -> list[Line]:
             mark_link_card(lines)
         lines.append(replace(classify_line(text), starts_paragraph=starts_paragraph))
         starts_paragraph = False
-    return remove_translation(
-        mark_repeated_lines(mark_annotated_entries(mark_headed_entries(mark_dish_with_servings(lines))))
-    )
+    lines = mark_annotated_entries(mark_headed_entries(mark_dish_with_servings(lines)))
+    return remove_translation(mark_repeated_lines(mark_groups(mark_equivalences(lines))))
 
 
 def mark_dish_with_servings(lines: list[Line]) -> list[Line]:
@@ -115,7 +117,9 @@ def mark_annotated_entries(lines: list[Line]) -> list[Line]:
     """Between other entries, a measured food with a remark (대파 2대 깨끗이 씻어서) is an entry too."""
     marked = list(lines)
     for index, line in enumerate(lines[1:], start=1):
-        is_after_entry = marked[index - 1].kind is LineKind.MEASURED_FOOD and not line.starts_paragraph
+        is_after_entry = not line.starts_paragraph and any(
+            item.kind is LineKind.MEASURED_FOOD for item in marked[max(index - 2, 0) : index]
+        )
         if line.kind is not LineKind.PROSE or line.number is not None or not is_after_entry or "넣" in line.text:
             continue
         is_before_entry = any(
@@ -131,6 +135,27 @@ def mark_annotated_entries(lines: list[Line]) -> list[Line]:
 def is_short_food_name(name: str) -> bool:
     """One word before the food can look like a verb: Boil pasta 300g."""
     return bool(find_exact_food(name) or (name.isascii() and find_exact_food(name.partition(" ")[2])))
+
+
+def mark_equivalences(lines: list[Line]) -> list[Line]:
+    """Apart from a list, 물엿 1큰술 = 꿀 2작은술 is a legend. Within one, it is an entry with its alternative."""
+    marked: list[Line] = []
+    for line in lines:
+        is_listed = marked and (
+            marked[-1].kind in LIST_HEADING_KINDS or (marked[-1].kind in FOOD_KINDS and not line.starts_paragraph)
+        )
+        is_apart = line.kind in FOOD_KINDS and not is_listed and is_equivalence(line.text)
+        marked.append(replace(line, kind=LineKind.LEGEND, ingredients=[]) if is_apart else line)
+    return marked
+
+
+def is_equivalence(text: str) -> bool:
+    """Both sides of the equals sign name one food, and either both or neither has an amount."""
+    left, separator, right = remove_parentheses(text).partition("=")
+    if not separator or GROUP_HEADING.search(left.strip()):
+        return False
+    first, second = parse_ingredient_line(left), parse_ingredient_line(right)
+    return len(first) == len(second) == 1 and first[0].has_quantity == second[0].has_quantity
 
 
 def mark_repeated_lines(lines: list[Line]) -> list[Line]:
@@ -161,8 +186,10 @@ def classify_line(raw_text: str) -> Line:
         return Line(text, LineKind.NOISE)
     kind = classify_heading(text) or classify_entries(text, ingredients)
     # A list can state its measures, and an ingredient can have a shop's link.
-    is_known_entry = kind is LineKind.MEASURED_FOOD and is_food(ingredients[0].name)
-    if number is None and not is_known_entry and kind not in (LineKind.INGREDIENT_HEADING, LineKind.GROUP_HEADING):
+    is_known_entry = (
+        kind is LineKind.MEASURED_FOOD and is_food(ingredients[0].name) and not find_unit(ingredients[0].name)
+    )
+    if number is None and not is_known_entry and kind not in LIST_HEADING_KINDS:
         is_quantity_first = kind is LineKind.MEASURED_FOOD and text[0].isdigit()
         if url_count and len(text) <= MAX_NOISE_LINE_LENGTH and not is_quantity_first:
             kind = LineKind.NOISE

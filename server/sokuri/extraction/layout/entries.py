@@ -32,7 +32,8 @@ ACTION_ENDING = re.compile(r"(?:[기고서다요죠음후뒤어아며을를에�
 SERVING_PURPOSE = re.compile(r" to (?:serve|finish|garnish|top|coat|sprinkle|drizzle)\W*$", re.IGNORECASE)
 ENGLISH_CLAUSE = re.compile(r"\b(?:i|you|we|it|is|are|was|this|these|my|that|so|ingredients?)\b|[!?]", re.IGNORECASE)
 ENGLISH_PERIOD = re.compile(r"\.$|[a-z]{5}\. [A-Z][a-z]+ ")
-# In a line with this many measured foods, only the first and the last entry can reveal a sentence.
+KOREAN_PERIOD = re.compile(r"[가-힣]\. ")
+# With this many measured foods and at most one inner period, only the first and the last entry are tested.
 MIN_TRUSTED_ENTRY_COUNT = 3
 
 
@@ -40,7 +41,8 @@ def classify_entries(text: str, ingredients: list[ExtractedIngredient]) -> LineK
     if not ingredients or is_english_instruction(text, ingredients[0]):
         return LineKind.PROSE
     measured_count = sum(map(is_measured, ingredients))
-    tested = [ingredients[0], ingredients[-1]] if measured_count >= MIN_TRUSTED_ENTRY_COUNT else ingredients
+    is_trusted = measured_count >= MIN_TRUSTED_ENTRY_COUNT and len(KOREAN_PERIOD.findall(text)) <= 1
+    tested = [ingredients[0], ingredients[-1]] if is_trusted else ingredients
     if not all(map(is_list_entry, tested)):
         return LineKind.PROSE
     if measured_count:

@@ -13,6 +13,8 @@ from sokuri.extraction.quantities import find_quantities
 
 MIN_FLATTENED_LENGTH = 60
 MIN_FLATTENED_SHARE = 0.8
+# No caption has more lines, and classifying thousands takes seconds.
+MAX_RESTORED_LINE_COUNT = 500
 MIN_ITEM_COUNT = 3
 # An empty line leaves two spaces. On Naver Blog it has a zero-width space.
 WIDE_GAP = re.compile("(?<![ \u200b\\d¼-¾⅐-⅞])\u200b?(?: \u200b?){2,}")
@@ -39,6 +41,7 @@ SENTENCE_START = re.compile(
 OPEN_ENTRY = re.compile(r"(?:[\d/+=~×:,–-]|\b(?:x|or|to|and|plus|of|about|into|in|for|used?)) ?$", re.IGNORECASE)
 CAPITALIZED_WORD = re.compile(r"(?<= )[A-Z][a-z]")
 UNMEASURED_START = re.compile(r"(?<= )(?:[A-Z][a-z]+|salt\b|olive oil)")
+MAX_LIST_LENGTH = 5000
 CONTEXT_LENGTH = 40
 
 
@@ -47,9 +50,10 @@ def restore_lines(text: str) -> list[str]:
     lines = normalize_lines(text)
     if max(map(len, lines), default=0) < max(MIN_FLATTENED_LENGTH, MIN_FLATTENED_SHARE * sum(map(len, lines))):
         return lines
-    if MIN_ITEM_COUNT <= len(WIDE_GAP.findall(text)) <= MAX_GAP_SHARE * len(text.split()):
-        lines = normalize_lines(WIDE_GAP.sub(f" {GAP_MARK} ", text))
-    return [part for line in lines for part in split_line(line) or [""]]
+    has_gaps = MIN_ITEM_COUNT <= len(WIDE_GAP.findall(text)) <= MAX_GAP_SHARE * len(text.split())
+    marked = normalize_lines(WIDE_GAP.sub(f" {GAP_MARK} ", text)) if has_gaps else lines
+    restored = [part for line in marked for part in split_line(line) or [""]]
+    return restored if len(restored) <= MAX_RESTORED_LINE_COUNT else lines
 
 
 def split_line(line: str) -> list[str]:
@@ -107,7 +111,7 @@ def split_english_text(text: str) -> list[str]:
 
 def split_english_entries(text: str) -> list[str]:
     masked = mask_parentheses(text)
-    if not text or has_cooking_action(masked[:CONTEXT_LENGTH]):
+    if not text or len(text) > MAX_LIST_LENGTH or has_cooking_action(masked[:CONTEXT_LENGTH]):
         return [text]
     quantities = find_quantities(masked)
     starts = [item.start for item in quantities if is_entry_start(masked, item.start)]

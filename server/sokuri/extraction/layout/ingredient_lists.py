@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 
 from sokuri.extraction.ingredient import ExtractedIngredient, count_amounts
 from sokuri.extraction.layout.headings import GROUP_HEADING, get_group_name
-from sokuri.extraction.layout.line import HEADING_KINDS, Line, LineKind
+from sokuri.extraction.layout.line import HEADING_KINDS, LIST_HEADING_KINDS, Line, LineKind
 from sokuri.extraction.layout.runs import find_runs
 from sokuri.extraction.lexicon import find_exact_food, get_food_key, is_food
 from sokuri.extraction.normalization import has_hangul
@@ -105,7 +105,7 @@ def starts_with_heading(lines: list[Line], indexes: range) -> bool:
     """Return whether a heading precedes the first entry, on a line of its own or on the entry's."""
     for index in indexes:
         line = lines[index]
-        if line.kind in (LineKind.INGREDIENT_HEADING, LineKind.GROUP_HEADING):
+        if line.kind in LIST_HEADING_KINDS:
             return True
         if line.ingredients:
             return bool(line.ingredients[0].group)

@@ -15,7 +15,7 @@ class LineKind(Enum):
     FOOD = auto()
     # A noun phrase, which is an unknown food, a group's name or a title, depending on its neighbours.
     PHRASE = auto()
-    # 1컵 = 200ml, 2인분
+    # A statement about the list: 1컵 = 200ml, 2인분
     LEGEND = auto()
     PROSE = auto()
     NOISE = auto()
@@ -23,7 +23,8 @@ class LineKind(Enum):
 
 FOOD_KINDS = (LineKind.MEASURED_FOOD, LineKind.FOOD)
 NAME_KINDS = (LineKind.FOOD, LineKind.PHRASE)
-HEADING_KINDS = (LineKind.INGREDIENT_HEADING, LineKind.GROUP_HEADING, LineKind.STEP_HEADING)
+LIST_HEADING_KINDS = (LineKind.INGREDIENT_HEADING, LineKind.GROUP_HEADING)
+HEADING_KINDS = (*LIST_HEADING_KINDS, LineKind.STEP_HEADING)
 
 
 @dataclass(frozen=True)

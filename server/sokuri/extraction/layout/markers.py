@@ -7,9 +7,9 @@ from typing import NamedTuple
 from sokuri.extraction.ingredients.lines import remove_bullet
 from sokuri.extraction.normalization import remove_decoration
 
-# 1. 1) 1- (1) [1] 1단계 ① Step 1:
+# 1. 1) 1, 1- (1) [1] 1단계 ① Step 1:
 NUMBER_MARKER = re.compile(
-    r"(?:[(\[]?(?P<digits>\d{1,2})(?P<style>\.(?!\d)|[)\]]|단계(?![에는의를])|\.(?=\d+(?:분|도|시간))"
+    r"(?:[(\[]?(?P<digits>\d{1,2})(?P<style>\.(?!\d)|[)\]]|,(?= ?[가-힣])|단계(?![에는의를])|\.(?=\d+(?:분|도|시간))"
     r"| ?- (?!\d|(?:ounce|oz|pound|lb|inch)\b)|-(?=[A-Z]))"
     r"|(?P<circled>[①-⑳❶-❿➀-➓])|(?i:step) ?(?P<step>\d{1,2})(?!\d))[ .:)-]*"
     # The number again, where the author typed it in an HTML list

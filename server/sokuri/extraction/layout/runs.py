@@ -1,22 +1,26 @@
 """Finds runs: consecutive lines that are mostly foods, with the heading above them."""
 
+import re
 from dataclasses import dataclass, field
 from itertools import pairwise
 
 from sokuri.extraction.layout.headings import GROUP_HEADING, get_group_name, is_plain_step_heading
-from sokuri.extraction.layout.line import FOOD_KINDS, HEADING_KINDS, Line, LineKind
+from sokuri.extraction.layout.line import FOOD_KINDS, HEADING_KINDS, LIST_HEADING_KINDS, Line, LineKind
 from sokuri.extraction.lexicon import get_food_key
 from sokuri.extraction.prose.instructions import is_instruction
 
 # Remarks, legends and advertisements can interrupt a list, or separate it from its heading.
 MAX_GAP_LINE_COUNT = 6
 MAX_GAP_PROSE_COUNT = 2
+# 저는 목살을 썰어서 썼어요
+PERSONAL_COMMENT = re.compile(r"(?:저는|전|저희는|제가) ")
 
 
 @dataclass
 class Run:
     first_index: int
     last_index: int
+    # The foods of the last group. Another group can list them again.
     food_keys: set[str] = field(default_factory=set)
     has_amount: bool = False
 
@@ -33,6 +37,8 @@ def find_runs(lines: list[Line]) -> list[range]:
         if run is None:
             run = Run(index, index)
             runs.append(run)
+        if any(item.kind in LIST_HEADING_KINDS for item in lines[run.last_index : index]):
+            run.food_keys.clear()
         run.last_index = index
         run.food_keys.update(get_food_key(ingredient.name) for ingredient in line.ingredients)
         run.has_amount = run.has_amount or line.kind is LineKind.MEASURED_FOOD
@@ -58,7 +64,7 @@ def ends_run(run: Run, lines: list[Line], index: int) -> bool:
     if line.number is not None and (line.kind is LineKind.PROSE or lines[run.last_index].number is None):
         return line.kind is LineKind.PROSE or not GROUP_HEADING.search(line.text)
     if line.kind is LineKind.PROSE:
-        is_aside = is_remark(line) or is_between_leading_amounts(lines, index)
+        is_aside = is_remark(line) or is_between_entries(lines, index)
         return not is_aside and (prose_count >= MAX_GAP_PROSE_COUNT or is_instruction(line.text))
     if line.kind is LineKind.INGREDIENT_HEADING:
         # A line of foods before the first heading, or any number without amounts, is a title or an introduction.
@@ -76,11 +82,13 @@ def starts_wrapped_step(lines: list[Line], index: int) -> bool:
     return False
 
 
-def is_between_leading_amounts(lines: list[Line], index: int) -> bool:
-    """In an English list, an entry can have a verb: water to boil the pasta."""
+def is_between_entries(lines: list[Line], index: int) -> bool:
+    """Within a list, an English entry can have a verb (water to boil the pasta), and so can a Korean comment."""
     neighbours = [*lines[index - 1 : index], *lines[index + 1 : index + 2]]
     is_compact = len(neighbours) > 1 and not lines[index].starts_paragraph and not neighbours[1].starts_paragraph
-    return is_compact and all(item.kind is LineKind.MEASURED_FOOD and item.text[0].isdigit() for item in neighbours)
+    if not is_compact or any(item.kind is not LineKind.MEASURED_FOOD for item in neighbours):
+        return False
+    return all(item.text[0].isdigit() for item in neighbours) or bool(PERSONAL_COMMENT.match(lines[index].text))
 
 
 def is_remark(line: Line) -> bool:
@@ -98,7 +106,8 @@ def find_heading_index(lines: list[Line], first_entry_index: int) -> int:
             break
         if line.kind is LineKind.PROSE and is_instruction(line.text):
             break
-        if line.kind in HEADING_KINDS and index == start - 1 and not is_plain_step_heading(line.text):
+        is_adjacent = all(item.kind is LineKind.LEGEND for item in lines[index + 1 : start])
+        if line.kind in HEADING_KINDS and is_adjacent and not is_plain_step_heading(line.text):
             start = index
     return start
 

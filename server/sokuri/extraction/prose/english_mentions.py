@@ -19,10 +19,15 @@ VERB_PHRASE = re.compile(r"brown\b|cream (?=the |together |\d[\d /]* \S+ [a-z])|
 NON_USE = re.compile(r"\b(?:instead of|without|no|don't have|don't use|never use|like|or) (?:\w+ )?$", re.IGNORECASE)
 # Mushroom soup is not a mushroom, even if the food table lacks it.
 HEAD_NOUN = re.compile(r" (?:soup|powder|paste|extract|juice|stock|broth|syrup)\b")
+# ice cream scoop, rice cooker
+UTENSIL_NOUN = re.compile(
+    r" (?:scoop|cooker|maker|masher|peeler|grinder|grater|cutter|knife|spinner)s?\b(?! (?:the|it|out)\b)"
+)
 QUANTITY_START = re.compile(r"(?<![\d/.])\d|\b(?:an?|one|two|three|four|half|pinch)\b", re.IGNORECASE)
 # 80ml or 1/3 cup of barista | oat milk. Between a measure and its food, any word belongs to the name.
 MEASURED_PHRASE = re.compile(
-    rf"(?<![\d/.])(?P<quantity>{NUMBER}(?:-{NUMBER})? ?{LATIN_UNIT})(?: (?:or|/) {NUMBER} ?{LATIN_UNIT})? (?:of )?"
+    rf"(?<![\d/.])(?P<quantity>{NUMBER}(?:-{NUMBER})? ?{LATIN_UNIT})(?: (?:or|/) {NUMBER} ?{LATIN_UNIT})? "
+    r"(?:of (?:this |our |my )?)?"
     r"(?P<modifiers>(?:(?!(?:and|or|of|with|in|into|to|on|over|for|the|your|each|then|more)\b)[A-Za-z-]+ ){0,2})$"
 )
 # Pork 120g, but not the first number in `flour 2 tsp baking soda`
@@ -44,7 +49,7 @@ def find_english_mentions(sentence: str) -> Iterator[ExtractedIngredient]:
         quantity = read_preceding_quantity(phrase["quantity"] if phrase else preceding)
         if quantity is NO_QUANTITY and (following := FOLLOWING_QUANTITY.match(sentence, name_end)):
             quantity, position = parse_quantity(following[1]), following.end()
-        if not NON_USE.search(preceding):
+        if not NON_USE.search(preceding) and not UTENSIL_NOUN.match(sentence, name_end):
             yield quantity.create_ingredient(sentence[start:name_end], original_text=sentence[start:position])
 
 

@@ -8,7 +8,7 @@ from sokuri.extraction.ingredient import ExtractedIngredient, count_amounts
 from sokuri.extraction.lexicon import find_exact_food, get_food_key
 from sokuri.extraction.normalization import has_hangul
 from sokuri.extraction.prose.english_mentions import find_english_mentions
-from sokuri.extraction.prose.instructions import has_cooking_action
+from sokuri.extraction.prose.instructions import NOISE, has_cooking_action
 from sokuri.extraction.prose.korean_mentions import find_korean_mentions
 from sokuri.extraction.quantities import standardize_numbers
 
@@ -19,11 +19,12 @@ EACH = re.compile(r" 각각? ")
 
 
 def find_ingredients(sentences: Iterable[str]) -> list[ExtractedIngredient]:
-    """Return each mention that has an amount or is part of an instruction, in order."""
+    """Return each mention that has an amount or is part of an instruction without advertising, in order."""
     ingredients = []
     for sentence in sentences:
         mentions = find_mentions(sentence)
         is_used = count_amounts(mentions) >= MIN_LISTED_AMOUNT_COUNT or (mentions and has_cooking_action(sentence))
+        is_used = is_used and not NOISE.search(sentence)
         ingredients += [mention for mention in mentions if is_used or mention.amount is not None]
     return ingredients
 
