@@ -7,7 +7,7 @@ from django.utils import timezone
 from sokuri.diary.models import DiaryEntry
 
 # The search index groups posts into segments of consecutive ids. GIN indexes only arrays, hence the one-item array.
-SEGMENT_SIZE = 50_000
+SEGMENT_SIZE = 4000
 SEGMENT_KEYS = models.Func(
     models.F("id") / SEGMENT_SIZE, template="ARRAY[%(expressions)s]", output_field=ArrayField(models.BigIntegerField())
 )

@@ -16,7 +16,7 @@ class Migration(migrations.Migration):
             index=GinIndex(
                 models.F("search_keys"),
                 models.Func(
-                    models.F("id") / 50_000,
+                    models.F("id") / 4000,
                     output_field=ArrayField(models.BigIntegerField()),
                     template="ARRAY[%(expressions)s]",
                 ),
