@@ -18,7 +18,14 @@ export function countCharacters(text: string): number {
 export function createTextMatcher(query: string): (text: string) => boolean {
   const queryCharacters = [...normalizeText(query)];
   const pattern = new RegExp(queryCharacters.map(toCharacterPattern).join(''));
-  return text => pattern.test(normalizeText(text));
+  // Recipes repeat the same few ingredient names, and normalizing them dominates a search.
+  const isMatchByText = new Map<string, boolean>();
+  return text => {
+    const isMatch =
+      isMatchByText.get(text) ?? pattern.test(normalizeText(text));
+    isMatchByText.set(text, isMatch);
+    return isMatch;
+  };
 }
 
 const FIRST_SYLLABLE_CODE = 0xac00;
