@@ -16,8 +16,8 @@ export function useLanguage(): Language {
 
 /** Returns a function that formats a date with one of the patterns under `dateFormats` in the translations. */
 export function useDateFormat() {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, i18n } = useTranslation();
+  const language = i18n.language as Language;
   return useCallback(
     (date: Date | CalendarDate, pattern: keyof typeof en.dateFormats): string =>
       format(

@@ -19,6 +19,8 @@ import { TransferBadge } from './TransferBadge';
 
 const COLUMN_COUNT = 3;
 const CELL_PADDING = spacing.xs;
+/** One row beyond the viewport. FlashList's default makes the grid slower to open. */
+const DRAW_DISTANCE = 120;
 
 /** `entries` must be newest first. */
 export function PhotoGrid({ entries }: { entries: readonly DiaryEntry[] }) {
@@ -37,6 +39,7 @@ export function PhotoGrid({ entries }: { entries: readonly DiaryEntry[] }) {
     <VirtualList
       data={items}
       numColumns={COLUMN_COUNT}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={item => (typeof item === 'string' ? item : item.id)}
       getItemType={item => typeof item}
       overrideItemLayout={(layout, item) => {
