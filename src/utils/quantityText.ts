@@ -12,7 +12,7 @@ const VOWEL_PATTERN = /[aeiou]/;
 const FLAT_PIECE_SPELLING = '장';
 
 /** Returns `spelling` itself if it is already in `language`, or if the lexicon lacks it. */
-export function translateUnit(
+function translateUnit(
   spelling: string,
   lexicon: Lexicon,
   language: Language,

@@ -1,5 +1,7 @@
 """Bearer tokens, each bound to a DeviceSession row."""
 
+from uuid import UUID
+
 from django.utils import timezone
 from rest_framework_simplejwt.tokens import AccessToken, Token
 
@@ -30,9 +32,9 @@ def issue_token(session: DeviceSession) -> str:
 
 
 def find_session(token: Token) -> DeviceSession | None:
-    """Return the session of a verified `token`, or None if it was revoked."""
+    """Return the session of a verified `token`, or None if it was revoked. Only its `id` and `user` are loaded."""
     users = SESSION_USER.fetch_models(session_id=token.get(SESSION_CLAIM))
-    return DeviceSession(id=token[SESSION_CLAIM], user=users[0]) if users else None
+    return DeviceSession(id=UUID(token[SESSION_CLAIM]), user=users[0]) if users else None
 
 
 def is_user_deleted(token: Token) -> bool:

@@ -25,8 +25,10 @@ def build_post(entry: DiaryEntry) -> Post:
 def update_post(instance: DiaryEntry, created: bool, **kwargs: Any) -> None:
     """Receives post_save, under the author's revision lock."""
     post = build_post(instance)
-    is_updated = not created and Post.objects.filter(entry=instance).update(
-        is_listed=post.is_listed, search_text=post.search_text, search_keys=post.search_keys
-    )
-    if post.is_listed and not is_updated:
+    updated_count = 0
+    if not created:
+        updated_count = Post.objects.filter(entry=instance).update(
+            is_listed=post.is_listed, search_text=post.search_text, search_keys=post.search_keys
+        )
+    if updated_count == 0 and post.is_listed:
         post.save()

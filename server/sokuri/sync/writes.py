@@ -68,6 +68,7 @@ def write_records(user_id: UUID) -> Iterator[RecordWriter]:
 
 
 def lock_counter(user_id: UUID) -> RevisionCounter:
+    """Lock the user's counter, which their first write creates."""
     if counters := LOCKED_COUNTER.fetch_models(user_id=user_id):
         return counters[0]
     return RevisionCounter.objects.select_for_update().get_or_create(user_id=user_id)[0]
