@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import type { Quantity } from '../utils/quantities';
 import { formatQuantities } from '../utils/quantityText';
 import { useLanguage } from './useLanguage';
@@ -9,5 +11,8 @@ export type QuantityFormat = (quantities: readonly Quantity[]) => string;
 export function useQuantityFormat(): QuantityFormat {
   const lexicon = useLexicon();
   const language = useLanguage();
-  return quantities => formatQuantities(quantities, lexicon, language);
+  return useCallback(
+    quantities => formatQuantities(quantities, lexicon, language),
+    [language, lexicon],
+  );
 }

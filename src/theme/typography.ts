@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 export const fontFamily = 'Pretendard';
 
@@ -8,7 +8,7 @@ const createTextStyle = (
   fontWeight: '500' | '600' | '700',
 ) => ({ fontFamily, fontSize, lineHeight, fontWeight }) satisfies TextStyle;
 
-export const typography = {
+export const typography = StyleSheet.create({
   display: createTextStyle(28, 38, '700'),
   title: createTextStyle(24, 32, '700'),
   heading: createTextStyle(20, 28, '700'),
@@ -18,6 +18,6 @@ export const typography = {
   label: createTextStyle(14, 20, '600'),
   secondary: createTextStyle(13, 18, '500'),
   badge: createTextStyle(12, 16, '600'),
-};
+});
 
 export type TextVariant = keyof typeof typography;

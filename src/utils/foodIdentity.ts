@@ -18,35 +18,38 @@ export interface FoodIdentity {
   isPurchasable: boolean;
 }
 
-// Recipes repeat the same few names, and normalizing them dominates a scan of every recipe.
-const nameMatchesByLexicon = new WeakMap<
-  Lexicon,
-  Map<string, Pick<FoodIdentity, 'food' | 'nameKey'>>
->();
-
-function matchName(name: string, lexicon: Lexicon) {
-  const matchByName = nameMatchesByLexicon.get(lexicon) ?? new Map();
-  let match: Pick<FoodIdentity, 'food' | 'nameKey'> = matchByName.get(name);
-  if (!match) {
-    match = {
-      food: lexicon.findFood(name),
-      nameKey: normalizeText(lexicon.getPlainName(name)),
-    };
-    nameMatchesByLexicon.set(lexicon, matchByName.set(name, match));
-  }
-  return match;
+function createIdentity(food: Food | undefined, nameKey: string): FoodIdentity {
+  return {
+    food,
+    key: food?.id ?? nameKey,
+    nameKey,
+    isPurchasable: food?.isPurchasable ?? true,
+  };
 }
 
+// Recipes repeat the same few names, and normalizing them dominates a scan of every recipe.
+const identitiesByLexicon = new WeakMap<Lexicon, Map<string, FoodIdentity>>();
+
+function identifyName(name: string, lexicon: Lexicon): FoodIdentity {
+  const identityByName =
+    identitiesByLexicon.get(lexicon) ?? new Map<string, FoodIdentity>();
+  let identity = identityByName.get(name);
+  if (!identity) {
+    identity = createIdentity(
+      lexicon.findFood(name),
+      normalizeText(lexicon.getPlainName(name)),
+    );
+    identitiesByLexicon.set(lexicon, identityByName.set(name, identity));
+  }
+  return identity;
+}
+
+/** Prefers the server's match, `foodId`, to the food that `name` matches. */
 export function identifyFood(
   { name, foodId }: NamedFood,
   lexicon: Lexicon,
 ): FoodIdentity {
-  const match = matchName(name, lexicon);
-  const food = lexicon.getFood(foodId) ?? match.food;
-  return {
-    food,
-    key: food?.id ?? match.nameKey,
-    nameKey: match.nameKey,
-    isPurchasable: food?.isPurchasable ?? true,
-  };
+  const identity = identifyName(name, lexicon);
+  const serverFood = foodId !== identity.food?.id && lexicon.getFood(foodId);
+  return serverFood ? createIdentity(serverFood, identity.nameKey) : identity;
 }

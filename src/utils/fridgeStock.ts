@@ -70,13 +70,18 @@ export function createFridgeStock(
     ],
     hasIngredient: ingredient => usableIndex.hasMatch(identify(ingredient)),
     countAtHand({ ingredients }) {
-      const identities = ingredients
-        .map(identify)
-        .filter(({ isPurchasable }) => isPurchasable);
-      return {
-        atHandCount: countFoods(identities.filter(usableIndex.hasMatch)),
-        totalCount: countFoods(identities),
-      };
+      const purchasableKeys = new Set<string>();
+      const atHandKeys = new Set<string>();
+      for (const ingredient of ingredients) {
+        const identity = identify(ingredient);
+        if (identity.isPurchasable) {
+          purchasableKeys.add(identity.key);
+          if (usableIndex.hasMatch(identity)) {
+            atHandKeys.add(identity.key);
+          }
+        }
+      }
+      return { atHandCount: atHandKeys.size, totalCount: purchasableKeys.size };
     },
     findRecipesUsing(recipes, fridgeItems, maxCount = Infinity) {
       if (fridgeItems.length === 0) {
@@ -95,8 +100,4 @@ export function createFridgeStock(
       return matches;
     },
   };
-}
-
-function countFoods(identities: FoodIdentity[]): number {
-  return new Set(identities.map(({ key }) => key)).size;
 }

@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -41,21 +41,22 @@ export function CartRowView(props: CartRowViewProps) {
   const { name } = row;
   const isToBuy = isCheckedByDefault(row);
   return (
-    <View>
+    <>
       <View style={layoutStyles.row}>
         <Touchable
           role="checkbox"
           aria-checked={isChecked}
           onPress={onToggle}
           style={styles.checkbox}>
-          <View aria-hidden style={styles.mark}>
-            <SelectionMark shape="checkbox" isSelected={isChecked} />
-          </View>
-          <RowSummary {...props} />
+          <SelectionMark shape="checkbox" isSelected={isChecked} />
+          <RowSummary
+            row={row}
+            isChecked={isChecked}
+            showsRecipes={props.showsRecipes}
+            formatQuantities={props.formatQuantities}
+          />
           {!isToBuy && (
-            <View style={styles.badge}>
-              <Badge tone="success" icon="check" label={t('cart.haveIt')} />
-            </View>
+            <Badge tone="success" icon="check" label={t('cart.haveIt')} />
           )}
         </Touchable>
         {isToBuy && !brandPref && <BrandButton {...props} />}
@@ -72,16 +73,21 @@ export function CartRowView(props: CartRowViewProps) {
         )}
       </View>
       {(isToBuy ? brandPref : isChecked) && <BrandLine {...props} />}
-    </View>
+    </>
   );
 }
 
-function RowSummary({
+type RowSummaryProps = Pick<
+  CartRowViewProps,
+  'row' | 'isChecked' | 'showsRecipes' | 'formatQuantities'
+>;
+
+const RowSummary = memo(function RowSummaryView({
   row,
   isChecked,
   showsRecipes,
   formatQuantities,
-}: CartRowViewProps) {
+}: RowSummaryProps) {
   const { t } = useTranslation();
   const need = formatQuantities(row.need);
   const shortfall = formatQuantities(row.shortfall);
@@ -113,7 +119,7 @@ function RowSummary({
       )}
     </FoodSummary>
   );
-}
+});
 
 function BrandButton({ row, onChooseBrand }: CartRowViewProps) {
   const styles = useStyles();
@@ -167,9 +173,12 @@ function BrandLine({ row, brandPref, onChooseBrand }: CartRowViewProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  checkbox: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  mark: { width: CHECKBOX_COLUMN_WIDTH },
-  badge: { marginLeft: spacing.sm },
+  checkbox: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   brandButton: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   removeButton: { marginLeft: -spacing.sm, marginRight: -spacing.md },
   brandLine: {

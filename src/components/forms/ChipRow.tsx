@@ -4,7 +4,6 @@ import React, {
   useContext,
   useEffect,
   useRef,
-  useState,
   type ComponentRef,
   type PropsWithChildren,
 } from 'react';
@@ -51,14 +50,18 @@ export function ChipRow({ children }: PropsWithChildren) {
 /** Scrolls the enclosing ChipRow, if there is one, to a chip when it is selected. Returns the chip's `onLayout`. */
 export function useRevealInChipRow(isSelected: boolean) {
   const centerChip = useContext(CenterChipContext);
-  const [centerX, setCenterX] = useState<number>();
-  useEffect(() => {
-    if (isSelected && centerX !== undefined) {
-      centerChip?.(centerX);
+  // A ref, so that measuring a chip does not render it again.
+  const centerX = useRef<number>(undefined);
+  const revealIfSelected = useCallback(() => {
+    if (isSelected && centerX.current !== undefined) {
+      centerChip?.(centerX.current);
     }
-  }, [centerChip, centerX, isSelected]);
-  return ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
-    setCenterX(layout.x + layout.width / 2);
+  }, [centerChip, isSelected]);
+  useEffect(revealIfSelected, [revealIfSelected]);
+  return ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    centerX.current = layout.x + layout.width / 2;
+    revealIfSelected();
+  };
 }
 
 const styles = StyleSheet.create({

@@ -1,12 +1,13 @@
 import React from 'react';
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
 
 import {
+  createStyles,
   typography,
-  useTheme,
   type ColorName,
   type TextVariant,
 } from '../../theme';
@@ -24,17 +25,30 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
       wordBreak="auto-phrase"
       style={[
         typography[variant],
-        { color: colors[color], textAlign: align },
+        colorStyles[color],
+        align && alignStyles[align],
         style,
       ]}
       {...props}
     />
   );
 }
+
+const useColorStyles = createStyles(({ colors }) =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }]),
+  ),
+);
+
+const alignStyles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
