@@ -15,3 +15,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
+
+// React Native defines these globals on a phone, and its Jest preset does not.
+global.requestIdleCallback = callback => setTimeout(callback);
+global.cancelIdleCallback = callbackId => clearTimeout(callbackId);

@@ -6,7 +6,7 @@ import { useLexicon } from './useLexicon';
 import { useRecords } from './useRecords';
 import { useToday } from './useToday';
 
-// Every recipe card calls the hook, and all of them share one index.
+// The screens that call the hook share one index.
 const cacheByItems = new WeakMap<
   readonly FridgeItem[],
   { lexicon: Lexicon; today: CalendarDate; stock: FridgeStock }

@@ -40,6 +40,16 @@ test('an empty fridge asks for what the user has', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the list is rendered out of sight before the first visit', async () => {
+  await renderApp({
+    records: { 'fridge-items': [buildFridgeItem({ name: 'Tofu' })] },
+  });
+
+  expect(
+    screen.getByText('Tofu', { includeHiddenElements: true }),
+  ).not.toBeVisible();
+});
+
 test('a failed first pull is not shown as an empty fridge', async () => {
   const server = new FakeServer();
   server.mock.onGet(/^\/sync\//).reply(500);

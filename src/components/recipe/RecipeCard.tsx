@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useKcalLabel } from '../../hooks/useKcalLabel';
 import { useMainNavigation } from '../../navigation/types';
 import type { Recipe } from '../../services/types';
+import type { FridgeStock } from '../../utils/fridgeStock';
 import { getSourceName } from '../../utils/recipeSource';
 import { layoutStyles } from '../layout/layoutStyles';
 import { FactList } from '../ui/FactList';
@@ -12,11 +13,16 @@ import { AtHandBadge } from './AtHandBadge';
 import { MacroBar } from './MacroBar';
 import { SplitCard } from './SplitCard';
 
+interface RecipeCardProps {
+  recipe: Recipe;
+  /** From the list, so that each card does not subscribe to the fridge, the lexicon and the date. */
+  stock: FridgeStock;
+}
+
 export const RecipeCard = memo(function RecipeCardView({
   recipe,
-}: {
-  recipe: Recipe;
-}) {
+  stock,
+}: RecipeCardProps) {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const kcalLabel = useKcalLabel(recipe);
@@ -33,7 +39,7 @@ export const RecipeCard = memo(function RecipeCardView({
         navigation.navigate('RecipeDetail', { recipeId: recipe.id })
       }>
       <View style={[layoutStyles.wrappingRow, layoutStyles.stack]}>
-        <AtHandBadge recipe={recipe} />
+        <AtHandBadge recipe={recipe} stock={stock} />
         <MacroBar recipe={recipe} />
       </View>
     </SplitCard>

@@ -16,9 +16,11 @@ import { RecipeCard } from '../../components/recipe/RecipeCard';
 import { SplitCardSkeleton } from '../../components/recipe/SplitCard';
 import { Avatar } from '../../components/ui/Avatar';
 import { Touchable } from '../../components/ui/Touchable';
+import { useFridgeStock } from '../../hooks/useFridgeStock';
 import { useProfile } from '../../hooks/useProfile';
 import { useRecipes } from '../../hooks/useRecipes';
 import { useMainNavigation } from '../../navigation/types';
+import { useTabPreload } from '../../navigation/useTabPreload';
 import { spacing } from '../../theme';
 
 const RECIPE_PREVIEW_COUNT = 6;
@@ -28,6 +30,9 @@ export function HomeScreen() {
   const navigation = useMainNavigation();
   const { displayName } = useProfile();
   const recipes = useRecipes();
+  const stock = useFridgeStock();
+  // The Fridge takes the longest of the tabs to render.
+  useTabPreload('Fridge');
   return (
     <Screen>
       <TabHeader title={t('common.appName')} color="primaryText">
@@ -67,7 +72,7 @@ export function HomeScreen() {
             />
             <View style={styles.cards}>
               {recipes.slice(0, RECIPE_PREVIEW_COUNT).map(recipe => (
-                <RecipeCard key={recipe.id} recipe={recipe} />
+                <RecipeCard key={recipe.id} recipe={recipe} stock={stock} />
               ))}
             </View>
           </View>

@@ -130,7 +130,7 @@ export function MyRecipesScreen({
       <CardList
         key={sortOrder}
         items={shownRecipes}
-        renderCard={recipe => <RecipeCard recipe={recipe} />}
+        renderCard={recipe => <RecipeCard recipe={recipe} stock={stock} />}
         emptyState={emptyState}
       />
     </Screen>
