@@ -1,16 +1,19 @@
 from functools import lru_cache
 from typing import Any
 
+import orjson
 from djangorestframework_camel_case.util import camelize
 from rest_framework.renderers import JSONRenderer
+from rest_framework.utils.encoders import JSONEncoder
 
 
 class JsonRenderer(JSONRenderer):
-    """Renders like CamelCaseJSONRenderer, but converts each distinct key only once."""
+    """Renders like CamelCaseJSONRenderer, but with orjson, and converts each distinct key only once."""
 
     def render(self, data: Any, *args: Any, **kwargs: Any) -> bytes:
-        content: bytes = super().render(camelize_keys(data), *args, **kwargs)
-        return content
+        if data is None:
+            return b""
+        return orjson.dumps(camelize_keys(data), default=JSONEncoder().default, option=orjson.OPT_UTC_Z)
 
 
 def camelize_keys(data: Any) -> Any:

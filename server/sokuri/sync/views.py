@@ -48,7 +48,10 @@ def create_sync_view(record_serializer: type[SyncedSerializer[Any]]) -> type[API
         @extend_schema(operation_id=f"push_{model.entity}", request=push_serializer, responses=push_result_serializer)
         def put(self, request: Request) -> Response:
             """Applies the changes, and answers for each id with its stored state or a rejection."""
-            result = push_changes(record_serializer(context={"user": get_user(request)}), parse_changes(request.data))
-            return Response(push_result_serializer(result).data)
+            # One serializer validates and renders the records, because building its fields is slow.
+            serializer = record_serializer(context={"user": get_user(request)})
+            result = push_changes(serializer, parse_changes(request.data))
+            records = [serializer.to_representation(record) for record in result.records]
+            return Response({**PushResultSerializer(result).data, "records": records})
 
     return SyncView
