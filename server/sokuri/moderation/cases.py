@@ -7,6 +7,7 @@ from uuid import UUID
 from django.utils import timezone
 
 from sokuri.accounts.models import User
+from sokuri.core.compiled_queries import CompiledQuery, Parameter
 from sokuri.core.errors import ApiError, ErrorCode
 from sokuri.diary.models import DiaryEntry
 from sokuri.feed.access import lock_post, select_public_posts
@@ -14,6 +15,12 @@ from sokuri.moderation.models import HIDDEN_STATUSES, PENDING_STATUSES, Case, Ca
 from sokuri.sync.writes import RecordWriter, write_records
 
 AUTO_HIDE_REPORT_COUNT = 3
+
+HIDING_CASE_IDS = CompiledQuery(
+    Case.objects.filter(
+        author=Parameter("author_id"), entry_id=Parameter("entry_id"), status__in=HIDDEN_STATUSES
+    ).values("id")
+)
 
 
 @dataclass(frozen=True)
@@ -96,6 +103,5 @@ def set_case_status(case: Case, status: CaseStatus, writer: RecordWriter) -> Non
 
 def restore_hidden_flag(instance: DiaryEntry, **kwargs: Any) -> None:
     """Receives pre_save, so that a hidden entry that is deleted and recreated is still hidden."""
-    hiding_cases = Case.objects.filter(author=instance.user_id, entry_id=instance.id, status__in=HIDDEN_STATUSES)
-    if instance._state.adding and hiding_cases.exists():
+    if instance._state.adding and HIDING_CASE_IDS.fetch_column(author_id=instance.user_id, entry_id=instance.id):
         instance.hidden = True

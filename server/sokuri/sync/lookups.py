@@ -22,6 +22,10 @@ def find_records(model: type[SyncedModel], record_ids: Collection[UUID]) -> list
     return compile_record_query(model).fetch_models(ids=list(record_ids))
 
 
+def is_record_owner(user: User, model: type[SyncedModel], record_id: UUID) -> bool:
+    return user.id in compile_owner_query(model).fetch_column(record_id=record_id)
+
+
 def find_tombstones(user: User, model: type[SyncedModel], record_ids: Collection[UUID]) -> list[Tombstone]:
     return TOMBSTONES.fetch_models(user_id=user.id, entity=model.entity, ids=list(record_ids)) if record_ids else []
 
@@ -29,3 +33,8 @@ def find_tombstones(user: User, model: type[SyncedModel], record_ids: Collection
 @cache
 def compile_record_query(model: type[SyncedModel]) -> CompiledQuery[SyncedModel]:
     return CompiledQuery(model._default_manager.filter(IsAnyOf(F("id"), Parameter("ids"))))
+
+
+@cache
+def compile_owner_query(model: type[SyncedModel]) -> CompiledQuery[SyncedModel]:
+    return CompiledQuery(model._default_manager.filter(id=Parameter("record_id")).values("user"))

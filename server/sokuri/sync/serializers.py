@@ -10,7 +10,7 @@ from rest_framework import serializers
 
 from sokuri.core.errors import ApiError, ErrorCode
 from sokuri.core.validation import TextField
-from sokuri.sync.lookups import find_records, find_tombstones
+from sokuri.sync.lookups import find_tombstones, is_record_owner
 from sokuri.sync.models import SyncedModel
 
 RecordT = TypeVar("RecordT", bound=SyncedModel)
@@ -60,7 +60,7 @@ class OwnedRecordIdField(serializers.UUIDField):
     def to_internal_value(self, data: Any) -> UUID | None:  # type: ignore[override]
         record_id = super().to_internal_value(data)
         user = self.context["user"]
-        if any(record.user_id == user.id for record in find_records(self.model, [record_id])):
+        if is_record_owner(user, self.model, record_id):
             return record_id
         if not find_tombstones(user, self.model, [record_id]):
             raise ApiError(ErrorCode.NOT_FOUND, f"{self.field_name}={record_id} does not exist.")
