@@ -20,7 +20,12 @@ type VirtualListProps<Item> = Omit<
   ref?: Ref<FlashListRef<Item>>;
 };
 
-/** A FlashList with the gutter. It fills the remaining height, so that an EmptyState is centred in it. */
+/**
+ * A FlashList with the gutter. It fills the remaining height, so that an EmptyState is centred in it.
+ *
+ * `data` must not change through `useDeferredValue` or a transition: FlashList mutates its layout while it renders,
+ * and reads past the end of `data` after React discards that render.
+ */
 export function VirtualList<Item>({
   paddingBottom,
   paddingHorizontal = spacing.gutter,

@@ -1,11 +1,11 @@
-import React, { useDeferredValue, useMemo, useState } from 'react';
+import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useRecipes } from '../../hooks/useRecipes';
+import { useRecipeSearch } from '../../hooks/useRecipeSearch';
 import type { Recipe } from '../../services/types';
 import { spacing } from '../../theme';
-import { searchRecipes } from '../../utils/recipeSearch';
 import { EmptyState } from '../feedback/EmptyState';
 import { SearchField } from '../forms/SearchField';
 import { VirtualList } from '../layout/VirtualList';
@@ -28,11 +28,7 @@ export function RecipePickerSheet({
   const { t } = useTranslation();
   const recipes = useRecipes();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const shownRecipes = useMemo(
-    () => searchRecipes(recipes, deferredQuery),
-    [deferredQuery, recipes],
-  );
+  const shownRecipes = useRecipeSearch(recipes, query);
 
   if (recipes.length === 0) {
     return (

@@ -1,4 +1,4 @@
-import React, { useDeferredValue, useMemo, useState } from 'react';
+import React, { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,12 +17,12 @@ import { NoRecipes } from '../../components/recipe/NoRecipes';
 import { RecipeCard } from '../../components/recipe/RecipeCard';
 import { useFridgeStock } from '../../hooks/useFridgeStock';
 import { useRecipes } from '../../hooks/useRecipes';
+import { useRecipeSearch } from '../../hooks/useRecipeSearch';
 import { useRecords } from '../../hooks/useRecords';
 import type { MainScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import {
   RECIPE_SORT_ORDERS,
-  searchRecipes,
   sortRecipes,
   type RecipeSortOrder,
 } from '../../utils/recipeSearch';
@@ -40,7 +40,6 @@ export function MyRecipesScreen({
   const [sortOrder, setSortOrder] = useState<RecipeSortOrder>(
     fridgeItemIds ? 'atHand' : 'newest',
   );
-  const deferredQuery = useDeferredValue(query);
 
   const requiredItems = useMemo(
     () => fridgeItems.filter(({ id }) => fridgeItemIds?.includes(id)),
@@ -57,10 +56,7 @@ export function MyRecipesScreen({
       ),
     [recipes, requiredItems, sortOrder, stock],
   );
-  const shownRecipes = useMemo(
-    () => searchRecipes(sortedRecipes, deferredQuery),
-    [deferredQuery, sortedRecipes],
-  );
+  const shownRecipes = useRecipeSearch(sortedRecipes, query);
 
   function clearFilters(): void {
     setQuery('');
