@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import React from 'react';
+import React, { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -25,47 +25,69 @@ const ICONS_BY_TAB: Record<
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
-  const { t } = useTranslation();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabParamList;
-        const isSelected = index === state.index;
-        const color = isSelected ? 'primaryText' : 'textSecondary';
-        const selectTab = () => {
-          navigation.emit({
-            type: 'tabPress',
-            target: route.key,
-            canPreventDefault: true,
-          });
-          navigation.navigate(name);
-        };
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-selected={isSelected}
-            aria-label={t(`common.tabs.${name}`)}
-            onPress={selectTab}
-            style={styles.tab}>
-            <Icon
-              name={ICONS_BY_TAB[name][isSelected ? 'selected' : 'unselected']}
-              size={24}
-              color={color}
-            />
-            <Text
-              variant="badge"
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}>
-              {t(`common.tabs.${name}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {state.routes.map((route, index) => (
+        <TabButton
+          key={route.key}
+          routeKey={route.key}
+          name={route.name as keyof TabParamList}
+          isSelected={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }
+
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  routeKey: string;
+  name: keyof TabParamList;
+  isSelected: boolean;
+}
+
+const TabButton = memo(function TabButtonView({
+  routeKey,
+  name,
+  isSelected,
+  navigation,
+}: TabButtonProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const label = t(`common.tabs.${name}`);
+  const color = isSelected ? 'primaryText' : 'textSecondary';
+
+  function selectTab(): void {
+    navigation.emit({
+      type: 'tabPress',
+      target: routeKey,
+      canPreventDefault: true,
+    });
+    navigation.navigate(name);
+  }
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={label}
+      onPress={selectTab}
+      style={styles.tab}>
+      <Icon
+        name={ICONS_BY_TAB[name][isSelected ? 'selected' : 'unselected']}
+        size={24}
+        color={color}
+      />
+      <Text
+        variant="badge"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
 
 const useStyles = createStyles(({ colors }) => ({
   bar: {

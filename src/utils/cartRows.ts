@@ -63,8 +63,7 @@ function buildRow(
   fridgeStock: FridgeStock,
   lexicon: Lexicon,
 ): CartRow {
-  const { key, food } = identifyFood(lines[0], lexicon);
-  const name = lexicon.getPlainName(lines[0].name);
+  const { key, food, plainName: name } = identifyFood(lines[0], lexicon);
   const stockQuantities = fridgeStock
     .findItems(lines)
     .map(({ quantity, unit }) => ({ amount: quantity, unit }));

@@ -12,16 +12,23 @@ export interface FoodIdentity {
   food: Food | undefined;
   /** The food id, or `nameKey` for a name that matches no food. Synonyms share it. */
   key: string;
-  /** The normalized plain name. */
+  /** The name without its preparation words. */
+  plainName: string;
+  /** The normalized `plainName`. */
   nameKey: string;
   /** False for water and the like. */
   isPurchasable: boolean;
 }
 
-function createIdentity(food: Food | undefined, nameKey: string): FoodIdentity {
+function createIdentity(
+  food: Food | undefined,
+  plainName: string,
+): FoodIdentity {
+  const nameKey = normalizeText(plainName);
   return {
     food,
     key: food?.id ?? nameKey,
+    plainName,
     nameKey,
     isPurchasable: food?.isPurchasable ?? true,
   };
@@ -37,7 +44,7 @@ function identifyName(name: string, lexicon: Lexicon): FoodIdentity {
   if (!identity) {
     identity = createIdentity(
       lexicon.findFood(name),
-      normalizeText(lexicon.getPlainName(name)),
+      lexicon.getPlainName(name),
     );
     identitiesByLexicon.set(lexicon, identityByName.set(name, identity));
   }
@@ -51,5 +58,5 @@ export function identifyFood(
 ): FoodIdentity {
   const identity = identifyName(name, lexicon);
   const serverFood = foodId !== identity.food?.id && lexicon.getFood(foodId);
-  return serverFood ? createIdentity(serverFood, identity.nameKey) : identity;
+  return serverFood ? createIdentity(serverFood, identity.plainName) : identity;
 }

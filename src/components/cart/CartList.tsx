@@ -17,6 +17,7 @@ import { Banner } from '../feedback/Banner';
 import { Button } from '../forms/Button';
 import { FOOD_LIST_DRAW_DISTANCE } from '../fridge/FoodSummary';
 import { SectionHeader } from '../layout/SectionHeader';
+import { useWindowClass } from '../layout/useWindowClass';
 import { VirtualList } from '../layout/VirtualList';
 import { Text } from '../ui/Text';
 import { CartRowView } from './CartRowView';
@@ -36,6 +37,7 @@ export function CartList({ cartState, onChooseBrand, onAdd }: CartListProps) {
   const lexicon = useLexicon();
   const formatQuantities = useQuantityFormat();
   const brandPrefs = useBrandPrefs();
+  const { isNarrow } = useWindowClass();
   const toBuyRows = rows.filter(isCheckedByDefault);
   const fridgeRows = rows.filter(row => !isCheckedByDefault(row));
   const isChecked = (row: CartRow) => checkedRows.includes(row);
@@ -99,6 +101,7 @@ export function CartList({ cartState, onChooseBrand, onAdd }: CartListProps) {
             isChecked={isChecked(entry)}
             brandPref={brandPrefs.get(entry.key)}
             showsRecipes={portions.length > 1}
+            isNarrow={isNarrow}
             formatQuantities={formatQuantities}
             onToggle={() => setChecked([entry], !isChecked(entry))}
             onChooseBrand={() => onChooseBrand(entry)}

@@ -12,7 +12,6 @@ import { IconButton } from '../forms/IconButton';
 import { SelectionMark } from '../forms/SelectionMark';
 import { FoodSummary } from '../fridge/FoodSummary';
 import { layoutStyles } from '../layout/layoutStyles';
-import { useWindowClass } from '../layout/useWindowClass';
 import { Badge } from '../ui/Badge';
 import { FactList } from '../ui/FactList';
 import { Icon } from '../ui/Icon';
@@ -27,6 +26,7 @@ interface CartRowViewProps {
   brandPref: BrandPref | undefined;
   /** For a cart of several recipes. */
   showsRecipes: boolean;
+  isNarrow: boolean;
   /** From the list, so that each row does not subscribe to the lexicon. */
   formatQuantities: QuantityFormat;
   onToggle(): void;
@@ -121,10 +121,9 @@ const RowSummary = memo(function RowSummaryView({
   );
 });
 
-function BrandButton({ row, onChooseBrand }: CartRowViewProps) {
+function BrandButton({ row, isNarrow, onChooseBrand }: CartRowViewProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { isNarrow } = useWindowClass();
   const label = t('cart.brand.chooseFor', { name: row.name });
   // An added item also has a remove button, and a badge would leave too little room for its name.
   return isNarrow && row.isAdded ? (

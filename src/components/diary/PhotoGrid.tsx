@@ -19,7 +19,7 @@ import { TransferBadge } from './TransferBadge';
 
 const COLUMN_COUNT = 3;
 const CELL_PADDING = spacing.xs;
-/** One row beyond the viewport. FlashList's default makes the grid slower to open. */
+/** One row beyond the viewport. The default makes the grid slower to open. */
 const DRAW_DISTANCE = 120;
 
 /** `entries` must be newest first. */

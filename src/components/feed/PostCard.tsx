@@ -1,4 +1,4 @@
-import React, { useState } from 'react';
+import React, { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,7 +31,10 @@ interface PostCardProps {
 }
 
 /** A list reuses the card for another post, so each child that has state is keyed by the post. */
-export function PostCard({ post, isRecipeHidden = false }: PostCardProps) {
+export const PostCard = memo(function PostCardView({
+  post,
+  isRecipeHidden = false,
+}: PostCardProps) {
   return (
     <View role="article" aria-label={post.dishName} style={styles.card}>
       <View style={layoutStyles.row}>
@@ -53,7 +56,7 @@ export function PostCard({ post, isRecipeHidden = false }: PostCardProps) {
       )}
     </View>
   );
-}
+});
 
 function PublicationTime({ publishedAt }: { publishedAt: Date }) {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { layoutStyles } from '../layout/layoutStyles';
 import { FoodTile } from '../ui/FoodTile';
 import { Text } from '../ui/Text';
 
-/** The `drawDistance` of a list of these rows: two beyond the viewport. FlashList's default makes it slower to open. */
+/** The `drawDistance` of a list of these rows: two beyond the viewport. The default makes it slower to open. */
 export const FOOD_LIST_DRAW_DISTANCE = 120;
 
 interface FoodSummaryProps {

@@ -10,6 +10,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme';
 import { VirtualListCell } from './VirtualListCell';
 
+/** How far beyond the viewport items are rendered. FlashList's own default depends on the platform. */
+const DRAW_DISTANCE = 200;
+
 type VirtualListProps<Item> = Omit<
   FlashListProps<Item>,
   'contentContainerStyle'
@@ -35,6 +38,7 @@ export function VirtualList<Item>({
   return (
     <FlashList
       CellRendererComponent={VirtualListCell}
+      drawDistance={DRAW_DISTANCE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}

@@ -7,20 +7,50 @@ import { spacing, useTheme } from '../../theme';
 import { Touchable } from './Touchable';
 
 const RATINGS = [1, 2, 3, 4, 5];
-const STAR_PATH =
-  'M12 2l3.1 6.3 6.9 1-5 4.9 1.2 6.8-6.2-3.2L5.8 21 7 14.2 2 9.3l6.9-1z';
+const STAR_BOX_SIZE = 24;
+const STAR_GAP = 2;
+/** Relative to the star's top point, which is at (12, 2) in its box. */
+const STAR_OUTLINE =
+  'l3.1 6.3 6.9 1-5 4.9 1.2 6.8-6.2-3.2-6.2 3.2 1.2-6.8-5-4.9 6.9-1z';
 
-function Star({ isFilled, size }: { isFilled: boolean; size: number }) {
+function buildStarsPath(values: number[]): string {
+  return values
+    .map(value => (value - 1) * (STAR_BOX_SIZE + STAR_GAP))
+    .map(left => `M${left + 12} 2${STAR_OUTLINE}`)
+    .join('');
+}
+
+interface StarsProps {
+  starCount: number;
+  filledCount: number;
+  size: number;
+}
+
+/** One drawing for the whole row, because each Svg is a native view. */
+function Stars({ starCount, filledCount, size }: StarsProps) {
   const { colors } = useTheme();
+  const boxWidth = starCount * (STAR_BOX_SIZE + STAR_GAP) - STAR_GAP;
   return (
-    <Svg width={size} height={size} viewBox="0 0 24 24">
-      <Path
-        d={STAR_PATH}
-        fill={isFilled ? colors.rating : 'none'}
-        stroke={isFilled ? colors.rating : colors.outlineStrong}
-        strokeWidth={1}
-        strokeLinejoin="round"
-      />
+    <Svg
+      width={(size * boxWidth) / STAR_BOX_SIZE}
+      height={size}
+      viewBox={`0 0 ${boxWidth} ${STAR_BOX_SIZE}`}>
+      {filledCount > 0 && (
+        <Path
+          d={buildStarsPath(RATINGS.slice(0, filledCount))}
+          fill={colors.rating}
+          stroke={colors.rating}
+          strokeLinejoin="round"
+        />
+      )}
+      {filledCount < starCount && (
+        <Path
+          d={buildStarsPath(RATINGS.slice(filledCount, starCount))}
+          fill="none"
+          stroke={colors.outlineStrong}
+          strokeLinejoin="round"
+        />
+      )}
     </Svg>
   );
 }
@@ -39,9 +69,11 @@ export function StarRating({
       role="img"
       aria-label={t('common.ratingLabel', { count: rating })}
       style={styles.row}>
-      {RATINGS.map(value => (
-        <Star key={value} isFilled={value <= Math.round(rating)} size={size} />
-      ))}
+      <Stars
+        starCount={RATINGS.length}
+        filledCount={Math.round(rating)}
+        size={size}
+      />
     </View>
   );
 }
@@ -64,7 +96,11 @@ export function StarRatingInput({
           aria-label={t('common.ratingLabel', { count: value })}
           onPress={() => onChange(value)}
           style={styles.option}>
-          <Star isFilled={value <= rating} size={38} />
+          <Stars
+            starCount={1}
+            filledCount={value <= rating ? 1 : 0}
+            size={38}
+          />
         </Touchable>
       ))}
     </View>
