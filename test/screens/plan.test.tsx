@@ -61,6 +61,7 @@ test('searches the picker by ingredient', async () => {
     screen.getByLabelText('Search by dish or ingredient'),
     '두부',
   );
+  await advanceTime();
 
   expect(screen.getByRole('button', { name: '샐러드' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: '김치찌개' })).toBeNull();
