@@ -22,9 +22,8 @@ export interface FoodIdentity {
 
 function createIdentity(
   food: Food | undefined,
-  plainName: string,
+  { plainName, nameKey }: Pick<FoodIdentity, 'plainName' | 'nameKey'>,
 ): FoodIdentity {
-  const nameKey = normalizeText(plainName);
   return {
     food,
     key: food?.id ?? nameKey,
@@ -42,10 +41,9 @@ function identifyName(name: string, lexicon: Lexicon): FoodIdentity {
     identitiesByLexicon.get(lexicon) ?? new Map<string, FoodIdentity>();
   let identity = identityByName.get(name);
   if (!identity) {
-    identity = createIdentity(
-      lexicon.findFood(name),
-      lexicon.getPlainName(name),
-    );
+    const plainName = lexicon.getPlainName(name);
+    const nameKey = normalizeText(plainName);
+    identity = createIdentity(lexicon.findFood(name), { plainName, nameKey });
     identitiesByLexicon.set(lexicon, identityByName.set(name, identity));
   }
   return identity;
@@ -57,6 +55,8 @@ export function identifyFood(
   lexicon: Lexicon,
 ): FoodIdentity {
   const identity = identifyName(name, lexicon);
-  const serverFood = foodId !== identity.food?.id && lexicon.getFood(foodId);
-  return serverFood ? createIdentity(serverFood, identity.plainName) : identity;
+  if (foodId === identity.food?.id) {
+    return identity;
+  }
+  return createIdentity(lexicon.getFood(foodId) ?? identity.food, identity);
 }

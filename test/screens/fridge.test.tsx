@@ -40,7 +40,7 @@ test('an empty fridge asks for what the user has', async () => {
   ).toBeOnTheScreen();
 });
 
-test('the list is rendered out of sight before the first visit', async () => {
+test('the list is preloaded, hidden, before the first visit', async () => {
   await renderApp({
     records: { 'fridge-items': [buildFridgeItem({ name: 'Tofu' })] },
   });

@@ -18,6 +18,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+/** A SelectionMark and the gap after it. The brand line is indented by this width. */
 const CHECKBOX_COLUMN_WIDTH = 36;
 
 interface CartRowViewProps {

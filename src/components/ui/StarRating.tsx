@@ -13,9 +13,9 @@ const STAR_GAP = 2;
 const STAR_OUTLINE =
   'l3.1 6.3 6.9 1-5 4.9 1.2 6.8-6.2-3.2-6.2 3.2 1.2-6.8-5-4.9 6.9-1z';
 
-function buildStarsPath(values: number[]): string {
-  return values
-    .map(value => (value - 1) * (STAR_BOX_SIZE + STAR_GAP))
+function buildStarsPath(ratings: number[]): string {
+  return ratings
+    .map(rating => (rating - 1) * (STAR_BOX_SIZE + STAR_GAP))
     .map(left => `M${left + 12} 2${STAR_OUTLINE}`)
     .join('');
 }
@@ -67,8 +67,7 @@ export function StarRating({
     <View
       accessible
       role="img"
-      aria-label={t('common.ratingLabel', { count: rating })}
-      style={styles.row}>
+      aria-label={t('common.ratingLabel', { count: rating })}>
       <Stars
         starCount={RATINGS.length}
         filledCount={Math.round(rating)}
