@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useIsFetching, useQuery } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -54,12 +54,18 @@ export function usePullState(entity: Entity) {
   });
   return {
     isFirstPull: hasNothing && !query.isPaused && !query.isError,
-    isPulling: query.isFetching,
     hasFailed: query.isError,
     hasFirstPullFailed: hasNothing && query.isError,
     error: query.error,
     pullChanges: query.refetch,
   };
+}
+
+/** Separate from `usePullState`, because it renders its caller at the start and the end of every pull. */
+export function useIsPulling(entity: Entity): boolean {
+  const { synchronizer } = useUserScope();
+  const { queryKey } = createPullQueryOptions(synchronizer, entity);
+  return useIsFetching({ queryKey }) > 0;
 }
 
 /** Each action resolves to whether the change reached the disk, and shows a toast if it did not. */

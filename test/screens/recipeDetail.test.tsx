@@ -7,7 +7,13 @@ import {
   buildRecipe,
 } from '../factories';
 import { FakeServer } from '../fakes/FakeServer';
-import { pressButton, pressTab, renderApp, user } from '../renderApp';
+import {
+  advanceTime,
+  pressButton,
+  pressTab,
+  renderApp,
+  user,
+} from '../renderApp';
 
 async function openRecipe(recipe, otherRecords = {}) {
   const app = await renderApp({
@@ -15,6 +21,21 @@ async function openRecipe(recipe, otherRecords = {}) {
   });
   await pressButton(new RegExp(recipe.title));
   return app;
+}
+
+/** The server lists a finished import of 비빔국수, but does not have its recipe. */
+function createServerWithMissingRecipe() {
+  const server = new FakeServer();
+  const job = buildImportJob({
+    title: '비빔국수',
+    status: 'done',
+    recipeId: buildRecipe().id,
+    createdAt: new Date().toISOString(),
+  });
+  server.mock
+    .onGet('/imports')
+    .reply(200, { results: [job], nextCursor: null });
+  return server;
 }
 
 test('scales the ingredients to the chosen servings', async () => {
@@ -45,22 +66,30 @@ test('a recipe from a photo opens that photo', async () => {
 });
 
 test('offline, an imported recipe that has not synced is not called deleted', async () => {
-  const server = new FakeServer();
-  const job = buildImportJob({
-    title: '비빔국수',
-    status: 'done',
-    recipeId: buildRecipe().id,
-    createdAt: new Date().toISOString(),
-  });
-  server.mock
-    .onGet('/imports')
-    .reply(200, { results: [job], nextCursor: null });
+  const server = createServerWithMissingRecipe();
   const { setOnline } = await renderApp({ server });
   await setOnline(false);
 
   await pressButton(/비빔국수/);
 
   expect(screen.getByText(/^Can’t reach Sokuri/)).toBeOnTheScreen();
+});
+
+test('a missing recipe is called deleted only after the running pull ends', async () => {
+  const server = createServerWithMissingRecipe();
+  server.http.interceptors.response.use(async response => {
+    if (response.config.url === '/sync/recipes') {
+      await new Promise(resolve => setTimeout(resolve, 5000));
+    }
+    return response;
+  });
+  await renderApp({ server });
+
+  await pressButton(/비빔국수/);
+  expect(screen.queryByText('This recipe was deleted')).not.toBeOnTheScreen();
+
+  await advanceTime(15_000);
+  expect(screen.getByText('This recipe was deleted')).toBeOnTheScreen();
 });
 
 test('scales the total calories and keeps those of a serving', async () => {

@@ -2,7 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../hooks/useConnectivity';
-import { usePullState } from '../../hooks/useRecords';
+import { useIsPulling, usePullState } from '../../hooks/useRecords';
 import { useMainNavigation } from '../../navigation/types';
 import { radius } from '../../theme';
 import { EmptyState } from '../feedback/EmptyState';
@@ -15,7 +15,8 @@ import { Screen, ScrollBody } from '../layout/Screen';
 export function MissingRecipe() {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
-  const { isPulling, hasFailed, error, pullChanges } = usePullState('recipes');
+  const isPulling = useIsPulling('recipes');
+  const { hasFailed, error, pullChanges } = usePullState('recipes');
   // Only a completed pull shows that the recipe was deleted.
   const isUnconfirmed = !useIsOnline() || hasFailed;
   return (
