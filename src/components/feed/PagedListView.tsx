@@ -41,6 +41,10 @@ export function PagedListView<Item extends { id: string }>({
     }
   }, [firstItemId]);
 
+  // An empty FlashList takes several layout passes, which would delay the skeleton.
+  if (list.isLoading) {
+    return <View style={styles.skeleton}>{skeleton}</View>;
+  }
   return (
     <View style={layoutStyles.fill}>
       <StaleListBanner list={list} style={styles.banner} />
@@ -81,5 +85,6 @@ export function PagedListView<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
+  skeleton: { flex: 1, paddingHorizontal: spacing.gutter, overflow: 'hidden' },
   banner: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
 });
