@@ -61,7 +61,7 @@ export function usePullState(entity: Entity) {
   };
 }
 
-/** Separate from `usePullState`, because it renders its caller at the start and the end of every pull. */
+/** Re-renders its caller when a pull of `entity` starts or ends, which the callers of `usePullState` do not need. */
 export function useIsPulling(entity: Entity): boolean {
   const { synchronizer } = useUserScope();
   const { queryKey } = createPullQueryOptions(synchronizer, entity);

@@ -14,7 +14,7 @@ interface FeedListProps {
   onClearQuery(): void;
 }
 
-/** Fills the remaining height, and has its own gutter. */
+/** The posts that match `query`. Memoized, so that a keystroke in the search field does not re-render them. */
 export const FeedList = memo(function FeedListView({
   query,
   onClearQuery,
@@ -27,7 +27,11 @@ export const FeedList = memo(function FeedListView({
       renderItem={post => <PostCard post={post} />}
       skeleton={<PostSkeleton />}
       emptyState={
-        query === '' ? <EmptyFeed /> : <NoMatch onShowAll={onClearQuery} />
+        query === '' ? (
+          <EmptyFeed />
+        ) : (
+          <EmptySearchResult onClearQuery={onClearQuery} />
+        )
       }
     />
   );
@@ -51,7 +55,7 @@ function EmptyFeed() {
   );
 }
 
-function NoMatch({ onShowAll }: { onShowAll(): void }) {
+function EmptySearchResult({ onClearQuery }: { onClearQuery(): void }) {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -62,7 +66,7 @@ function NoMatch({ onShowAll }: { onShowAll(): void }) {
       action={{
         label: t('feed.showAll'),
         variant: 'secondary',
-        onPress: onShowAll,
+        onPress: onClearQuery,
       }}
     />
   );

@@ -41,10 +41,6 @@ export function PagedListView<Item extends { id: string }>({
     }
   }, [firstItemId]);
 
-  // An empty FlashList takes several layout passes, which would delay the skeleton.
-  if (list.isLoading) {
-    return <View style={styles.skeleton}>{skeleton}</View>;
-  }
   return (
     <View style={layoutStyles.fill}>
       <StaleListBanner list={list} style={styles.banner} />
@@ -72,7 +68,6 @@ export function PagedListView<Item extends { id: string }>({
             progressBackgroundColor={colors.surfaceRaised}
           />
         }
-
         maintainVisibleContentPosition={{
           autoscrollToTopThreshold: TOP_THRESHOLD,
         }}
@@ -85,6 +80,5 @@ export function PagedListView<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  skeleton: { flex: 1, paddingHorizontal: spacing.gutter, overflow: 'hidden' },
   banner: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
 });
